@@ -1,0 +1,36 @@
+import type { Identity } from '../contract/user';
+import type { Capacity, CaseType, OfficeType, Transaction, Verification } from '../model';
+
+/** Recognized values under this confidence are highlighted, and need a person to confirm them. */
+export const CONFIDENT = 0.85;
+
+export interface PartyFacts {
+  id: string;
+  userId: string | null;
+  idNumber: string;
+  capacity: Capacity | null;
+  verification: Verification;
+  /** Null until the person accepts. */
+  identity: Identity | null;
+}
+
+export interface FieldFacts {
+  key: string;
+  value: string;
+  confidence: number;
+  confirmed: boolean;
+}
+
+/**
+ * What the rules know of a case. Its assets, price and terms are all fields, under keys such as
+ * `land.serial`, `land2.serial`, `vehicle.plate` and `priceVnd`.
+ */
+export interface CaseFacts {
+  id: string;
+  type: CaseType;
+  transaction: Transaction | null;
+  office: { id: string; name: string; type: OfficeType; provinceCode: string; address: string };
+  parties: PartyFacts[];
+  fields: FieldFacts[];
+  pageCount: number;
+}

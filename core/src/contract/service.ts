@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { Instant } from './shapes';
+
+export const getHealth = endpoint({
+  method: 'GET',
+  path: '/health',
+  summary: "Tell that the server is up, its mode and its clock's time",
+  access: 'public',
+  reply: z.object({ mode: z.enum(['demo', 'serve']), now: Instant }),
+});

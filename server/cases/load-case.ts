@@ -1,0 +1,122 @@
+import {
+  actionRefusal,
+  standingsOn,
+  type CaseAction,
+  type Standing,
+} from '@notary/core/cases/actions';
+import type { Office } from '@notary/core/contract/case-view';
+import type { Actor } from '@notary/core/policy';
+import { Problem } from '@notary/core/problem';
+import { eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { offices } from '../offices/tables';
+import type { Context } from '../platform/context';
+import { found, type Db, type Tx } from '../platform/database/database';
+import type { DataKey } from '../platform/keys/data-key';
+import { dataKeys } from '../platform/tables';
+import { cases, parties, type CaseNotes, type PartyDetails } from './tables';
+
+export type LoadedParty = Omit<typeof parties.$inferSelect, 'details'> & PartyDetails;
+
+/** A case as it was when it was read, decrypted. */
+export interface LoadedCase extends Omit<typeof cases.$inferSelect, 'notes'>, CaseNotes {
+  key: DataKey;
+  office: Office;
+  parties: LoadedParty[];
+}
+
+export interface AccessedCase extends LoadedCase {
+  standings: Standing[];
+  /** The actor's own place among the parties. */
+  ownParty: LoadedParty | null;
+}
+
+/** Checks no access: for jobs and for reading other cases on the server's own behalf. */
+export async function loadCase(ctx: Context, db: Db, id: string): Promise<LoadedCase> {
+  const { row, office, wrapped } = found(
+    await db
+      .select({ row: cases, office: offices, wrapped: dataKeys })
+      .from(cases)
+      .innerJoin(offices, eq(offices.id, cases.officeId))
+      .innerJoin(dataKeys, eq(dataKeys.ownerId, cases.id))
+      .where(eq(cases.id, id)),
+  );
+  const key = ctx.keys.unwrap(wrapped);
+  const { notes, ...columns } = row;
+  const partyRows = await db
+    .select()
+    .from(parties)
+    .where(eq(parties.caseId, id))
+    .orderBy(parties.position);
+  return {
+    ...columns,
+    ...key.decrypt(cases.notes, id, notes),
+    key,
+    office,
+    parties: partyRows.map(({ details, ...party }) => ({
+      ...party,
+      ...key.decrypt(parties.details, party.id, details),
+    })),
+  };
+}
+
+/** Every change to a case, or to what belongs to it, holds this lock. */
+export async function lockCase(ctx: Context, tx: Tx, id: string): Promise<LoadedCase> {
+  found(await tx.select({ id: cases.id }).from(cases).where(eq(cases.id, id)).for('no key update'));
+  return loadCase(ctx, tx, id);
+}
+
+/**
+ * The case for someone who may read its content or, if `action` is given, take that action now.
+ * A foreign case and an unknown one get the same refusal.
+ */
+export async function accessCase(
+  ctx: Context,
+  db: Db,
+  actor: Actor,
+  id: string,
+  action?: CaseAction,
+): Promise<AccessedCase> {
+  return permit(await admit(db, actor, await loadCase(ctx, db, id)), action);
+}
+
+/** Locks the case for an action that the actor may take now. */
+export async function lockCaseFor(
+  ctx: Context,
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  action: CaseAction,
+): Promise<AccessedCase> {
+  return permit(await admit(tx, actor, await lockCase(ctx, tx, id)), action);
+}
+
+/** Refuses an edit that was made against an older revision. */
+export function requireRevision(theCase: LoadedCase, revision: number | undefined): void {
+  if (revision !== undefined && revision !== theCase.revision) throw new Problem('stale');
+}
+
+/** Lets invitees in too, who may know of the case but not read its content. */
+export async function admit(db: Db, actor: Actor, theCase: LoadedCase): Promise<AccessedCase> {
+  const [self] = await db
+    .select({ idToken: users.idToken, phoneToken: users.phoneToken })
+    .from(users)
+    .where(eq(users.id, actor.id));
+  const named = theCase.parties.find(party => party.idToken === self?.idToken);
+  const isOwn = named?.userId ? named.userId === actor.id : named?.phoneToken === self?.phoneToken;
+  const ownParty = named && isOwn ? named : null;
+  // Staff named with a wrong phone cannot join, and must not work on their own case either.
+  const invitation = ownParty?.invitation ?? (named ? 'declined' : null);
+  const submitted = theCase.submittedAt !== null;
+  const standings = standingsOn({ ...theCase, submitted }, actor, invitation);
+  if (standings.length === 0) throw new Problem('not_found');
+  return { ...theCase, standings, ownParty };
+}
+
+function permit(theCase: AccessedCase, action: CaseAction | undefined): AccessedCase {
+  const { status, standings } = theCase;
+  if (!action && standings.includes('invitee')) throw new Problem('role_forbidden');
+  const refusal = action && actionRefusal(action, status, standings);
+  if (refusal) throw new Problem(refusal);
+  return theCase;
+}

@@ -1,0 +1,42 @@
+import { canMove } from '@notary/core/cases/status';
+import type { CaseStatus } from '@notary/core/model';
+import { Problem } from '@notary/core/problem';
+import { eq, sql } from 'drizzle-orm';
+import { raiseAlerts } from '../alerts/raise-alerts';
+import type { Context } from '../platform/context';
+import type { Tx } from '../platform/database/database';
+import type { LoadedCase } from './load-case';
+import { recordEvent, type NewEvent } from './record-event';
+import { cases } from './tables';
+
+export type CaseChanges = Partial<Omit<typeof cases.$inferInsert, 'id' | 'status' | 'revision'>>;
+
+/** Changes a locked case's columns, and makes edits against its earlier revision stale. */
+export async function reviseCase(tx: Tx, caseId: string, changes: CaseChanges = {}): Promise<void> {
+  await tx
+    .update(cases)
+    .set({ ...changes, revision: sql`${cases.revision} + 1` })
+    .where(eq(cases.id, caseId));
+}
+
+/** The only way that a status changes. It records the step and tells those concerned. */
+export async function moveCase(
+  ctx: Context,
+  tx: Tx,
+  theCase: LoadedCase,
+  status: CaseStatus,
+  event: NewEvent,
+  changes: CaseChanges = {},
+): ReturnType<typeof recordEvent> {
+  if (!canMove(theCase.status, status)) throw new Problem('wrong_status');
+  await tx
+    .update(cases)
+    .set({ ...changes, status, revision: sql`${cases.revision} + 1` })
+    .where(eq(cases.id, theCase.id));
+  const { assignedClerk, assignedNotary } = { ...theCase, ...changes };
+  const joined = theCase.parties.filter(party => party.invitation === 'accepted');
+  const userIds = [...joined.map(party => party.userId), assignedClerk, assignedNotary];
+  const others = userIds.filter(userId => userId !== event.actorId);
+  await raiseAlerts(ctx, tx, others, { kind: 'status_changed', caseId: theCase.id, status });
+  return recordEvent(ctx, tx, theCase, event);
+}

@@ -1,0 +1,151 @@
+import type { EventKind } from '@notary/core/cases/events';
+import type { Region } from '@notary/core/contract/case-view';
+import type { Identity } from '@notary/core/contract/user';
+import type {
+  Capacity,
+  CaseStatus,
+  CaseType,
+  Invitation,
+  Transaction,
+  Verification,
+} from '@notary/core/model';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { offices } from '../offices/tables';
+import { encrypted, instant } from '../platform/database/columns';
+
+// All that is encrypted here is under the case's data key. Columns that name a user have no foreign
+// key, because a case outlives an account.
+
+export interface CaseNotes {
+  creatorName: string;
+  returnNote: string | null;
+}
+
+export const cases = pgTable(
+  'cases',
+  {
+    id: uuid().primaryKey(),
+    officeId: uuid()
+      .notNull()
+      .references(() => offices.id),
+    type: text().$type<CaseType>().notNull(),
+    transaction: text().$type<Transaction>(),
+    status: text().$type<CaseStatus>().notNull(),
+    revision: integer().notNull().default(0),
+    createdBy: uuid().notNull(),
+    assignedClerk: uuid(),
+    assignedNotary: uuid(),
+    correctsCaseId: uuid(),
+    notes: encrypted<CaseNotes>()().notNull(),
+    registryNumber: text(),
+    bookNumber: text(),
+    dueOn: date(),
+    createdAt: instant().notNull(),
+    /** The first submission. Before it, the case is its creator's alone. */
+    submittedAt: instant(),
+    notarizedAt: instant(),
+  },
+  table => [
+    unique().on(table.registryNumber),
+    index().on(table.officeId, table.createdAt, table.id),
+    index().on(table.officeId, table.status, table.createdAt, table.id),
+    index().on(table.officeId, table.notarizedAt, table.id),
+    index().on(table.correctsCaseId),
+  ],
+);
+
+const ofCase = [() => cases.id, { onDelete: 'cascade' }] as const;
+
+export interface PartyDetails {
+  idNumber: string;
+  phone: string;
+  /** The case's own copy, taken when the person joins. */
+  identity: Identity | null;
+}
+
+export const parties = pgTable(
+  'parties',
+  {
+    id: uuid().primaryKey(),
+    caseId: uuid()
+      .notNull()
+      .references(...ofCase),
+    position: integer().notNull(),
+    userId: uuid(),
+    idToken: text().notNull(),
+    phoneToken: text().notNull(),
+    details: encrypted<PartyDetails>()().notNull(),
+    capacity: text().$type<Capacity>(),
+    invitation: text().$type<Invitation>().notNull(),
+    verification: text().$type<Verification>().notNull(),
+    verifiedAt: instant(),
+  },
+  table => [
+    unique('parties_once_per_case').on(table.caseId, table.idToken),
+    index().on(table.idToken),
+    index().on(table.userId),
+  ],
+);
+
+export const pages = pgTable(
+  'pages',
+  {
+    id: uuid().primaryKey(),
+    caseId: uuid()
+      .notNull()
+      .references(...ofCase),
+    order: integer().notNull(),
+    fileRef: uuid().notNull().unique('pages_file_unique'),
+    sha256: text().notNull(),
+  },
+  table => [index().on(table.caseId)],
+);
+
+export const extractedFields = pgTable(
+  'extracted_fields',
+  {
+    id: uuid().primaryKey(),
+    caseId: uuid()
+      .notNull()
+      .references(...ofCase),
+    key: text().notNull(),
+    /** Empty when a person removed the field, so that a rerun does not bring it back. */
+    value: encrypted<string>()().notNull(),
+    confidence: real().notNull(),
+    editedBy: uuid(),
+    pageId: uuid().references(() => pages.id, { onDelete: 'set null' }),
+    region: jsonb().$type<Region>(),
+  },
+  table => [unique().on(table.caseId, table.key)],
+);
+
+export interface EventDetails {
+  actorName: string | null;
+  note: string | null;
+}
+
+/** A hash chain for each case, taken over ciphertext so that it still checks after erasure. */
+export const caseEvents = pgTable(
+  'case_events',
+  {
+    caseId: uuid().notNull(),
+    sequence: integer().notNull(),
+    kind: text().$type<EventKind>().notNull(),
+    actorId: uuid(),
+    at: instant().notNull(),
+    details: encrypted<EventDetails>()().notNull(),
+    hash: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.caseId, table.sequence] })],
+);

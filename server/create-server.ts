@@ -1,0 +1,58 @@
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from './accounts/authenticate';
+import { CAPABILITIES } from './capabilities';
+import type { Capability } from './platform/capability';
+import type { Context } from './platform/context';
+import type { Database } from './platform/database/database';
+import type { BlobStore } from './platform/files/blob-store';
+import { Files } from './platform/files/files';
+import { createHttp, type HttpOptions } from './platform/http/create-http';
+import { Background } from './platform/jobs/background';
+import { Jobs } from './platform/jobs/jobs';
+import { Keyring } from './platform/keys/keyring';
+import type { MasterKeys } from './platform/keys/master-keys';
+
+/** What differs between the demo, a real server and the tests. */
+export interface ServerParts extends Omit<Context, 'db' | 'keys' | 'files' | 'jobs' | 'commit'> {
+  database: Database;
+  blobs: BlobStore;
+  masterKeys: MasterKeys;
+  extraCapabilities?: Capability[];
+  http?: HttpOptions;
+}
+
+export interface Server {
+  ctx: Context;
+  app: FastifyInstance;
+  background: Background;
+  /** Finishes the requests and jobs in hand, then closes every part. */
+  close(): Promise<void>;
+}
+
+/** Puts the server together. The caller makes it listen, and starts its background work. */
+export async function createServer(parts: ServerParts): Promise<Server> {
+  const { database, blobs, masterKeys, extraCapabilities = [], http, ...services } = parts;
+  const { db } = database;
+  const capabilities = [...CAPABILITIES, ...extraCapabilities];
+  const handlers = capabilities.flatMap(capability => capability.jobs ?? []);
+  const sweeps = capabilities.flatMap(capability => capability.sweeps ?? []);
+
+  const keys = await Keyring.load(db, masterKeys);
+  const jobs = await Jobs.open(database, keys, services.log, handlers);
+  const files = new Files(blobs, keys, jobs);
+  const ctx: Context = { ...services, db, keys, files, jobs, commit: work => db.transaction(work) };
+  for (const capability of capabilities) await capability.prepare?.(ctx);
+
+  const app = await createHttp(ctx, authenticate, capabilities, http);
+  const background = new Background(ctx, handlers, sweeps);
+  return {
+    ctx,
+    app,
+    background,
+    async close() {
+      await Promise.all([app.close(), background.stop()]);
+      await Promise.all([jobs.close(), ctx.recognizer.close()]);
+      await database.close();
+    },
+  };
+}

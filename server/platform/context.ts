@@ -1,0 +1,33 @@
+import type { Clock } from '@notary/core/time';
+import type { Logger } from 'pino';
+import type { AuthorityGateway } from '../providers/authority';
+import type { PopulationDatabase } from '../providers/population';
+import type { SmsGateway } from '../providers/sms';
+import type { Recognizer } from '../recognition/recognizer';
+import type { Db, Tx } from './database/database';
+import type { Files } from './files/files';
+import type { Jobs } from './jobs/jobs';
+import type { Keyring } from './keys/keyring';
+
+/** All that a use case may touch outside its arguments. */
+export interface Context {
+  mode: 'demo' | 'serve';
+  /** The address at which the public reaches this server, without a final slash. */
+  publicUrl: string;
+  clock: Clock;
+  log: Logger;
+  /** Never use this inside a transaction: pass the transaction down. */
+  db: Db;
+  keys: Keyring;
+  files: Files;
+  jobs: Jobs;
+  sms: SmsGateway;
+  population: PopulationDatabase;
+  authority: AuthorityGateway;
+  recognizer: Recognizer;
+  /**
+   * The one transaction that carries a request's effect. What `work` returns must be the route's
+   * reply: it is stored with the effect, and a retry with the same Idempotency-Key gets it again.
+   */
+  commit<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+}

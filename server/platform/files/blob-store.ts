@@ -1,0 +1,10 @@
+/** Holds ciphertext under UUIDs. A blob is written once and never changed. */
+export interface BlobStore {
+  /** Resolves once the bytes would survive a power cut. */
+  put(id: string, bytes: Buffer): Promise<void>;
+  /** Null when there is no such blob. Any other failure throws. */
+  get(id: string): Promise<Buffer | null>;
+  /** Succeeds too when there is no such blob. */
+  delete(id: string): Promise<void>;
+  list(): AsyncIterable<{ id: string; writtenAt: Date }>;
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { Problem } from '@notary/core/problem';
+import { eq, inArray, type SQL } from 'drizzle-orm';
+import { found, type Db, type Tx } from '../database/database';
+import { defineJob } from '../jobs/job';
+import type { Jobs } from '../jobs/jobs';
+import { decryptBytes, encryptBytes, newKey } from '../keys/cipher';
+import type { DataKey } from '../keys/data-key';
+import type { Keyring } from '../keys/keyring';
+import { sha256 } from '../sha256';
+import { dataKeys, files } from '../tables';
+import type { BlobStore } from './blob-store';
+
+/** Stored, but unreadable for ever unless `keep` commits its key. */
+export interface StagedFile {
+  id: string;
+  key: Buffer;
+  sha256: string;
+  size: number;
+}
+
+export const deleteBlobs = defineJob<{ ids: string[] }>('delete-blobs');
+
+/** Encrypted files. Each has its own key, kept under the data key of a person, case or office. */
+export class Files {
+  constructor(
+    readonly blobs: BlobStore,
+    private readonly keys: Keyring,
+    private readonly jobs: Jobs,
+  ) {}
+
+  /** Call this before the transaction that keeps the file. */
+  async stage(content: Uint8Array): Promise<StagedFile> {
+    const file = { id: randomUUID(), key: newKey(), sha256: sha256(content), size: content.length };
+    await this.blobs.put(file.id, encryptBytes(file.key, file.id, content));
+    return file;
+  }
+
+  async keep(tx: Tx, file: StagedFile, owner: DataKey): Promise<void> {
+    const key = owner.encrypt(files.key, file.id, file.key.toString('base64'));
+    await tx.insert(files).values({ ...file, key, ownerId: owner.ownerId });
+  }
+
+  /** Checks no access. Throws `integrity_failed` unless the bytes are exactly those stored. */
+  async read(db: Db, id: string): Promise<Buffer> {
+    const file = await this.open(db, id);
+    const stored = file && (await this.blobs.get(id));
+    if (!file || !stored) throw new Problem('integrity_failed');
+    const content = decryptBytes(file.key, id, stored);
+    if (sha256(content) !== file.sha256) throw new Problem('integrity_failed');
+    return content;
+  }
+
+  /** Hands a file to another owner, so that it lives as long as that owner's key. */
+  async transfer(tx: Tx, id: string, owner: DataKey): Promise<void> {
+    const file = found([await this.open(tx, id)].filter(opened => opened !== null));
+    const key = owner.encrypt(files.key, id, file.key.toString('base64'));
+    await tx.update(files).set({ key, ownerId: owner.ownerId }).where(eq(files.id, id));
+  }
+
+  async destroy(tx: Tx, ids: string[]): Promise<void> {
+    if (ids.length > 0) await this.destroyWhere(tx, inArray(files.id, ids));
+  }
+
+  async destroyOwnedBy(tx: Tx, ownerId: string): Promise<void> {
+    await this.destroyWhere(tx, eq(files.ownerId, ownerId));
+  }
+
+  private async destroyWhere(tx: Tx, condition: SQL): Promise<void> {
+    const rows = await tx.delete(files).where(condition).returning({ id: files.id });
+    if (rows.length > 0) await this.jobs.enqueue(tx, deleteBlobs, { ids: rows.map(row => row.id) });
+  }
+
+  private async open(db: Db, id: string): Promise<StagedFile | null> {
+    const [row] = await db
+      .select({ file: files, owner: dataKeys })
+      .from(files)
+      .innerJoin(dataKeys, eq(dataKeys.ownerId, files.ownerId))
+      .where(eq(files.id, id));
+    if (!row) return null;
+    const key = this.keys.unwrap(row.owner).decrypt(files.key, id, row.file.key);
+    return { ...row.file, key: Buffer.from(key, 'base64') };
+  }
+}

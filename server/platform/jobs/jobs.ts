@@ -1,0 +1,76 @@
+import { sql, type SQL } from 'drizzle-orm';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Context } from '../context';
+import type { Database, Tx } from '../database/database';
+import { decryptBytes, encryptBytes } from '../keys/cipher';
+import type { Keyring } from '../keys/keyring';
+import type { Job, JobHandler } from './job';
+
+const QUEUE_POLICY = { retryLimit: 12, retryDelay: 2, retryBackoff: true, expireInSeconds: 120 };
+
+/** The durable queue. A job exists only if the transaction that enqueued it commits. */
+export class Jobs {
+  private constructor(
+    private readonly boss: PgBoss,
+    private readonly key: Buffer,
+  ) {}
+
+  static async open(
+    database: Database,
+    keys: Keyring,
+    log: Logger,
+    handlers: JobHandler[],
+  ): Promise<Jobs> {
+    const boss = new PgBoss({
+      db: database,
+      schedule: false,
+      maintenanceIntervalSeconds: 30,
+      deleteAfterDays: 1,
+    });
+    boss.on('error', err => log.warn({ err }, 'queue upkeep failed'));
+    await boss.start();
+    for (const { name } of handlers) await boss.createQueue(name, { name, ...QUEUE_POLICY });
+    return new Jobs(boss, keys.secret('job payloads'));
+  }
+
+  async enqueue<Payload>(tx: Tx, { name }: Job<Payload>, payload: Payload): Promise<void> {
+    const sealed = encryptBytes(this.key, name, Buffer.from(JSON.stringify(payload)));
+    const db: PgBoss.Db = {
+      executeSql: async (text, values) =>
+        (await tx.execute(withValues(text, values))) as { rows: unknown[] },
+    };
+    const id = await this.boss.send(name, { sealed: sealed.toString('base64') }, { db });
+    if (id === null) throw new Error(`No handler is registered for the job ${name}`);
+  }
+
+  /** Runs the handler's next job, if one waits. A job that throws is put back for later. */
+  async runNext(ctx: Context, handler: JobHandler): Promise<boolean> {
+    const { name } = handler;
+    const [job] = await this.boss.fetch<{ sealed: string }>(name);
+    if (!job) return false;
+    try {
+      const payload = decryptBytes(this.key, name, Buffer.from(job.data.sealed, 'base64'));
+      await handler.run(ctx, JSON.parse(payload.toString()));
+      await this.boss.deleteJob(name, job.id);
+    } catch (err) {
+      ctx.log.error({ err, job: name }, 'job failed');
+      await this.boss.fail(name, job.id);
+    }
+    return true;
+  }
+
+  async close(): Promise<void> {
+    await this.boss.stop({ graceful: false, wait: true });
+  }
+}
+
+/** SQL with $1, $2 and their values, in the form that a Drizzle transaction takes. */
+function withValues(text: string, values: unknown[]): SQL {
+  const parts = text
+    .split(/\$(\d+)/)
+    .map((part, index) =>
+      index % 2 ? sql.param(values[Number(part) - 1] ?? null) : sql.raw(part),
+    );
+  return sql.join(parts);
+}

@@ -1,0 +1,4 @@
+export interface SmsGateway {
+  /** Throws when the gateway did not take the message. */
+  send(phone: string, text: string): Promise<void>;
+}

@@ -1,0 +1,27 @@
+import { MAX_PAGES, type PhotoPurpose } from '@notary/core/photos';
+import type { Actor } from '@notary/core/policy';
+import { Problem } from '@notary/core/problem';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import { cleanPhoto } from './clean-photo';
+import { uploads } from './tables';
+
+/** Bounds the space that one account can fill with photos that belong to no case. */
+const MAX_UNUSED = 2 * MAX_PAGES;
+
+export async function storePhoto(
+  ctx: Context,
+  actor: Actor,
+  purpose: PhotoPurpose,
+  untrusted: Buffer,
+): Promise<{ fileRef: string; sha256: string }> {
+  const unused = await ctx.db.$count(uploads, eq(uploads.userId, actor.id));
+  if (unused >= MAX_UNUSED) throw new Problem('too_many_uploads');
+  const file = await ctx.files.stage(await cleanPhoto(untrusted, purpose));
+  return ctx.commit(async tx => {
+    await ctx.files.keep(tx, file, await ctx.keys.open(tx, actor.id));
+    const createdAt = ctx.clock.now();
+    await tx.insert(uploads).values({ fileRef: file.id, userId: actor.id, purpose, createdAt });
+    return { fileRef: file.id, sha256: file.sha256 };
+  });
+}

@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const SYSTEM_TESTS = '**/*.system.test.ts';
+const API_TESTS = 'server/**/*.api.test.ts';
+const shared = { globals: false, testTimeout: 120_000, hookTimeout: 180_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...shared,
+          name: 'node',
+          include: ['{core,server}/**/*.test.ts'],
+          exclude: [SYSTEM_TESTS, '**/node_modules/**'],
+        },
+      },
+      {
+        // The API suite runs again here, on PostgreSQL.
+        test: {
+          ...shared,
+          name: 'system',
+          include: [`server/${SYSTEM_TESTS}`, API_TESTS],
+          globalSetup: 'server/testing/postgres.ts',
+        },
+      },
+    ],
+  },
+});
