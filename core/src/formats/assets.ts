@@ -1,0 +1,131 @@
+import { foldAccents } from './text';
+import { locate } from './assets-place';
+
+export type PlateKind = 'car' | 'motorcycle';
+
+/** A piece of land or a vehicle, in the form in which two spellings of it are equal. */
+export interface Asset {
+  kind: 'land' | 'vehicle';
+  /** As a person would name it. */
+  label: string;
+  /** Any one in common finds the same asset, unless `sameAsset` tells the two apart. */
+  keys: string[];
+  provinceCode: string | null;
+  plateKind: PlateKind | null;
+}
+
+type Parts = Partial<Record<string, string>>;
+
+/** The assets that a case's fields name: `land.*`, `land2.*`, `vehicle.*` and so on. */
+export function assetsOf(fields: readonly { key: string; value: string }[]): Asset[] {
+  const groups = new Map<string, Parts>();
+  for (const { key, value } of fields) {
+    const [, group, part] = /^((?:land|vehicle)\d*)\.(\w+)$/.exec(key) ?? [];
+    if (group && part && value) groups.set(group, { ...groups.get(group), [part]: value });
+  }
+  return [...groups]
+    .map(([group, parts]) => (group.startsWith('land') ? land(parts) : vehicle(parts)))
+    .filter(asset => asset.keys.length > 0);
+}
+
+const CAPTION =
+  /^(?:(?:giay chung nhan|gcn|qsdd|so phat hanh|so do|so hong|seri|serial|bien kiem soat|bien so|bks|plate|so khung|chassis|vin|so|xe)\b[\s:.]*)+/;
+const PARCEL = /\b(?:thua(?: dat)?|parcel)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
+const SHEET = /\b(?:to(?: ban do)?|tbd|(?:map )?sheet)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
+const NAMED_SHEET = /\b(?:to ban do|tbd)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
+
+/** One identifier as typed into a search box, or null if it names no asset. */
+export function parseAsset(typed: string): Asset | null {
+  const text = foldAccents(typed.normalize('NFKC'));
+  const asset = PARCEL.test(text) ? typedParcel(text) : typedCode(text.replace(CAPTION, ''));
+  return asset && asset.keys.length > 0 ? { ...asset, label: typed } : null;
+}
+
+/** Communes of one name exist in many provinces, and a car can share a motorcycle's characters. */
+export function sameAsset(one: Asset, other: Asset): boolean {
+  return one.keys.some(key => {
+    if (!other.keys.includes(key)) return false;
+    if (key.startsWith('parcel:')) return agree(one.provinceCode, other.provinceCode);
+    return !key.startsWith('plate:') || agree(one.plateKind, other.plateKind);
+  });
+}
+
+export function shareAsset(some: readonly Asset[], others: readonly Asset[]): boolean {
+  return some.some(one => others.some(other => sameAsset(one, other)));
+}
+
+/** What is not known never rules a match out. */
+const agree = (one: string | null, other: string | null): boolean =>
+  one === null || other === null || one === other;
+
+const compact = (code = ''): string =>
+  foldAccents(code.normalize('NFKC')).replace(/[^a-z0-9]/g, '');
+
+const numberOf = (typed = ''): string =>
+  (foldAccents(typed.normalize('NFKC')).match(/\d+|[a-z]+/g) ?? [])
+    .filter(part => !['so', 'thua', 'dat', 'to', 'ban', 'do'].includes(part))
+    .map(part => part.replace(/^0+(?=\d)/, ''))
+    .join('-');
+
+/** A reissued certificate has a new serial, so the parcel is a key too. */
+function land({ serial, parcel, sheet, address = '' }: Parts): Asset {
+  const { communes, provinceCode } = locate(address);
+  const place = `${numberOf(sheet)}/${numberOf(parcel)}`;
+  const placed = numberOf(sheet) !== '' && numberOf(parcel) !== '';
+  const keys = [
+    ...(compact(serial) ? [`serial:${compact(serial)}`] : []),
+    ...(placed ? communes.map(commune => `parcel:${commune}/${place}`) : []),
+  ];
+  const label = [serial, placed && `thửa ${parcel}, tờ ${sheet}, ${address}`];
+  return {
+    kind: 'land',
+    label: label.filter(Boolean).join(' · '),
+    keys,
+    provinceCode,
+    plateKind: null,
+  };
+}
+
+/** Since August 2023 a plate follows its owner, so the chassis is a key too. */
+function vehicle({ plate, chassis, kind }: Parts): Asset {
+  // A chassis number has no I, O or Q (ISO 3779): they are misread digits.
+  const frame = compact(chassis).replace(/[oq]/g, '0').replaceAll('i', '1');
+  const keys = [
+    ...(compact(plate) ? [`plate:${compact(plate)}`] : []),
+    ...(frame ? [`chassis:${frame}`] : []),
+  ];
+  return {
+    kind: 'vehicle',
+    label: [plate, chassis].filter(Boolean).join(' · '),
+    keys,
+    provinceCode: null,
+    plateKind: kind === 'car' || kind === 'motorcycle' ? kind : plateKindOf(plate),
+  };
+}
+
+/** Only the separators tell the car `29B-123.45` from the motorcycle `29-B1 2345`. */
+function plateKindOf(plate = ''): PlateKind | null {
+  const text = foldAccents(plate.normalize('NFKC'));
+  if (/^\d\d\W*[a-z]\d\W+\d\d\W*\d\W*\d\W*\d?$/.test(text)) return 'motorcycle';
+  return /^\d\d\W*[a-z](?:\W+\d{3}\W*\d\d|\d{3}\W+\d\d)$/.test(text) ? 'car' : null;
+}
+
+function typedParcel(text: string): Asset {
+  // Without accents, the map sheet `tờ 3` reads like the neighbourhood `tổ 3`.
+  const sheet = NAMED_SHEET.test(text) ? NAMED_SHEET : SHEET;
+  return land({
+    parcel: PARCEL.exec(text)?.[1],
+    sheet: sheet.exec(text)?.[1],
+    address: text.replace(PARCEL, ',').replace(sheet, ','),
+  });
+}
+
+function typedCode(text: string): Asset | null {
+  const code = compact(text);
+  if (/^\d\d[a-z]{1,2}\d{4,6}$/.test(code)) return vehicle({ plate: text });
+  if (!/^(?=.*\d)[a-z0-9]{5,20}$/.test(code) || /[a-z]{2,} [a-z]{2,}/.test(text)) return null;
+  // Older chassis numbers have no fixed form, so any other code may be either.
+  const readings = [land({ serial: code }), vehicle({ chassis: code })] as const;
+  const likely = readings[/^[a-z]{1,2}\d{6,8}$/.test(code) ? 0 : 1];
+  return { ...likely, keys: readings.flatMap(reading => reading.keys) };
+}

@@ -1,0 +1,99 @@
+import { CONFIDENT } from '@notary/core/cases/facts';
+import { isSealed } from '@notary/core/cases/status';
+import type { SearchTerms, Searched } from '@notary/core/contract/risk';
+import { assessRisk } from '@notary/core/risk/assess-risk';
+import { subjectOfSearch, titleOwnersOf, type TitleOwner } from '@notary/core/risk/subject';
+import { lockCase, type LoadedCase } from '../cases/load-case';
+import { loadFacts } from '../cases/load-facts';
+import type { Context } from '../platform/context';
+import type { Tx } from '../platform/database/database';
+import { loadReadings } from '../recognition/load-readings';
+import { indexCase } from '../search/index-case';
+import { storedRecords } from '../search/stored-records';
+import {
+  loadCheck,
+  loadWarnings,
+  riskStanding,
+  standingOf,
+  type RiskStanding,
+} from './risk-standing';
+import { storeWarnings } from './store-warnings';
+import { riskChecks } from './tables';
+
+/** Runs the check of a locked case and stores its warnings. Without `added`, the last terms hold. */
+export async function checkRisk(
+  ctx: Context,
+  tx: Tx,
+  theCase: LoadedCase,
+  added?: SearchTerms,
+): Promise<RiskStanding> {
+  const { id: caseId, officeId, key } = theCase;
+  const terms = added ?? (await lastTerms(tx, theCase));
+  const indexed = await indexCase(ctx, tx, theCase, await loadFacts(tx, theCase));
+  const { subject: own, pageHashes, fingerprint } = indexed;
+  const extra = subjectOfSearch(terms);
+  const outsiders = extra.people.filter(
+    ({ idNumber }) => !own.people.some(party => party.idNumber === idNumber),
+  );
+  const subject = {
+    ...own,
+    people: [...own.people, ...outsiders],
+    assets: [...own.assets, ...extra.assets],
+    titleOwners: [...own.titleOwners, ...(await ownersOnPhotos(tx, theCase))],
+  };
+  const query = {
+    officeId,
+    caseId,
+    subject,
+    partyIds: terms.partyIds,
+    keywords: terms.keywords,
+    pageHashes,
+    userIds: theCase.parties.flatMap(party => party.userId ?? []),
+  };
+  const checkedAt = ctx.clock.now();
+  const evidence = await storedRecords(ctx, tx).find(query);
+  const findings = assessRisk(query, evidence, checkedAt, theCase.correctsCaseId);
+  await storeWarnings(ctx, tx, theCase, findings);
+
+  const searched: Searched = {
+    people: own.people.map(({ idNumber, fullName }) => ({ idNumber, fullName })),
+    assets: own.assets.map(asset => asset.label),
+    pageCount: pageHashes.length,
+    terms,
+  };
+  const check = {
+    fingerprint,
+    checkedAt,
+    searched: key.encrypt(riskChecks.searched, caseId, searched),
+  };
+  await tx
+    .insert(riskChecks)
+    .values({ caseId, ...check })
+    .onConflictDoUpdate({ target: riskChecks.caseId, set: check });
+  return standingOf(findings.length > 0 ? await loadWarnings(tx, theCase) : [], true);
+}
+
+/** In a transaction of its own, so that a new warning is kept when the step that it stops is not. */
+export function recheckRisk(ctx: Context, caseId: string): Promise<RiskStanding> {
+  return ctx.db.transaction(async tx => {
+    const theCase = await lockCase(ctx, tx, caseId);
+    // A deed's warnings are evidence of what was known when it was sealed.
+    return isSealed(theCase.status) ? riskStanding(tx, theCase) : checkRisk(ctx, tx, theCase);
+  });
+}
+
+async function lastTerms(tx: Tx, { id, key }: LoadedCase): Promise<SearchTerms> {
+  const check = await loadCheck(tx, id);
+  if (!check) return { partyIds: [], assetIds: [], keywords: [] };
+  return key.decrypt(riskChecks.searched, id, check.searched).terms;
+}
+
+/** What a title was confidently read to say counts, even if someone has typed over the field. */
+async function ownersOnPhotos(tx: Tx, theCase: LoadedCase): Promise<TitleOwner[]> {
+  const readings = await loadReadings(tx, theCase);
+  return readings
+    .flatMap(({ fields }) =>
+      titleOwnersOf(fields.map(field => ({ ...field, confirmed: field.confidence >= CONFIDENT }))),
+    )
+    .filter(owner => owner.fullName?.sure || owner.idNumber?.sure);
+}

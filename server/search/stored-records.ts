@@ -1,0 +1,124 @@
+import {
+  MAX_HITS,
+  type CaseRecord,
+  type Hit,
+  type RiskQuery,
+  type RiskRecords,
+} from '@notary/core/risk/evidence';
+import { idTerm, textQuery } from '@notary/core/risk/terms';
+import { vietnamDay } from '@notary/core/time';
+import {
+  and,
+  arrayContains,
+  arrayOverlaps,
+  eq,
+  inArray,
+  isNotNull,
+  ne,
+  notInArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { cases } from '../cases/tables';
+import { offices } from '../offices/tables';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database/database';
+import { dataKeys } from '../platform/tables';
+import { findEntries } from './find-blocks';
+import { caseIndex, caseMarks } from './tables';
+import { assetTokens, officeTokens, pageTokens } from './tokens';
+
+/** One look-up in an index. `ids` selects the cases that it finds. */
+interface Probe {
+  finds: 'asset' | 'page' | 'person' | 'keyword';
+  term: string;
+  ids: SQL;
+}
+
+/** The risk search over the encrypted database, in two statements whatever is asked. */
+export function storedRecords(ctx: Context, db: Db): RiskRecords {
+  return {
+    async find(query) {
+      const hits = await runProbes(ctx, db, probesFor(ctx, query));
+      const of = (finds: Probe['finds']): Hit[] => hits.filter(hit => hit.finds === finds);
+      return {
+        onAssets: of('asset').map(hit => hit.record),
+        withPage: of('page').map(hit => hit.record),
+        withPerson: of('person'),
+        withKeyword: of('keyword'),
+        entries: await findEntries(ctx, db, query.officeId, query.subject, query.keywords),
+      };
+    },
+  };
+}
+
+function probesFor(ctx: Context, query: RiskQuery): Probe[] {
+  const { officeId, caseId, subject, pageHashes, userIds, partyIds, keywords } = query;
+  const other = and(isNotNull(cases.submittedAt), caseId ? ne(cases.id, caseId) : undefined);
+  const select = (where: SQL): SQL =>
+    sql`select ${cases.id} from ${cases} where ${other} and ${where}`;
+  const newest = (where: SQL): SQL =>
+    sql`${select(where)} order by ${cases.createdAt} desc, ${cases.id} desc limit ${MAX_HITS}`;
+  const marked = (tokens: string[]): SQL =>
+    sql`${cases.id} in (select ${caseMarks.caseId} from ${caseMarks} where ${inArray(caseMarks.token, tokens)})`;
+  const holding = (operator: typeof arrayContains, terms: string[]): SQL =>
+    sql`${eq(cases.officeId, officeId)} and ${cases.id} in (select ${caseIndex.caseId} from ${caseIndex} where ${operator(caseIndex.terms, officeTokens(ctx, officeId, terms))})`;
+
+  const strangers = notInArray(cases.createdBy, userIds);
+  return [
+    { finds: 'asset', term: '', ids: select(marked(assetTokens(ctx, subject.assets))) },
+    {
+      finds: 'page',
+      term: '',
+      ids: newest(sql`${marked(pageTokens(ctx, pageHashes))} and ${strangers}`),
+    },
+    ...partyIds.map((term): Probe => {
+      return { finds: 'person', term, ids: newest(holding(arrayContains, [idTerm(term)])) };
+    }),
+    // Apart, so that cases which merely have the same words never crowd out the whole name.
+    ...keywords.flatMap(term => {
+      const { exact, words } = textQuery(term);
+      const byWords = words.length > 0 ? [holding(arrayContains, words)] : [];
+      return [holding(arrayOverlaps, exact), ...byWords].map((where): Probe => {
+        return { finds: 'keyword', term, ids: newest(where) };
+      });
+    }),
+  ];
+}
+
+async function runProbes(ctx: Context, db: Db, probes: Probe[]): Promise<(Probe & Hit)[]> {
+  const numbered = probes.map(
+    ({ ids }, index) => sql`select ${index}::int as probe, id from (${ids}) as found`,
+  );
+  const rows = await db
+    .select({
+      probe: sql<number>`hits.probe`,
+      row: {
+        id: cases.id,
+        officeId: cases.officeId,
+        status: cases.status,
+        correctsCaseId: cases.correctsCaseId,
+        notarizedAt: cases.notarizedAt,
+      },
+      submittedAt: cases.submittedAt,
+      registryNumber: cases.registryNumber,
+      officeName: offices.name,
+      subject: caseIndex.subject,
+      wrapped: dataKeys,
+    })
+    .from(cases)
+    .innerJoin(sql`(${sql.join(numbered, sql` union all `)}) as hits`, sql`hits.id = ${cases.id}`)
+    .innerJoin(caseIndex, eq(caseIndex.caseId, cases.id))
+    .innerJoin(offices, eq(offices.id, cases.officeId))
+    .innerJoin(dataKeys, eq(dataKeys.ownerId, cases.id));
+
+  return rows.flatMap(({ row, submittedAt, registryNumber, officeName, wrapped, ...found }) => {
+    const probe = probes[found.probe];
+    if (!probe || !submittedAt) return [];
+    const subject = ctx.keys.unwrap(wrapped).decrypt(caseIndex.subject, row.id, found.subject);
+    const on = vietnamDay(row.notarizedAt ?? submittedAt);
+    const shown = { officeName, on, transaction: subject.transaction, registryNumber };
+    const record: CaseRecord = { ...row, shown, subject };
+    return { ...probe, record };
+  });
+}
