@@ -50,7 +50,7 @@ export async function loadCase(ctx: Context, db: Db, id: string): Promise<Loaded
     .orderBy(parties.position);
   return {
     ...columns,
-    ...key.decrypt(cases.notes, id, notes),
+    ...key.decrypt(cases.notes, row.id, notes),
     key,
     office,
     parties: partyRows.map(({ details, ...party }) => ({
@@ -89,6 +89,12 @@ export async function lockCaseFor(
   action: CaseAction,
 ): Promise<AccessedCase> {
   return permit(await admit(tx, actor, await lockCase(ctx, tx, id)), action);
+}
+
+/** For an action that only a party or an invitee may take. */
+export function ownPartyOf({ ownParty }: AccessedCase): LoadedParty {
+  if (!ownParty) throw new Problem('role_forbidden');
+  return ownParty;
 }
 
 /** Refuses an edit that was made against an older revision. */

@@ -19,6 +19,11 @@ export async function reviseCase(tx: Tx, caseId: string, changes: CaseChanges = 
     .where(eq(cases.id, caseId));
 }
 
+export function withReturnNote(theCase: LoadedCase, returnNote: string | null): CaseChanges {
+  const { id, key, creatorName } = theCase;
+  return { notes: key.encrypt(cases.notes, id, { creatorName, returnNote }) };
+}
+
 /** The only way that a status changes. It records the step and tells those concerned. */
 export async function moveCase(
   ctx: Context,

@@ -2,6 +2,9 @@ import { and, eq } from 'drizzle-orm';
 import { documents } from '../drafting/tables';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { indexCase } from '../search/index-case';
+import { loadCase } from './load-case';
+import { loadFacts } from './load-facts';
 import { reviseCase } from './move-case';
 
 /** Follows any change to a locked case's parties, pages or fields: the draft no longer holds. */
@@ -11,4 +14,7 @@ export async function noteContentChange(ctx: Context, tx: Tx, caseId: string): P
     .update(documents)
     .set({ state: 'void' })
     .where(and(eq(documents.caseId, caseId), eq(documents.state, 'draft')));
+  const theCase = await loadCase(ctx, tx, caseId);
+  // A draft is its creator's alone, so no search may find it.
+  if (theCase.submittedAt !== null) await indexCase(ctx, tx, theCase, await loadFacts(tx, theCase));
 }

@@ -1,4 +1,5 @@
 import type { EventKind } from '@notary/core/cases/events';
+import { OPEN_STATUSES } from '@notary/core/cases/status';
 import type { Region } from '@notary/core/contract/case-view';
 import type { Identity } from '@notary/core/contract/user';
 import type {
@@ -9,6 +10,7 @@ import type {
   Transaction,
   Verification,
 } from '@notary/core/model';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   date,
   index,
@@ -20,7 +22,9 @@ import {
   text,
   unique,
   uuid,
+  type PgColumn,
 } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
 import { offices } from '../offices/tables';
 import { encrypted, instant } from '../platform/database/columns';
 
@@ -30,6 +34,11 @@ import { encrypted, instant } from '../platform/database/columns';
 export interface CaseNotes {
   creatorName: string;
   returnNote: string | null;
+}
+
+/** Written with literals, so that the planner can match a query to the partial index. */
+export function isOpen(status: PgColumn): SQL {
+  return sql`${status} in (${sql.raw(OPEN_STATUSES.map(name => `'${name}'`).join(', '))})`;
 }
 
 export const cases = pgTable(
@@ -59,8 +68,14 @@ export const cases = pgTable(
   table => [
     unique().on(table.registryNumber),
     index().on(table.officeId, table.createdAt, table.id),
-    index().on(table.officeId, table.status, table.createdAt, table.id),
+    index().on(table.officeId, table.submittedAt, table.id),
+    index().on(table.officeId, table.status, table.submittedAt, table.id),
+    index().on(table.officeId, table.type, table.submittedAt, table.id),
+    index('cases_open_index')
+      .on(table.officeId, table.submittedAt, table.id)
+      .where(isOpen(table.status)),
     index().on(table.officeId, table.notarizedAt, table.id),
+    index().on(table.officeId, table.type, table.notarizedAt, table.id),
     index().on(table.correctsCaseId),
   ],
 );
@@ -72,6 +87,8 @@ export interface PartyDetails {
   phone: string;
   /** The case's own copy, taken when the person joins. */
   identity: Identity | null;
+  /** The notary who verified the person at the counter. */
+  verifiedByName?: string | null;
 }
 
 export const parties = pgTable(
@@ -90,6 +107,11 @@ export const parties = pgTable(
     invitation: text().$type<Invitation>().notNull(),
     verification: text().$type<Verification>().notNull(),
     verifiedAt: instant(),
+    /** When the invitation went out. Those of a draft wait for its submission. */
+    invitedAt: instant(),
+    /** The case's own copies of the photos behind the verification. */
+    cardRef: uuid(),
+    selfieRef: uuid(),
   },
   table => [
     unique('parties_once_per_case').on(table.caseId, table.idToken),
@@ -97,6 +119,15 @@ export const parties = pgTable(
     index().on(table.userId),
   ],
 );
+
+/** How many invitations each person sent on the last day that they sent any. */
+export const invitationCounts = pgTable('invitation_counts', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  day: date().notNull(),
+  count: integer().notNull(),
+});
 
 export const pages = pgTable(
   'pages',
@@ -127,7 +158,7 @@ export const extractedFields = pgTable(
     pageId: uuid().references(() => pages.id, { onDelete: 'set null' }),
     region: jsonb().$type<Region>(),
   },
-  table => [unique().on(table.caseId, table.key)],
+  table => [unique().on(table.caseId, table.key), index().on(table.pageId)],
 );
 
 export interface EventDetails {

@@ -12,6 +12,7 @@ export const EventKind = z.enum([
   'party_accepted',
   'party_declined',
   'party_verified',
+  'particulars_set',
   'pages_changed',
   'recognized',
   'fields_edited',

@@ -1,4 +1,4 @@
-import type { Capacity, CaseType, Transaction } from '../model';
+import { Transaction, type Capacity, type CaseType, type OfficeType } from '../model';
 import type { Wording } from '../wording';
 
 export interface TransactionKind {
@@ -50,6 +50,27 @@ export const TRANSACTIONS: Record<Transaction, TransactionKind> = {
 
 export function isCertification(type: CaseType): boolean {
   return type === 'copy_certification' || type === 'signature_certification';
+}
+
+/** A commune certifies, but cannot notarize (Decree 23/2015, article 5). */
+export function takesType(office: OfficeType, type: CaseType): boolean {
+  return office === 'notary_office' || isCertification(type);
+}
+
+export function transactionsOf(type: CaseType): Transaction[] {
+  return Transaction.options.filter(transaction => TRANSACTIONS[transaction].type === type);
+}
+
+/** The transaction of a type that has only one. For a contract, the clerk chooses. */
+export function impliedTransaction(type: CaseType): Transaction | null {
+  const [first, ...others] = transactionsOf(type);
+  return first && others.length === 0 ? first : null;
+}
+
+/** The capacities that a party may have. Witnesses and interpreters fit any case (Law, article 49). */
+export function capacitiesFor(type: CaseType, transaction: Transaction | null): Capacity[] {
+  const kinds = transaction ? [transaction] : transactionsOf(type);
+  return [...new Set(kinds.flatMap(kind => TRANSACTIONS[kind].sides)), 'witness', 'interpreter'];
 }
 
 export const CASE_TYPE_NAMES: Record<CaseType, Wording> = {

@@ -42,10 +42,15 @@ export const CaseSummary = z.object({
   registryNumber: z.string().nullable(),
   dueOn: Day.nullable(),
   overdue: z.boolean(),
+  /** The caller is invited and has not answered, and so sees only inviter, office and type. */
+  invited: z.boolean(),
   createdAt: Instant,
   notarizedAt: Instant.nullable(),
 });
 export type CaseSummary = z.infer<typeof CaseSummary>;
+
+export const PartyPhoto = z.enum(['card', 'selfie']);
+export type PartyPhoto = z.infer<typeof PartyPhoto>;
 
 export const Party = z.object({
   id: Id,
@@ -58,6 +63,10 @@ export const Party = z.object({
   invitation: Invitation,
   verification: Verification,
   verifiedAt: Instant.nullable(),
+  /** The notary who compared face and card at the counter, in place of a selfie. */
+  verifiedByName: z.string().nullable(),
+  /** The photos of this party that the caller may fetch. */
+  photos: z.array(PartyPhoto),
 });
 export type Party = z.infer<typeof Party>;
 
@@ -136,6 +145,8 @@ export const CaseView = CaseSummary.extend({
   revision: z.int(),
   viewer: z.enum(['party', 'invitee', 'staff']),
   nextActor: z.enum(['creator', 'parties', 'clerk', 'notary', 'authority']).nullable(),
+  /** The caller's last population check is too old to count for this case. */
+  selfieNeeded: z.boolean(),
   clerkName: z.string().nullable(),
   notaryName: z.string().nullable(),
   returnNote: z.string().nullable(),
