@@ -1,5 +1,6 @@
 import type { Clock } from '@notary/core/time';
 import type { Logger } from 'pino';
+import type { TimestampService } from '../pades/timestamp-service';
 import type { AuthorityGateway } from '../providers/authority';
 import type { PopulationDatabase } from '../providers/population';
 import type { SmsGateway } from '../providers/sms';
@@ -14,6 +15,8 @@ export interface Context {
   mode: 'demo' | 'serve';
   /** The address at which the public reaches this server, without a final slash. */
   publicUrl: string;
+  /** A template in this folder replaces the built-in one of the same name. */
+  templatesDir?: string;
   clock: Clock;
   log: Logger;
   /** Never use this inside a transaction: pass the transaction down. */
@@ -25,6 +28,8 @@ export interface Context {
   population: PopulationDatabase;
   authority: AuthorityGateway;
   recognizer: Recognizer;
+  /** The operator's RFC 3161 service. Without one, the built-in service stamps. */
+  timestamps?: TimestampService;
   /**
    * The one transaction that carries a request's effect. What `work` returns must be the route's
    * reply: it is stored with the effect, and a retry with the same Idempotency-Key gets it again.

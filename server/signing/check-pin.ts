@@ -1,0 +1,73 @@
+import { Problem } from '@notary/core/problem';
+import { MAX_PIN_TRIES, PIN_LOCK } from '@notary/core/signing/pin';
+import { SECOND, later } from '@notary/core/time';
+import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Context } from '../platform/context';
+import { signers } from './tables';
+import { waitTurn } from './wait-turn';
+
+/** How long a server that died while checking holds up the person's next try. */
+const TURN_LASTS = 10 * SECOND;
+
+interface Charge {
+  pinTries: number;
+  lockedUntil: Date | null;
+  turnEnd: Date;
+}
+
+/**
+ * Runs `check`, which gives null for a wrong PIN. The try is charged first, so neither a crash nor
+ * a flood of requests gets a free guess. A person's tries take turns, so a right PIN sent twice
+ * clears its own charge before the next is made.
+ */
+export async function checkPin<Opened>(
+  ctx: Context,
+  userId: string,
+  check: () => Promise<Opened | null>,
+): Promise<Opened> {
+  const { pinTries, lockedUntil, turnEnd } = await waitTurn(() => charge(ctx, userId));
+  let opened: Opened | null = null;
+  try {
+    opened = await check();
+  } finally {
+    await ctx.db
+      .update(signers)
+      .set({ checkingUntil: null, ...(opened !== null && { pinTries: 0, lockedUntil: null }) })
+      .where(and(eq(signers.userId, userId), eq(signers.checkingUntil, turnEnd)));
+  }
+  if (opened !== null) return opened;
+  if (lockedUntil) throw locked(lockedUntil);
+  throw new Problem('pin_wrong', { values: { triesLeft: MAX_PIN_TRIES - pinTries } });
+}
+
+/** Undefined while another of the person's tries is being checked. */
+async function charge(ctx: Context, userId: string): Promise<Charge | undefined> {
+  const now = ctx.clock.now();
+  const turnEnd = later(now, TURN_LASTS);
+  const over = (column: PgColumn): SQL | undefined => or(isNull(column), lte(column, now));
+  const tries = sql`case when ${signers.lockedUntil} is null then ${signers.pinTries} + 1 else 1 end`;
+  const lockEnd = later(now, PIN_LOCK).toISOString();
+  const own = eq(signers.userId, userId);
+  const [charged] = await ctx.db
+    .update(signers)
+    .set({
+      pinTries: tries,
+      lockedUntil: sql`case when ${tries} >= ${MAX_PIN_TRIES} then ${lockEnd}::timestamptz end`,
+      checkingUntil: turnEnd,
+    })
+    .where(and(own, over(signers.lockedUntil), over(signers.checkingUntil)))
+    .returning({ pinTries: signers.pinTries, lockedUntil: signers.lockedUntil });
+  if (charged) return { ...charged, turnEnd };
+
+  const [signer] = await ctx.db.select().from(signers).where(own);
+  if (!signer) throw new Problem('pin_not_set');
+  const { lockedUntil, checkingUntil } = signer;
+  const checking = checkingUntil !== null && checkingUntil > now;
+  if (!checking && lockedUntil && lockedUntil > now) throw locked(lockedUntil);
+  return undefined;
+}
+
+function locked(until: Date): Problem {
+  return new Problem('pin_locked', { retryAt: until.toISOString() });
+}

@@ -1,0 +1,30 @@
+import type { Signer, SigningKey } from '../pades/signing-key';
+import type { Context } from '../platform/context';
+import { keyHolder } from './key-holder';
+import type { StoredCredential } from './tables';
+
+export function toCredential(keyHandle: string, { certificate, chain }: Signer): StoredCredential {
+  return {
+    keyHandle,
+    certificate: certificate.toString('base64'),
+    chain: chain.map(issuer => issuer.toString('base64')),
+  };
+}
+
+export function toSigner(key: SigningKey, { certificate, chain }: StoredCredential): Signer {
+  return {
+    key,
+    certificate: Buffer.from(certificate, 'base64'),
+    chain: chain.map(issuer => Buffer.from(issuer, 'base64')),
+  };
+}
+
+/** For the keys that have no PIN: an authority's, its timestamp service's and an office's. */
+export async function openCredential(ctx: Context, credential: StoredCredential): Promise<Signer> {
+  return toSigner(await keyHolder(ctx).open(credential.keyHandle), credential);
+}
+
+/** The signer's own certificate, then its issuers'. */
+export function pathOf({ certificate, chain }: Signer): Buffer[] {
+  return [certificate, ...chain];
+}

@@ -1,0 +1,21 @@
+import { Problem } from '@notary/core/problem';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database/database';
+import { sha256 } from '../platform/sha256';
+import { loadRound, type Round } from './load-round';
+
+/** The PDF with its signatures so far. Checks no access, and throws `integrity_failed`. */
+export async function readDocument(ctx: Context, db: Db, documentId: string): Promise<Buffer> {
+  return readRound(ctx, db, await loadRound(db, documentId));
+}
+
+/** Joins the frozen content and what each signature added to it, in the order of signing. */
+export async function readRound(ctx: Context, db: Db, round: Round): Promise<Buffer> {
+  const additions = round.signatures
+    .flatMap(({ fileRef, revision }) => (fileRef && revision ? { fileRef, revision } : []))
+    .sort((a, b) => a.revision - b.revision);
+  const pieces = [round.document, ...additions].map(({ fileRef }) => ctx.files.read(db, fileRef));
+  const pdf = Buffer.concat(await Promise.all(pieces));
+  if (sha256(pdf) !== round.document.sha256) throw new Problem('integrity_failed');
+  return pdf;
+}
