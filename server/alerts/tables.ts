@@ -1,8 +1,8 @@
+import type { AlertKind } from '@notary/core/contract/alerts';
 import type { CaseStatus } from '@notary/core/model';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
-
-export type AlertKind = 'invited' | 'status_changed' | 'turn_to_sign';
 
 /** The inbox. An alert names a case and holds none of its content. */
 export const alerts = pgTable(
@@ -16,5 +16,11 @@ export const alerts = pgTable(
     createdAt: instant().notNull(),
     readAt: instant(),
   },
-  table => [index().on(table.userId, table.createdAt, table.id)],
+  table => [
+    index().on(table.userId, table.createdAt, table.id),
+    index('alerts_unread')
+      .on(table.userId)
+      .where(sql`read_at is null`),
+    index().on(table.caseId),
+  ],
 );

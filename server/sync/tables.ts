@@ -14,8 +14,10 @@ export const syncJobs = pgTable(
     officeId: uuid().notNull(),
     status: text().$type<SyncStatus>().notNull(),
     attempts: integer().notNull().default(0),
+    /** Failures since the job was queued or last retried by hand. They pick the next pause. */
+    failures: integer().notNull().default(0),
     lastError: text(),
-    /** When the job is next sent without being asked. Null when it has ended or waits for the manager. */
+    /** When the sweep next queues the job. Null when it has ended or waits for the manager. */
     dueAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),

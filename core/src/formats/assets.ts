@@ -29,15 +29,15 @@ export function assetsOf(fields: readonly { key: string; value: string }[]): Ass
 }
 
 const CAPTION =
-  /^(?:(?:giay chung nhan|gcn|qsdd|so phat hanh|so do|so hong|seri|serial|bien kiem soat|bien so|bks|plate|so khung|chassis|vin|so|xe)\b[\s:.]*)+/;
+  /^(?:(?:giay chung nhan|gcn|qsdd|so phat hanh|so do|so hong|seri|serial|bien kiem soat|bien so|bks|plate|so khung|chassis|vin|(?:so|xe)(?!\W*[\d ]{6,9}$))\b[\s:.]*)+/;
 const PARCEL = /\b(?:thua(?: dat)?|parcel)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
-const SHEET = /\b(?:to(?: ban do)?|tbd|(?:map )?sheet)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
-const NAMED_SHEET = /\b(?:to ban do|tbd)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
+const SHEET = /\b(?:to(?: ban do)?|tbd|(?:map )?sheet)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/g;
 
 /** One identifier as typed into a search box, or null if it names no asset. */
 export function parseAsset(typed: string): Asset | null {
   const text = foldAccents(typed.normalize('NFKC'));
-  const asset = PARCEL.test(text) ? typedParcel(text) : typedCode(text.replace(CAPTION, ''));
+  const parcel = PARCEL.exec(text);
+  const asset = parcel ? typedParcel(text, parcel) : typedCode(text.replace(CAPTION, ''));
   return asset && asset.keys.length > 0 ? { ...asset, label: typed } : null;
 }
 
@@ -110,14 +110,18 @@ function plateKindOf(plate = ''): PlateKind | null {
   return /^\d\d\W*[a-z](?:\W+\d{3}\W*\d\d|\d{3}\W+\d\d)$/.test(text) ? 'car' : null;
 }
 
-function typedParcel(text: string): Asset {
-  // Without accents, the map sheet `tờ 3` reads like the neighbourhood `tổ 3`.
-  const sheet = NAMED_SHEET.test(text) ? NAMED_SHEET : SHEET;
-  return land({
-    parcel: PARCEL.exec(text)?.[1],
-    sheet: sheet.exec(text)?.[1],
-    address: text.replace(PARCEL, ',').replace(sheet, ','),
-  });
+function typedParcel(text: string, parcel: RegExpExecArray): Asset | null {
+  // Without accents, the map sheet `tờ 3` reads like the neighbourhood `tổ 3`. The sheet stands
+  // beside the parcel, and most often after it.
+  const distance = ({ index, 0: mention }: RegExpExecArray): number =>
+    index > parcel.index
+      ? index - parcel.index - parcel[0].length
+      : parcel.index - index - mention.length + 0.5;
+  const mentions = [...text.matchAll(SHEET)].sort((one, other) => distance(one) - distance(other));
+  const sheet = mentions.find(([mention]) => /ban do|tbd/.test(mention)) ?? mentions[0];
+  if (!sheet) return null;
+  const address = text.replace(parcel[0], ',').replace(sheet[0], ',');
+  return land({ parcel: parcel[1], sheet: sheet[1], address });
 }
 
 function typedCode(text: string): Asset | null {
