@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { authenticate } from './accounts/authenticate';
 import { CAPABILITIES } from './capabilities';
 import type { Capability } from './platform/capability';
+import { claimDatabase } from './platform/claim-database';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database/database';
 import type { BlobStore } from './platform/files/blob-store';
@@ -37,6 +38,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const handlers = capabilities.flatMap(capability => capability.jobs ?? []);
   const sweeps = capabilities.flatMap(capability => capability.sweeps ?? []);
 
+  await claimDatabase(db, services.mode);
   const keys = await Keyring.load(db, masterKeys);
   const jobs = await Jobs.open(database, keys, services.log, handlers);
   const files = new Files(blobs, keys, jobs);

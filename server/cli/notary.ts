@@ -2,8 +2,12 @@
 import { isProblem } from '@notary/core/problem';
 import { program } from 'commander';
 import { OperatorError } from '../platform/operator-error';
+import { demoCommand } from './demo';
+import { sampleCommand } from './sample';
 
 program.name('notary').description('The server of the Digital Notarization Platform');
+program.addCommand(demoCommand);
+program.addCommand(sampleCommand);
 
 try {
   await program.parseAsync();

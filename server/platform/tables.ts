@@ -1,5 +1,11 @@
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, encrypted, instant } from './database/columns';
+
+/** One row, which says whether this database holds specimens or real records. */
+export const installation = pgTable('installation', {
+  single: boolean().primaryKey().default(true),
+  mode: text().$type<'demo' | 'serve'>().notNull(),
+});
 
 /** One key for each person, case and office, under its owner's id, wrapped by a master key. */
 export const dataKeys = pgTable('data_keys', {

@@ -1,3 +1,29 @@
+import * as api from '@notary/core/contract/recognition';
+import { accessCase } from '../cases/load-case';
 import type { Capability } from '../platform/capability';
+import { route } from '../platform/http/route';
+import { handleJob } from '../platform/jobs/job';
+import { cutStrip } from './cut-strip';
+import { editFields } from './edit-fields';
+import { loadProgress } from './load-readings';
+import { readPageJob } from './queue-page-reading';
+import { readPage } from './read-page';
+import { recognizeCase } from './recognize-case';
 
-export const recognitionCapability: Capability = { routes: [] };
+const PAGES_AT_ONCE = 2;
+
+export const recognitionCapability: Capability = {
+  routes: [
+    route(api.recognizePages, (ctx, { actor, body }) => recognizeCase(ctx, actor, body.pageRefs)),
+    route(api.getRecognition, async (ctx, { actor, params }) =>
+      loadProgress(ctx.db, await accessCase(ctx, ctx.db, actor, params.id)),
+    ),
+    route(api.getFieldStrip, (ctx, { actor, params }) =>
+      cutStrip(ctx, actor, params.id, params.partId),
+    ),
+    route(api.editFields, (ctx, { actor, params, body }) =>
+      editFields(ctx, actor, params.id, body.fields),
+    ),
+  ],
+  jobs: [handleJob(readPageJob, (ctx, { fileRef }) => readPage(ctx, fileRef), PAGES_AT_ONCE)],
+};

@@ -2,16 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
-import { inject } from 'vitest';
 import { openPglite } from '../platform/database/pglite';
 import { openPostgres } from '../platform/database/postgres';
 import { packagePath } from '../platform/package-path';
 import { sha256 } from '../platform/sha256';
 import { createDatabase } from './postgres';
 
-/** An empty database: on PostgreSQL in the system tests, and else on PGlite, in memory. */
-export async function openTestDatabase(log) {
-  const postgresUrl = inject('postgresUrl');
+/** An empty database: on the PostgreSQL server given, or else on PGlite, in memory. */
+export async function openTestDatabase(log, postgresUrl?: string) {
   if (!postgresUrl) return openPglite({ loadDataDir: await emptyCluster() });
   const url = await createDatabase(postgresUrl);
   return { ...(await openPostgres(url, log)), url };

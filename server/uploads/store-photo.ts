@@ -1,7 +1,7 @@
 import { MAX_PAGES, type PhotoPurpose } from '@notary/core/photos';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { cleanPhoto } from './clean-photo';
 import { uploads } from './tables';
@@ -15,7 +15,12 @@ export async function storePhoto(
   purpose: PhotoPurpose,
   untrusted: Buffer,
 ): Promise<{ fileRef: string; sha256: string }> {
-  const unused = await ctx.db.$count(uploads, eq(uploads.userId, actor.id));
+  // Whoever is on an unknown device may be a stranger, and needs to send nothing but a selfie.
+  if (!actor.deviceKnown && purpose !== 'selfie') throw new Problem('device_unknown');
+  const unused = await ctx.db.$count(
+    uploads,
+    and(eq(uploads.userId, actor.id), eq(uploads.purpose, purpose)),
+  );
   if (unused >= MAX_UNUSED) throw new Problem('too_many_uploads');
   const file = await ctx.files.stage(await cleanPhoto(untrusted, purpose));
   return ctx.commit(async tx => {

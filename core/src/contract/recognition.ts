@@ -50,3 +50,12 @@ export const editFields = endpoint({
   body: z.object({ fields: z.array(FieldEdit).min(1).max(100) }),
   reply: Done,
 });
+
+export const getFieldStrip = endpoint({
+  method: 'GET',
+  path: '/cases/:id/fields/:partId/strip',
+  summary: 'Download the part of the page that a field was read from',
+  access: 'staff',
+  params: ById.extend({ partId: Id }),
+  reply: { file: 'image/jpeg' },
+});

@@ -3,7 +3,7 @@ import type { ErrorCode } from '../errors/codes';
 import { parseIdNumber, parsePhone } from '../formats/person';
 import { cleanLine, cleanText } from '../formats/text';
 
-export const Id = z.uuid();
+export const Id = z.uuid().toLowerCase();
 export const ById = z.object({ id: Id });
 export const Instant = z.iso.datetime();
 export const Day = z.iso.date();
@@ -11,6 +11,7 @@ export const Sha256 = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** The reply of a command that has nothing to tell. Clients read the resource again. */
 export const Done = z.object({});
+export type Done = z.infer<typeof Done>;
 
 /** Text as people type it, read by `parse` into its stored form or refused with `code`. */
 export function typed<T>(parse: (text: string) => T | null, code: ErrorCode): z.ZodType<T, string> {

@@ -30,7 +30,7 @@ export function mountRoute(
   const countCall = app.createRateLimit({
     max: endpoint.perMinute ?? DEFAULT_PER_MINUTE,
     timeWindow: MINUTE,
-    keyGenerator: ({ actor, ip }) => `${endpoint.method} ${endpoint.path} ${actor?.id ?? ip}`,
+    keyGenerator: request => `${endpoint.method} ${endpoint.path} ${callerOf(request)}`,
   });
 
   app.route({
@@ -54,6 +54,12 @@ export function mountRoute(
       return 'file' in endpoint.reply ? sendFile(reply, result as FileReply) : result;
     },
   });
+}
+
+/** A stranger on an unknown device must not use up the calls of the account's owner. */
+function callerOf({ actor, ip }: FastifyRequest): string {
+  if (!actor) return ip;
+  return actor.deviceKnown ? actor.id : actor.deviceId;
 }
 
 async function handle(ctx: Context, route: Route, request: FastifyRequest): Promise<unknown> {

@@ -17,17 +17,21 @@ export class Background {
     private readonly sweeps: Sweep[],
   ) {}
 
-  start(): void {
+  /** Jobs and sweeps whose names match `held` are left to wait. */
+  start(held?: RegExp): void {
+    const runs = ({ name }: { name: string }): boolean => !held?.test(name);
     const { ctx } = this;
     setMaxListeners(0, this.#stopping.signal);
-    const workers = this.handlers.flatMap(handler =>
-      Array.from({ length: handler.concurrency }, () =>
-        this.repeat(handler.name, IDLE_MS, () => ctx.jobs.runNext(ctx, handler)),
-      ),
-    );
-    const sweepers = this.sweeps.map(sweep =>
-      this.repeat(sweep.name, sweep.everyMs, () => sweep.run(ctx).then(() => false)),
-    );
+    const workers = this.handlers
+      .filter(runs)
+      .flatMap(handler =>
+        Array.from({ length: handler.concurrency }, () =>
+          this.repeat(handler.name, IDLE_MS, () => ctx.jobs.runNext(ctx, handler)),
+        ),
+      );
+    const sweepers = this.sweeps
+      .filter(runs)
+      .map(sweep => this.repeat(sweep.name, sweep.everyMs, () => sweep.run(ctx).then(() => false)));
     this.#loops = [...workers, ...sweepers];
   }
 

@@ -1,0 +1,110 @@
+import type { Region } from '../contract/case-view';
+import type { Identity } from '../contract/user';
+import { foldAccents, nameKey } from '../formats/text';
+
+export interface PageField {
+  key: string;
+  value: string;
+  confidence: number;
+  region: Region | null;
+}
+
+export interface ReadPage {
+  pageId: string;
+  kind: string;
+  fields: PageField[];
+}
+
+export type MergedField = PageField & { pageId: string };
+
+/** One person, card or asset as the pages describe it. The empty group holds keys without one. */
+interface Subject {
+  group: string;
+  seenOn: Set<ReadPage>;
+  fields: Map<string, MergedField>;
+}
+
+/** Any one of these being equal shows that two pages speak of the same subject. */
+const IDENTIFYING = ['idNumber', 'fullName', 'serial', 'parcel', 'plate', 'chassis', 'engine'];
+const DISPUTED = 0.5;
+const VOUCHED = 0.99;
+
+/**
+ * Joins what the pages of a case say into one set of fields. Pages that disagree leave a field in
+ * doubt, and a verified party settles the accents of their own name.
+ */
+export function mergePages(pages: ReadPage[], verified: Identity[]): MergedField[] {
+  const subjects: Subject[] = [];
+  for (const page of pages) {
+    for (const read of subjectsOn(page)) {
+      const known = findSame(subjects, read, page);
+      if (known) absorb(known, read, page);
+      else subjects.push(read);
+    }
+  }
+  for (const subject of subjects) compareWithParties(subject, verified);
+  return subjects.flatMap(subject => {
+    const place = subjects.filter(({ group }) => group === subject.group).indexOf(subject) + 1;
+    const prefix = subject.group && `${subject.group}${place > 1 ? place : ''}.`;
+    return [...subject.fields].map(([name, field]) => ({ ...field, key: prefix + name }));
+  });
+}
+
+function subjectsOn(page: ReadPage): Subject[] {
+  const byPrefix = new Map<string, Subject>();
+  const unprefixed = page.kind.startsWith('id_') ? 'card' : '';
+  for (const field of page.fields) {
+    const [name = '', prefix = unprefixed] = field.key.split('.').reverse();
+    const group = prefix.replace(/\d+$/, '');
+    const subject = byPrefix.get(prefix) ?? { group, seenOn: new Set([page]), fields: new Map() };
+    subject.fields.set(name, { ...field, pageId: page.pageId });
+    byPrefix.set(prefix, subject);
+  }
+  return [...byPrefix.values()];
+}
+
+function findSame(subjects: Subject[], read: Subject, page: ReadPage): Subject | undefined {
+  const candidates = subjects.filter(
+    ({ group, seenOn }) => group === read.group && !seenOn.has(page),
+  );
+  const agreements = (known: Subject): boolean[] =>
+    IDENTIFYING.flatMap(name => {
+      const [ours, theirs] = [known.fields.get(name), read.fields.get(name)];
+      return ours && theirs ? foldAccents(ours.value) === foldAccents(theirs.value) : [];
+    });
+  const isAsset = read.group === 'land' || read.group === 'vehicle';
+  return (
+    candidates.find(known => agreements(known).includes(true)) ??
+    // The back of a card, or a later page of a paper, names nothing and goes with the one before.
+    candidates.findLast(known => agreements(known).length === 0) ??
+    // A contract that contradicts the title is a disagreement to show, not a second asset.
+    candidates.find(known => isAsset && [...known.seenOn].every(({ kind }) => kind !== page.kind))
+  );
+}
+
+function absorb(known: Subject, read: Subject, page: ReadPage): void {
+  known.seenOn.add(page);
+  for (const [name, field] of read.fields) {
+    const earlier = known.fields.get(name) ?? field;
+    const surer = field.confidence > earlier.confidence ? field : earlier;
+    const disputed =
+      earlier.confidence === DISPUTED || nameKey(earlier.value) !== nameKey(field.value);
+    known.fields.set(name, disputed ? doubted(surer) : surer);
+  }
+}
+
+function compareWithParties({ fields }: Subject, verified: Identity[]): void {
+  const [id, name] = [fields.get('idNumber'), fields.get('fullName')];
+  const party = verified.find(({ idNumber }) => idNumber === id?.value);
+  if (!party || !id || !name) return;
+  if (foldAccents(name.value) !== foldAccents(party.fullName)) {
+    fields.set('fullName', doubted(name));
+    return;
+  }
+  fields.set('idNumber', { ...id, confidence: VOUCHED });
+  fields.set('fullName', { ...name, value: party.fullName, confidence: VOUCHED });
+}
+
+function doubted(field: MergedField): MergedField {
+  return { ...field, confidence: Math.min(field.confidence, DISPUTED) };
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${process.env.TEST_RUN ?? 'e2e'}`,
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  workers: '50%',
+  forbidOnly: true,
+  reporter: 'list',
+  use: { actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});
