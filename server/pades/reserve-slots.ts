@@ -1,3 +1,5 @@
+import { CHECK_URL_ENTRY } from '@notary/core/proofs/check-code';
+import type {} from 'pdfkit';
 import {
   DEED_MARK,
   SEAL_SLOT,
@@ -80,13 +82,15 @@ export class SlotReserver {
     this.#blanks.push(this.#reserve({ id, name, fontSize, align }, box));
   }
 
-  /** Call this just before `doc.end()`. */
-  finish(): SlotLayout {
+  /** Call this just before `doc.end()`, with the address that the deed's QR code holds. */
+  finish(checkUrl?: string): SlotLayout {
     const doc = this.#doc;
     this.signature(TIMESTAMP_SLOT, { x: 0, y: doc.page.height, width: 0, height: 0 });
     const validationData = this.#write({ Type: 'DSS' });
     Object.assign(doc._root.data, {
       [DEED_MARK]: true,
+      // pdfkit writes a plain string as a name, and a String object as text.
+      [CHECK_URL_ENTRY]: checkUrl && new String(checkUrl),
       Extensions: { ESIC: { BaseVersion: '1.7', ExtensionLevel: 2 } },
       DSS: validationData,
       AcroForm: this.#write({

@@ -31,3 +31,22 @@ export function parseCheckCode(text: string): string | null {
     .replace(/[IL]/g, '1');
   return CODE.test(code) ? code : null;
 }
+
+/** The catalog entry in which a deed repeats its QR code's address. */
+export const CHECK_URL_ENTRY = 'CheckUrl';
+
+const MARK = [...`/${CHECK_URL_ENTRY} (`].map(letter => letter.charCodeAt(0));
+const LONGEST_URL = 300;
+
+/** Finds a deed's code without parsing the PDF. The code is a claim: only the hash proves it. */
+export function checkCodeIn(pdf: Uint8Array): string | null {
+  for (let at = pdf.length - MARK.length; at >= 0; at--) {
+    if (pdf[at] !== MARK[0] || MARK.some((byte, offset) => pdf[at + offset] !== byte)) continue;
+    const [address = ''] = String.fromCharCode(...pdf.subarray(at, at + LONGEST_URL)).split(')');
+    return parseCheckCode(address);
+  }
+  return null;
+}
+
+/** Above the largest deed, which has 50 pages of about 400 KB. */
+export const MAX_CHECKED_FILE_BYTES = 100 * 2 ** 20;
