@@ -40,3 +40,11 @@ export function accessRefusal(access: Access, actor: Actor | null): ErrorCode | 
   const roles: Role[] = STAFF_ROLES[access];
   return actor.officeId !== null && roles.includes(actor.role) ? null : 'role_forbidden';
 }
+
+/** An account that has not passed eKYC holds nothing to lock, so any of its devices may use it. */
+export function isDeviceKnown(
+  account: { ekycStatus: EkycStatus },
+  device: { known: boolean },
+): boolean {
+  return device.known || account.ekycStatus !== 'verified';
+}

@@ -1,13 +1,31 @@
-import { eq } from 'drizzle-orm';
+import { isDeviceKnown } from '@notary/core/policy';
+import { and, eq } from 'drizzle-orm';
 import type { Authenticate } from '../platform/http/mount-route';
-import { devices, users } from './tables';
+import { devices, sessions, users } from './tables';
+import { readToken } from './tokens';
 
-export const authenticate: Authenticate = async ({ db }, accessToken) => {
+export const authenticate: Authenticate = async (ctx, accessToken) => {
+  const claims = await readToken(ctx, 'access', accessToken);
+  if (!claims) return null;
   const { id, role, officeId, ekycStatus } = users;
-  const [actor] = await db
-    .select({ id, role, officeId, ekycStatus, deviceId: devices.id, deviceKnown: devices.known })
-    .from(devices)
+  const [row] = await ctx.db
+    .select({
+      user: { id, role, officeId, ekycStatus },
+      device: { id: devices.id, known: devices.known },
+      session: { generation: sessions.generation, delivered: sessions.delivered },
+    })
+    .from(sessions)
+    .innerJoin(devices, eq(devices.id, sessions.deviceId))
     .innerJoin(users, eq(users.id, devices.userId))
-    .where(eq(devices.id, accessToken));
-  return actor ?? null;
+    .where(eq(sessions.id, claims.sessionId));
+  if (!row) return null;
+
+  const { user, device, session } = row;
+  if (!session.delivered && session.generation === claims.generation) {
+    await ctx.db
+      .update(sessions)
+      .set({ delivered: true })
+      .where(and(eq(sessions.id, claims.sessionId), eq(sessions.generation, claims.generation)));
+  }
+  return { ...user, deviceId: device.id, deviceKnown: isDeviceKnown(user, device) };
 };

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@notary/core/contract/accounts';
+import { isDeviceKnown } from '@notary/core/policy';
+import { later } from '@notary/core/time';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/database';
-import { readPerson } from './people';
-import { devices } from './tables';
+import { only, type Tx } from '../platform/database/database';
+import { describeUser } from './describe-user';
+import { readPerson, type Person } from './people';
+import { devices, sessions } from './tables';
+import { SESSION_LIFETIME, issueTokens } from './tokens';
 
 export interface DeviceClaim {
   deviceKey?: string;
@@ -18,19 +23,47 @@ export async function startSession(
   userId: string,
   claim: DeviceClaim,
 ): Promise<Session> {
-  const id = randomUUID();
-  const known = claim.trusted ?? false;
-  await tx.insert(devices).values({ id, userId, known, createdAt: ctx.clock.now() });
-  const { identity, ...person } = await readPerson(ctx, tx, userId);
-  const user = {
-    ...person,
-    fullName: identity?.fullName ?? null,
-    idNumber: identity?.idNumber ?? null,
-    dateOfBirth: identity?.dateOfBirth ?? null,
-    address: identity?.address ?? null,
-    ekycAttemptsToday: 0,
-    deviceKnown: known,
-    createdAt: person.createdAt.toISOString(),
+  const person = await readPerson(ctx, tx, userId);
+  const device = await recordDevice(ctx, tx, person, claim);
+  const sessionId = randomUUID();
+  await tx.insert(sessions).values({
+    id: sessionId,
+    deviceId: device.id,
+    generation: 0,
+    delivered: true,
+    expiresAt: later(ctx.clock.now(), SESSION_LIFETIME),
+  });
+  const caller = { id: userId, deviceId: device.id, deviceKnown: isDeviceKnown(person, device) };
+  return {
+    ...(await issueTokens(ctx, { sessionId, generation: 0 })),
+    user: await describeUser(ctx, tx, person, caller),
   };
-  return { accessToken: id, refreshToken: id, user };
+}
+
+async function recordDevice(
+  ctx: Context,
+  tx: Tx,
+  { id: userId, key }: Person,
+  { deviceKey, deviceName, trusted = false }: DeviceClaim,
+): Promise<{ id: string; known: boolean }> {
+  const id = randomUUID();
+  const seen = { signedInAt: ctx.clock.now(), lastSeenAt: ctx.clock.now() };
+  const named = (rowId: string): Pick<typeof devices.$inferInsert, 'name'> => ({
+    name: key.encrypt(devices.name, rowId, deviceName || null),
+  });
+  const keyToken = deviceKey ? ctx.keys.token('device', deviceKey) : null;
+  const device = only(
+    await tx
+      .insert(devices)
+      .values({ id, userId, keyToken, known: trusted, ...named(id), ...seen })
+      .onConflictDoUpdate({
+        target: [devices.userId, devices.keyToken],
+        set: { ...seen, ...(trusted && { known: true }) },
+      })
+      .returning({ id: devices.id, known: devices.known }),
+  );
+  if (device.id !== id && deviceName) {
+    await tx.update(devices).set(named(device.id)).where(eq(devices.id, device.id));
+  }
+  return device;
 }

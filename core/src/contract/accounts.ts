@@ -1,7 +1,12 @@
 import { z } from 'zod';
+import { parseCode } from '../formats/person';
+import { cleanLine } from '../formats/text';
 import { endpoint } from './endpoint';
-import { Done, Instant, PhoneInput } from './shapes';
+import { ById, Done, Id, Instant, PhoneInput, typed } from './shapes';
 import { User } from './user';
+
+export const CODE_LENGTH = 6;
+export const CodeInput = typed(text => parseCode(text, CODE_LENGTH), 'code_invalid');
 
 export const Tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof Tokens>;
@@ -25,10 +30,11 @@ export const verifyCode = endpoint({
   access: 'public',
   body: z.object({
     phone: PhoneInput,
-    code: z.string().max(20),
+    code: CodeInput,
     deviceKey: z.string().min(32).max(200).optional(),
-    deviceName: z.string().max(100).optional(),
+    deviceName: z.string().overwrite(cleanLine).max(100).optional(),
   }),
+  secrets: ['code', 'deviceKey'],
   reply: Session,
 });
 
@@ -37,7 +43,8 @@ export const refreshSession = endpoint({
   path: '/auth/refresh',
   summary: 'Trade a refresh token for new tokens',
   access: 'public',
-  body: z.object({ refreshToken: z.string().max(200) }),
+  body: z.object({ refreshToken: z.string().max(500) }),
+  secrets: ['refreshToken'],
   reply: Tokens,
 });
 
@@ -55,4 +62,50 @@ export const getMe = endpoint({
   summary: "Read the caller's account",
   access: 'any_device',
   reply: User,
+});
+
+export const disownAccount = endpoint({
+  method: 'POST',
+  path: '/auth/not-my-account',
+  summary: "Take this number off its earlier holder's account, and continue in an empty one",
+  access: 'any_device',
+  reply: Done,
+});
+
+export const Device = z.object({
+  id: Id,
+  name: z.string().nullable(),
+  /** Shown on the device's lock screen too, so that the owner approves the right one. */
+  mark: z.string(),
+  known: z.boolean(),
+  current: z.boolean(),
+  signedIn: z.boolean(),
+  lastSeenAt: Instant,
+});
+export type Device = z.infer<typeof Device>;
+
+export const listDevices = endpoint({
+  method: 'GET',
+  path: '/devices',
+  summary: "List the caller's known devices, and those that wait for approval",
+  access: 'verified',
+  reply: z.array(Device),
+});
+
+export const approveDevice = endpoint({
+  method: 'POST',
+  path: '/devices/:id/approve',
+  summary: 'Make a waiting device known',
+  access: 'verified',
+  params: ById,
+  reply: Done,
+});
+
+export const revokeDevice = endpoint({
+  method: 'DELETE',
+  path: '/devices/:id',
+  summary: 'Sign a device out and forget it',
+  access: 'verified',
+  params: ById,
+  reply: Done,
 });

@@ -19,6 +19,8 @@ export const User = z.object({
   id: Id,
   authId: z.string(),
   phone: z.string(),
+  /** Someone else now holds the number, so it no longer signs in to this account. */
+  phoneReleased: z.boolean(),
   fullName: z.string().nullable(),
   idNumber: z.string().nullable(),
   dateOfBirth: Day.nullable(),

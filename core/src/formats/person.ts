@@ -17,3 +17,14 @@ export function parseIdNumber(typed: string): string | null {
 export function maskIdNumber(idNumber: string): string {
   return idNumber.slice(-4).padStart(idNumber.length, '•');
 }
+
+/** A one-time code of this many digits, as typed or pasted, or null. */
+export function parseCode(typed: string, length: number): string | null {
+  const digits = withoutSeparators(typed);
+  return digits.length === length && /^\d+$/.test(digits) ? digits : null;
+}
+
+/** `0912 345 678`, as people read a number aloud. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(\d{4})(\d{3})(\d{3})$/, '$1 $2 $3');
+}
