@@ -1,0 +1,76 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BLUE = '#0069B4';
+const APP_ID = process.env.NOTARY_APP_ID ?? 'vn.notary.app';
+const CAMERA_REASON = {
+  vi: 'Máy ảnh dùng để chụp thẻ căn cước, khuôn mặt, giấy tờ và quét mã trên văn bản.',
+  en: 'The camera photographs your ID card, your face and your papers, and scans the code on a deed.',
+};
+
+/** The settings are described in docs/phone-app.md. The pinning plugin checks them at prebuild. */
+const server = {
+  apiUrl: (process.env.NOTARY_API_URL ?? 'http://127.0.0.1:8080').trim().replace(/\/+$/, ''),
+  pins: process.env.NOTARY_API_PINS ?? '',
+  development: process.env.NOTARY_BUILD === 'development',
+};
+
+export default {
+  name: 'Công chứng số',
+  slug: 'notary',
+  scheme: 'notary',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    en: {
+      ios: { CFBundleDisplayName: 'Digital Notary', NSCameraUsageDescription: CAMERA_REASON.en },
+      android: { app_name: 'Digital Notary' },
+    },
+  },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BLUE,
+    },
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+    ].map(name => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { baseUrl: '/app' },
+  extra: { apiUrl: server.apiUrl, router: { sitemap: false } },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-sharing',
+    'expo-status-bar',
+    'expo-background-task',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['vi', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON.vi,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-image-picker', { cameraPermission: CAMERA_REASON.vi, microphonePermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE }],
+    // The inspector sends requests through a session of its own, which pins do not cover.
+    [
+      'expo-build-properties',
+      { android: { networkInspector: false }, ios: { networkInspector: false } },
+    ],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,59 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { z } from 'zod';
+import { vault } from '@/stores/vault';
+import { queryClient, REPLIES } from './query-client';
+
+/** Android cannot read back a stored value over 2 MB. This stays under it once encrypted. */
+const MAX_CHARACTERS = 700_000;
+const SAVE_EVERY_MS = 300;
+
+/** Restores the saved replies, and saves new ones until the returned function is called. */
+export async function keepReplies(): Promise<() => void> {
+  let stopped = false;
+  const [unsubscribe, restored] = persistQueryClient({
+    queryClient,
+    maxAge: Infinity,
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: ({ queryKey, state, meta }) =>
+        queryKey[0] === REPLIES && state.data !== undefined && meta?.persist !== false,
+    },
+    persister: createAsyncStoragePersister({
+      key: 'replies',
+      throttleTime: SAVE_EVERY_MS,
+      serialize: newestThatFit,
+      storage: {
+        getItem: name => vault.readJson(name, z.string()),
+        setItem: async (name, text) => (stopped ? undefined : vault.writeJson(name, text)),
+        removeItem: vault.remove,
+      },
+    }),
+  });
+  await restored;
+  return () => {
+    stopped = true;
+    unsubscribe();
+  };
+}
+
+function newestThatFit(client: PersistedClient): string {
+  let room = MAX_CHARACTERS;
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // A reread that failed offline leaves the last good reply, and that is what is kept.
+    .map(({ queryKey, queryHash, state }) => ({
+      queryKey,
+      queryHash,
+      state: { ...state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter(query => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}

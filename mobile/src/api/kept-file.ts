@@ -1,0 +1,78 @@
+import type { Endpoint, FileReply, Input } from '@notary/core/contract/endpoint';
+import { Problem } from '@notary/core/problem';
+import { onlineManager, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
+import { sha256 } from '@/device/digest';
+import { vault } from '@/stores/vault';
+import { isUnanswered } from './client';
+import { FILES } from './query-client';
+import { keyOf, read } from './reads';
+
+type FileEndpoint = Endpoint & { reply: { file: string } };
+
+export const KEPT_FILES = 'document.';
+const Label = z.object({
+  contentType: z.string(),
+  fileName: z.string().optional(),
+  sha256: z.string(),
+});
+
+/** A file that opens offline once it has been opened online. It is checked at every opening. */
+export function useKeptFile<E extends FileEndpoint>(
+  endpoint: E,
+  input: Input<E>,
+  expectedSha256: string | undefined,
+): UseQueryResult<FileReply> {
+  return useQuery({
+    queryKey: [...keyOf(FILES, endpoint, input), expectedSha256],
+    queryFn: expectedSha256 ? () => openKeptFile(endpoint, input, expectedSha256) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
+
+/** The server's copy comes first: only that shows a change to the stored original. */
+export async function openKeptFile<E extends FileEndpoint>(
+  endpoint: E,
+  input: Input<E>,
+  expectedSha256: string,
+): Promise<FileReply> {
+  const address = JSON.stringify(keyOf(FILES, endpoint, input));
+  const name = KEPT_FILES + (await sha256(new TextEncoder().encode(address)));
+  if (!onlineManager.isOnline()) return readKept(name, expectedSha256);
+
+  let file: FileReply;
+  try {
+    file = await read<FileEndpoint>(endpoint, input);
+  } catch (error) {
+    if (isUnanswered(error)) return readKept(name, expectedSha256);
+    throw error;
+  }
+  await checkIntegrity(file.bytes, expectedSha256);
+  // A full disk must not stop anyone from reading what has just been downloaded.
+  await keep(name, file, expectedSha256).catch(() => vault.remove(name));
+  return file;
+}
+
+async function keep(name: string, { bytes, ...label }: FileReply, hash: string): Promise<void> {
+  await vault.remove(name);
+  await vault.write(name, bytes);
+  await vault.writeJson(name, { ...label, sha256: hash });
+}
+
+async function readKept(name: string, expectedSha256: string): Promise<FileReply> {
+  const label = await vault.readJson(name, Label);
+  // A copy from before the latest signature is out of date, which is not the same as altered.
+  if (label?.sha256 !== expectedSha256) throw new Problem('offline');
+  const bytes = await vault.read(name).catch((cause: unknown) => {
+    throw new Problem('integrity_failed', {}, { cause });
+  });
+  if (!bytes) throw new Problem('offline');
+  await checkIntegrity(bytes, expectedSha256);
+  return { bytes, contentType: label.contentType, fileName: label.fileName };
+}
+
+async function checkIntegrity(bytes: Uint8Array, expectedSha256: string): Promise<void> {
+  if ((await sha256(bytes)) !== expectedSha256) throw new Problem('integrity_failed');
+}

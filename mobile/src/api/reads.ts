@@ -1,0 +1,116 @@
+import type { CallArguments } from '@notary/core/client';
+import type { Endpoint, Input, Reply } from '@notary/core/contract/endpoint';
+import type { Paged } from '@notary/core/contract/shapes';
+import { MINUTE } from '@notary/core/time';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { call } from './client';
+import { FILES, REPLIES } from './query-client';
+
+export interface ReadOptions<Data> {
+  enabled?: boolean;
+  refetchInterval?: number | false | ((data: Data | undefined) => number | false);
+  /** Goes on showing the last result while a changed search or filter loads. */
+  keepPrevious?: boolean;
+  /** False keeps the reply off the device, and drops it when its screen closes. */
+  persist?: boolean;
+}
+
+type ReadArguments<E extends Endpoint, Data> =
+  Record<string, never> extends Input<E>
+    ? [input?: Input<E>, options?: ReadOptions<Data>]
+    : [input: Input<E>, options?: ReadOptions<Data>];
+
+type ItemOf<E extends Endpoint> = Reply<E> extends { items: (infer Item)[] } ? Item : never;
+
+export type PagedList<Item, Page = unknown> = UseInfiniteQueryResult<InfiniteData<Page>> & {
+  items: Item[];
+};
+
+/** A reply that is shown from the device at once, and reread whenever its screen comes to front. */
+export function useEndpoint<E extends Endpoint>(
+  endpoint: E,
+  ...[input, options = {}]: ReadArguments<E, Reply<E>>
+): UseQueryResult<Reply<E>> {
+  return useQuery<Reply<E>>({
+    ...useSharedOptions(options),
+    queryKey: keyOf(REPLIES, endpoint, input),
+    queryFn: () => read(endpoint, input),
+    refetchInterval: ({ state }) => intervalOf(options, state.data),
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+export function usePagedEndpoint<E extends Endpoint>(
+  endpoint: E,
+  ...[input, options = {}]: ReadArguments<E, ItemOf<E>[]>
+): PagedList<ItemOf<E>, Reply<E>> {
+  type Page = Reply<E> & Paged<ItemOf<E>>;
+  const part = endpoint.method === 'GET' ? 'query' : 'body';
+  const given: Partial<Record<typeof part, object>> = input ?? {};
+  const itemsOf = (data?: InfiniteData<Page>): ItemOf<E>[] =>
+    data?.pages.flatMap(page => page.items) ?? [];
+
+  const query = useInfiniteQuery({
+    ...useSharedOptions(options),
+    queryKey: [...keyOf(REPLIES, endpoint, input), 'pages'],
+    queryFn: ({ pageParam }) =>
+      read(endpoint, {
+        ...given,
+        [part]: { ...given[part], cursor: pageParam ?? undefined },
+      }) as Promise<Page>,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Page) => page.nextCursor,
+    refetchInterval: ({ state }) => intervalOf(options, state.data && itemsOf(state.data)),
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+  return { ...query, items: itemsOf(query.data) };
+}
+
+/** Bytes that stay in memory only. */
+export function useFile<E extends Endpoint>(
+  endpoint: E,
+  ...[input, options = {}]: ReadArguments<E, never>
+): UseQueryResult<Reply<E>> {
+  return useQuery<Reply<E>>({
+    queryKey: keyOf(FILES, endpoint, input),
+    queryFn: () => read(endpoint, input),
+    enabled: options.enabled,
+    staleTime: Infinity,
+    gcTime: MINUTE,
+    structuralSharing: false,
+  });
+}
+
+export function read<E extends Endpoint>(endpoint: E, input: unknown): Promise<Reply<E>> {
+  return call(endpoint, ...([input] as unknown as CallArguments<E>));
+}
+
+export function keyOf(kind: string, { method, path }: Endpoint, input: unknown): unknown[] {
+  return [kind, `${method} ${path}`, input ?? {}];
+}
+
+function useSharedOptions({
+  enabled,
+  persist = true,
+}: Pick<ReadOptions<never>, 'enabled' | 'persist'>): {
+  enabled?: boolean;
+  subscribed: boolean;
+  gcTime: number;
+  meta: { persist: boolean };
+} {
+  // A screen under another one stops polling. One that keeps nothing must hold on to its reply.
+  const subscribed = useIsFocused() || !persist;
+  return { enabled, subscribed, gcTime: persist ? Infinity : 0, meta: { persist } };
+}
+
+function intervalOf<Data>({ refetchInterval }: ReadOptions<Data>, data?: Data): number | false {
+  return typeof refetchInterval === 'function' ? refetchInterval(data) : (refetchInterval ?? false);
+}

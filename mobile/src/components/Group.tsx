@@ -1,0 +1,120 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Divider } from './Layout';
+import { Badge } from './RoundButton';
+import { Ground, useSurfaceColor } from './surface';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface GroupProps {
+  title?: string;
+  footer?: string | null;
+  children?: ReactNode;
+}
+
+export function Group({ title, footer, children }: GroupProps): ReactNode {
+  const backgroundColor = useSurfaceColor();
+  return (
+    <View style={styles.group}>
+      {title ? (
+        <Text variant="label" role="heading" style={[styles.margin, styles.title]}>
+          {title}
+        </Text>
+      ) : null}
+      <View style={[styles.rows, { backgroundColor }]}>
+        <Ground value="tinted">
+          {Children.toArray(children).map((row, index) => (
+            <Fragment key={isValidElement(row) ? row.key : index}>
+              {index > 0 && <Divider inset={space.lg} />}
+              {row}
+            </Fragment>
+          ))}
+        </Ground>
+      </View>
+      {footer ? (
+        <Text variant="label" style={[styles.margin, styles.footer]}>
+          {footer}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface RowProps {
+  label: string;
+  icon?: IconName;
+  detail?: string | null;
+  value?: string | null;
+  badge?: number;
+  trailing?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => unknown;
+  testID?: string;
+}
+
+export function GroupRow({
+  label,
+  icon,
+  detail,
+  value,
+  badge,
+  trailing,
+  destructive,
+  ...press
+}: RowProps): ReactNode {
+  const { colors } = useTheme();
+  const tone = destructive ? 'bad' : undefined;
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} tone={tone} />}
+      <View style={styles.words}>
+        <Text tone={tone}>{label}</Text>
+        {detail ? (
+          <Text variant="small" muted>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text muted style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      <Badge count={badge} />
+      {trailing ? <View>{trailing}</View> : null}
+      {press.onPress && !destructive && (
+        <Icon name="chevron-forward" size={18} color={colors.fieldBorder} />
+      )}
+    </>
+  );
+  return press.onPress ? (
+    <Tappable {...press} style={[styles.row, press.disabled && { opacity: 0.5 }]}>
+      {content}
+    </Tappable>
+  ) : (
+    <View testID={press.testID} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm, paddingBottom: space.xs },
+  margin: { marginHorizontal: space.lg },
+  title: { textTransform: 'uppercase', letterSpacing: 0.5 },
+  footer: { fontWeight: '400' },
+  rows: { borderRadius: radius.card, overflow: 'hidden' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+  },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  value: { flexShrink: 0, maxWidth: '58%', textAlign: 'right', paddingVertical: space.xs },
+});

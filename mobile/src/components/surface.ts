@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import { useTheme } from '@/theme';
+
+/** What a part lies on. Cards and fields are tinted on a plain ground and white on any other. */
+export const Ground = createContext<'plain' | 'tinted'>('plain');
+
+export function useSurfaceColor(): string {
+  const { colors } = useTheme();
+  return use(Ground) === 'plain' ? colors.card : colors.groupedCard;
+}

@@ -1,0 +1,24 @@
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { WebView } from 'react-native-webview';
+import type { HtmlFrameProps } from './html-frame-props';
+
+/** A WebView is not bound by the app's pins, so it gets its page as text and may load nothing. */
+export function HtmlFrame({ ref, title, html, onMessage }: HtmlFrameProps): ReactNode {
+  const view = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({ post: text => view.current?.postMessage(text) }));
+  return (
+    <WebView
+      ref={view}
+      aria-label={title}
+      source={{ html }}
+      // An address outside this list would be handed to the system's browser without our say.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+      cacheEnabled={false}
+      domStorageEnabled={false}
+      nestedScrollEnabled
+      style={{ backgroundColor: 'transparent' }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function useBlockScreenshots(): void {
+  // A browser cannot block screenshots.
+}

@@ -1,0 +1,124 @@
+// The script of the viewer page. scripts/generate.mjs bundles it with pdf.js into one HTML text,
+// which runs in a WebView or a sandboxed frame. It has no network, and gets its PDF as a message.
+import { toByteArray } from 'base64-js';
+import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import type { ViewerCommand, ViewerReport } from './messages';
+
+/** Bounds the memory of one drawn page, whatever the zoom. */
+const MAX_CANVAS_PIXELS = 6_000_000;
+const END_TOLERANCE = 32;
+
+interface Leaf {
+  page: PDFPageProxy;
+  element: HTMLElement;
+  /** The width in CSS pixels at which it is drawn, or 0. */
+  drawnWidth: number;
+}
+
+const scroller = document.documentElement;
+const leaves: Leaf[] = [];
+let drawing = Promise.resolve();
+
+function report(message: ViewerReport): void {
+  const text = JSON.stringify(message);
+  const { ReactNativeWebView } = window as {
+    ReactNativeWebView?: { postMessage(text: string): void };
+  };
+  if (ReactNativeWebView) ReactNativeWebView.postMessage(text);
+  else window.parent.postMessage(text, '*');
+}
+
+async function open(base64: string): Promise<void> {
+  const pdf = await getDocument({ data: toByteArray(base64), useWasm: false }).promise;
+  const pages = await Promise.all(
+    Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)),
+  );
+  for (const page of pages) {
+    const { width, height } = page.getViewport({ scale: 1 });
+    const element = document.createElement('section');
+    element.style.aspectRatio = `${width} / ${height}`;
+    leaves.push({ page, element, drawnWidth: 0 });
+  }
+  document.body.replaceChildren(...leaves.map(({ element }) => element));
+  update();
+}
+
+/** Draws the pages near the window, frees the others, then tells where the reader is. */
+function update(): void {
+  drawing = drawing
+    .then(async () => {
+      if (leaves.length === 0 || innerHeight === 0) return;
+      for (const leaf of leaves) {
+        const { top, bottom } = leaf.element.getBoundingClientRect();
+        if (bottom > -innerHeight && top < 2 * innerHeight) await draw(leaf);
+        else if (leaf.drawnWidth > 0) free(leaf);
+      }
+      const scrolledOut = scroller.scrollTop + innerHeight >= scroller.scrollHeight - END_TOLERANCE;
+      const atEnd = scrolledOut && Boolean(leaves.at(-1)?.drawnWidth);
+      const passed = leaves.filter(
+        ({ element }) => element.getBoundingClientRect().top < innerHeight / 2,
+      ).length;
+      report({
+        type: 'position',
+        page: atEnd ? leaves.length : Math.max(1, passed),
+        pages: leaves.length,
+        atEnd,
+      });
+    })
+    .catch(() => report({ type: 'failed' }));
+}
+
+async function draw(leaf: Leaf): Promise<void> {
+  const { page, element } = leaf;
+  const cssWidth = element.clientWidth;
+  if (leaf.drawnWidth === cssWidth) return;
+  const { width, height } = page.getViewport({ scale: 1 });
+  const sharp = (cssWidth * Math.max(2, devicePixelRatio)) / width;
+  const viewport = page.getViewport({
+    scale: Math.min(sharp, Math.sqrt(MAX_CANVAS_PIXELS / (width * height))),
+  });
+  const canvas = document.createElement('canvas');
+  canvas.width = viewport.width;
+  canvas.height = viewport.height;
+  await page.render({ canvas, viewport }).promise;
+
+  // A screen reader gets the words of the page, which a canvas does not have.
+  const words = document.createElement('p');
+  const { items } = await page.getTextContent();
+  words.textContent = items
+    .map(item => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
+    .join('');
+  element.replaceChildren(canvas, words);
+  leaf.drawnWidth = cssWidth;
+}
+
+function free(leaf: Leaf): void {
+  leaf.element.replaceChildren();
+  leaf.page.cleanup();
+  leaf.drawnWidth = 0;
+}
+
+function zoomTo(zoom: number): void {
+  const place = (scroller.scrollTop + innerHeight / 2) / scroller.scrollHeight;
+  document.body.style.width = `${zoom * 100}%`;
+  scrollTo(
+    (scroller.scrollWidth - innerWidth) / 2,
+    place * scroller.scrollHeight - innerHeight / 2,
+  );
+  update();
+}
+
+function obey({ data, source }: MessageEvent<string>): void {
+  if (source && source !== window.parent) return;
+  const command = JSON.parse(data) as ViewerCommand;
+  if (command.type === 'open') open(command.base64).catch(() => report({ type: 'failed' }));
+  if (command.type === 'zoom') zoomTo(command.zoom);
+  if (command.type === 'end') scrollTo(scrollX, scroller.scrollHeight);
+}
+
+// Android's WebView sends its messages to the document, so they are caught on the way down.
+addEventListener('message', obey, { capture: true });
+addEventListener('scroll', update, { passive: true });
+addEventListener('resize', update);
+report({ type: 'ready' });
