@@ -1,0 +1,17 @@
+import type { ShapeName } from '../values/shapes';
+import type { Token } from './page-text';
+
+/** Where a field stands on the page. Its value is settled later, from several readings. */
+export interface Finding {
+  key: string;
+  shape: ShapeName | 'name' | 'address';
+  tokens: Token[];
+  /** The value as the page states it a second time: in words, or in a card's codes. */
+  restated?: string;
+  /** The page gives reason to think that this is not the value wanted, however well it reads. */
+  contested?: boolean;
+}
+
+export function found(key: string, shape: Finding['shape'], tokens?: Token[] | null): Finding[] {
+  return tokens ? [{ key, shape, tokens }] : [];
+}

@@ -1,0 +1,84 @@
+import { editDistance } from '../values/spelling';
+import { flowFrom, type PageText, type Span, type Token } from './page-text';
+
+/** A label as found, with the last of its tokens. */
+export interface Label extends Span {
+  phrase: string;
+  first: Token;
+  last: Token;
+}
+
+/** Picks the tokens of a value from the start of a flow, or none if it has another shape. */
+export type Matcher = (flow: Token[]) => Token[] | null;
+
+const FILLER = /^(?:\W*|\(?(?:so|s6|la|tai|no|n)\W*|\(m.?\)\W*)$/;
+
+/**
+ * Each place where one of the phrases stands, in reading order. Phrases are written without
+ * accents. Spaces and punctuation do not count, and one letter in seven may be misread.
+ */
+export function findLabels(page: PageText, phrases: readonly string[]): Label[] {
+  const words = page.tokens.map(({ folded }) => bare(folded));
+  const wanted = phrases.map(phrase => ({ phrase, letters: bare(phrase) }));
+  const labels: Label[] = [];
+  page.tokens.forEach((first, index) => {
+    if (!words[index] || first.start < (labels.at(-1)?.end ?? 0)) return;
+    let best: { label: Label; score: number } | undefined;
+    for (const { phrase, letters } of wanted) {
+      const slack = Math.floor((letters.length - 1) / 7);
+      let read = '';
+      for (let at = index; at < words.length && read.length < letters.length + slack; at++) {
+        read += words[at];
+        const last = page.tokens[at];
+        if (!last || Math.abs(read.length - letters.length) > slack) continue;
+        const errors = read === letters ? 0 : slack === 0 ? 1 : editDistance(read, letters);
+        const score = letters.length - 3 * errors;
+        if (errors > slack || score <= (best?.score ?? 0)) continue;
+        best = { label: { phrase, first, last, start: first.start, end: last.end }, score };
+      }
+    }
+    if (best) labels.push(best.label);
+  });
+  return labels;
+}
+
+export function hasLabel(page: PageText, phrases: readonly string[]): boolean {
+  return findLabels(page, phrases).length > 0;
+}
+
+/** The value that a label names: later in its line, or else in the cell beside or below it. */
+export function valueAt({ last }: Label, matcher: Matcher): Token[] | null {
+  const { line } = last;
+  const [next] = withoutGloss(line.tokens.slice(line.tokens.indexOf(last) + 1));
+  const starts = next
+    ? [next]
+    : [line.beside, line.below].map(cell => cell && withoutGloss(cell.tokens)[0]);
+  for (const start of starts) {
+    const value = start && matcher(flowFrom(start));
+    if (value) return value;
+  }
+  return null;
+}
+
+export function valuesOf(page: PageText, phrases: readonly string[], matcher: Matcher): Token[][] {
+  return findLabels(page, phrases)
+    .map(label => valueAt(label, matcher))
+    .filter(value => value !== null);
+}
+
+/** Drops what stands between a label and its value: a colon, `số`, or a translation. */
+function withoutGloss(tokens: Token[]): Token[] {
+  const [first] = tokens;
+  if (!first) return [];
+  if (/^[(/]/.test(first.text) && !/\d{2}/.test(first.text)) {
+    const close = tokens.slice(0, 7).findIndex(({ text }) => /[:)]\W*$/.test(text));
+    if (close >= 0) return withoutGloss(tokens.slice(close + 1));
+  }
+  // `Số 12` begins an address, where `số: 12` and `số 12` end a label.
+  const isFiller = FILLER.test(first.folded) && !/^(?:Số|Sô|SỐ|La|Tài)$/.test(first.text);
+  return isFiller ? withoutGloss(tokens.slice(1)) : tokens;
+}
+
+function bare(folded: string): string {
+  return folded.replace(/[^a-z0-9]/g, '');
+}

@@ -1,0 +1,133 @@
+import { amountInWords } from '../values/number-words';
+import { found, type Finding } from './finding';
+import { findLabels, valueAt, valuesOf, type Label } from './labels';
+import { address, shaped } from './matchers';
+import { flowFrom, textBefore, textOf, type PageText, type Token } from './page-text';
+import { findPeople, peopleAs, type Person } from './people';
+
+const PARCEL = [
+  'thua dat so',
+  'thua so',
+  'so thua',
+  'so thua dat',
+  'so hieu thua',
+  'so hieu thua dat',
+  'thua dat',
+  'thua',
+];
+const SHEET = [
+  'to ban do so',
+  'to ban do',
+  'so to ban do',
+  'ban do so',
+  'ban do dia chinh so',
+  'to so',
+  'so to',
+  'so hieu to ban do',
+];
+const AREA = [
+  'dien tich',
+  'dien tich dat',
+  'dien tich thua dat',
+  'dien tich su dung',
+  'dien tich dat o',
+  'dien tich chuyen nhuong',
+  'dien tich tang cho',
+  'rong',
+];
+const LAND_ADDRESS = [
+  'dia chi thua dat',
+  'vi tri thua dat',
+  'dia chi khu dat',
+  'dia chi lo dat',
+  'toa lac',
+  'dat tai',
+];
+const ANY_ADDRESS = ['dia chi', 'vi tri', 'dia diem', 'tai', 'thuoc'];
+const LAND_TOPIC = ['thua dat', 'thua so', 'so thua', 'to ban do', 'dien tich', 'lo dat'];
+const CHANGES = ['nhung thay doi sau khi cap', 'noi dung thay doi'];
+
+export function extractLandCertificate(page: PageText): Finding[] {
+  const people = findPeople(page);
+  const changes = findLabels(page, CHANGES)[0]?.start ?? Infinity;
+  const owners = people.filter(({ start }) => start < changes);
+  // Someone named among the later changes may be the owner now.
+  const contested = owners.length < people.length;
+  return [
+    ...peopleAs('owner', owners).map(finding => ({ ...finding, contested })),
+    ...extractLand(page, people),
+  ];
+}
+
+/** The parcel that a certificate or a contract describes. */
+export function extractLand(page: PageText, people: Person[]): Finding[] {
+  const parcels = findLabels(page, PARCEL)
+    .filter(label => !/giap\W*(?:voi )?$/.test(textBefore(page, label, 12)))
+    .map(label => valueAt(label, unmarkedCount))
+    .filter(tokens => tokens !== null);
+  const contested = new Set(parcels.map(tokens => textOf(tokens).replace(/\D/g, ''))).size > 1;
+  return [
+    ...found('land.serial', 'serial', findSerial(page)),
+    ...found('land.parcel', 'count', parcels[0]),
+    ...found('land.sheet', 'count', valuesOf(page, SHEET, unmarkedCount)[0]),
+    ...findArea(page),
+    ...found('land.address', 'address', findAddress(page, people)),
+  ].map(finding => ({ ...finding, contested }));
+}
+
+/** Not the `1.` that numbers the next line. */
+function unmarkedCount(flow: Token[]): Token[] | null {
+  const [first] = flow;
+  const opensLine = first && first === first.line.tokens[0] && first.line.tokens.length > 1;
+  return opensLine && /[.)]$/.test(first.text) && !/^\d{2}/.test(first.text)
+    ? null
+    : shaped('count')(flow);
+}
+
+/** Two letters and six or eight digits, but not the number in the register of certificates. */
+function findSerial(page: PageText): Token[] | undefined {
+  return (
+    page.tokens
+      .filter(
+        token =>
+          /^\W?[\p{Lu}Ð]/u.test(token.text) && !/^(?:so|s6|cmt|gcn|tk|dt)\W*$/.test(token.folded),
+      )
+      .filter(
+        token =>
+          !/vao s[o6]\D{0,45}$|ho chieu\D{0,8}$/.test(textBefore(page, token, 55)) ||
+          (token.line.tokens[0] === token && !/[:o] $/.test(textBefore(page, token, 2))),
+      )
+      .map(token => shaped('serial')(flowFrom(token)))
+      .find(tokens => tokens !== null) ?? undefined
+  );
+}
+
+function findArea(page: PageText): Finding[] {
+  const [tokens] = findLabels(page, AREA)
+    .map(label => valueAt(label, shaped('area')))
+    .filter(value => value !== null);
+  const end = tokens?.at(-1)?.end;
+  if (!tokens || !end) return [];
+  const inWords = amountInWords(page.folded.slice(end, end + 140));
+  return [
+    { key: 'land.areaM2', shape: 'area', tokens, restated: inWords ? String(inWords) : undefined },
+  ];
+}
+
+/** A plain "address" is the land's when the land, not a person, was the last thing spoken of. */
+function findAddress(page: PageText, people: Person[]): Token[] | undefined {
+  const topics = findLabels(page, LAND_TOPIC);
+  const isAboutLand = (label: Label): boolean => {
+    const topic = topics.findLast(({ start }) => start < label.start);
+    if (!topic || /(?:tru|cap|lap|ky|chung) $/.test(textBefore(page, label, 8))) return false;
+    return (
+      label.start - topic.end < 250 &&
+      !people.some(({ start }) => start > topic.start && start < label.start)
+    );
+  };
+  return (
+    [...findLabels(page, LAND_ADDRESS), ...findLabels(page, ANY_ADDRESS).filter(isAboutLand)]
+      .map(label => valueAt(label, address))
+      .find(tokens => tokens !== null) ?? undefined
+  );
+}
