@@ -1,6 +1,6 @@
 import type { RiskWarning } from '@notary/core/contract/risk';
 import { Problem } from '@notary/core/problem';
-import { gravestFirst } from '@notary/core/risk/assess-risk';
+import { gravestFirst, needsJustification } from '@notary/core/risk/assess-risk';
 import { and, eq } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
 import type { Db } from '../platform/database/database';
@@ -32,7 +32,7 @@ export function riskRefusal({ unjustified }: RiskStanding): Problem | null {
 }
 
 export function standingOf(warnings: RiskWarning[], checked: boolean): RiskStanding {
-  const open = warnings.filter(warning => warning.severity === 'high' && !warning.justification);
+  const open = warnings.filter(needsJustification);
   const texts = new Set(warnings.flatMap(warning => warning.justification?.text ?? []));
   return { checked, unjustified: open.length, justification: [...texts].join('\n') || null };
 }

@@ -1,8 +1,11 @@
-import { eq, and } from 'drizzle-orm';
+import { Problem } from '@notary/core/problem';
+import { and, eq } from 'drizzle-orm';
 import { loadCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import { cases } from '../cases/tables';
 import { documents } from '../drafting/tables';
+import { signedCheckpoint } from '../integrity/checkpoints';
+import { sealedHashOf } from '../integrity/sealed-hash';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database/database';
 import type { Submission } from '../providers/authority';
@@ -22,6 +25,8 @@ export async function prepareSubmission(ctx: Context, caseId: string): Promise<S
   );
   const round = await loadRound(db, id);
   const pdf = await readRound(ctx, db, round);
+  const sealedHash = await sealedHashOf(ctx, db, id);
+  if (sealedHash !== round.document.sha256) throw new Problem('integrity_failed');
   const [corrected] = theCase.correctsCaseId
     ? await db
         .select({ key: cases.id, registryNumber: cases.registryNumber })
@@ -35,6 +40,7 @@ export async function prepareSubmission(ctx: Context, caseId: string): Promise<S
       ...record,
       specimen: ctx.mode === 'demo',
       corrects: corrected ?? null,
+      checkpoint: await signedCheckpoint(ctx, db, theCase.officeId),
     },
     pdf,
   };

@@ -1,4 +1,5 @@
 import { isSealed } from '../cases/status';
+import type { RiskWarning } from '../contract/risk';
 import { shareAsset } from '../formats/assets';
 import { Severity } from '../model';
 import { blockedList } from './blocked-list-rules';
@@ -49,6 +50,11 @@ export function assessRisk(
 
 export function identityOf({ rule, match }: Finding): string {
   return JSON.stringify([rule, ...match]);
+}
+
+/** Such a warning stops forwarding and sealing. */
+export function needsJustification({ severity, justification }: RiskWarning): boolean {
+  return severity === 'high' && justification === null;
 }
 
 export function gravestFirst(one: { severity: Severity }, other: { severity: Severity }): number {

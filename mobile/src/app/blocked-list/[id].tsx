@@ -1,0 +1,1 @@
+export { BlockedEntryScreen as default } from '@/screens/risk/BlockedEntryScreen';

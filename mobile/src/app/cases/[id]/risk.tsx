@@ -1,0 +1,1 @@
+export { RiskScreen as default } from '@/screens/risk/RiskScreen';
