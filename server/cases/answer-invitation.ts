@@ -8,8 +8,8 @@ import { accessCase, lockCaseFor, ownPartyOf } from './load-case';
 import { reviseCase } from './move-case';
 import { noteContentChange } from './note-change';
 import { recordEvent } from './record-event';
+import { recentProof, recordVerification } from './record-verification';
 import { parties } from './tables';
-import { recentProof, recordVerification } from './verify-party';
 
 export async function acceptInvitation(ctx: Context, actor: Actor, id: string): Promise<Done> {
   await accessCase(ctx, ctx.db, actor, id, 'answerInvitation');

@@ -4,6 +4,7 @@ import type { Capacity, CaseType, Transaction } from '@notary/core/model';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { eq } from 'drizzle-orm';
+import { lockToken } from '../accounts/lock-token';
 import { idToken, phoneToken, readPerson } from '../accounts/people';
 import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
@@ -84,11 +85,12 @@ export function soleCapacity(transaction: Transaction | null): Capacity | null {
 }
 
 /** People and offices own keys under their ids too, and an erased case leaves its events. */
-async function ownCaseOrUnusedId(db: Db, actor: Actor, id: string): Promise<string | null> {
-  const [row] = await db.select().from(cases).where(eq(cases.id, id));
+async function ownCaseOrUnusedId(tx: Tx, actor: Actor, id: string): Promise<string | null> {
+  await lockToken(tx, id);
+  const [row] = await tx.select().from(cases).where(eq(cases.id, id));
   if (row?.createdBy === actor.id) return row.id;
-  const keys = await db.$count(dataKeys, eq(dataKeys.ownerId, id));
-  const events = await db.$count(caseEvents, eq(caseEvents.caseId, id));
+  const keys = await tx.$count(dataKeys, eq(dataKeys.ownerId, id));
+  const events = await tx.$count(caseEvents, eq(caseEvents.caseId, id));
   if (keys + events > 0) throw new Problem('case_id_taken');
   return null;
 }

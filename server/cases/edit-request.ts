@@ -10,6 +10,7 @@ import { requireOfficeFor, soleCapacity } from './create-case';
 import { lockCaseFor, requireRevision, type LoadedCase } from './load-case';
 import { reviseCase } from './move-case';
 import { noteContentChange } from './note-change';
+import { recordEvent } from './record-event';
 import { parties } from './tables';
 
 interface RequestEdit {
@@ -31,10 +32,15 @@ export function editRequest(
     // An office keeps a case that it has booked, and a correction stays with the original's.
     const fixed = theCase.submittedAt !== null || theCase.correctsCaseId !== null;
     if (fixed && officeId !== theCase.officeId) throw new Problem('office_fixed');
+    if (theCase.correctsCaseId !== null && type !== theCase.type) throw new Problem('type_fixed');
+    if (type === theCase.type && officeId === theCase.officeId) return {};
     await requireOfficeFor(tx, officeId, type);
     if (type !== theCase.type) await changeType(tx, theCase, type);
     await reviseCase(tx, id, { officeId });
     await noteContentChange(ctx, tx, id);
+    if (theCase.submittedAt !== null) {
+      await recordEvent(ctx, tx, theCase, { kind: 'type_changed', actorId: actor.id });
+    }
     return {};
   });
 }

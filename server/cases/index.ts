@@ -9,6 +9,7 @@ import { listArchive, listCases } from './list-cases';
 import { readPageImage, readPartyPhoto } from './read-photos';
 import { returnCase } from './return-case';
 import { setParticulars } from './set-particulars';
+import { verifyAtCounter, verifySelf } from './verify-party';
 
 export const casesCapability: Capability = {
   routes: [
@@ -27,6 +28,12 @@ export const casesCapability: Capability = {
     ),
     route(api.declineInvitation, (ctx, { actor, params }) =>
       declineInvitation(ctx, actor, params.id),
+    ),
+    route(api.verifySelf, (ctx, { actor, params, body }) =>
+      verifySelf(ctx, actor, params.id, body.selfieRef),
+    ),
+    route(api.verifyPartyAtCounter, (ctx, { actor, params }) =>
+      verifyAtCounter(ctx, actor, params),
     ),
     route(api.getPartyPhoto, (ctx, { actor, params }) => readPartyPhoto(ctx, actor, params)),
     route(api.getPageImage, (ctx, { actor, params, query }) =>

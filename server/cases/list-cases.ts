@@ -24,9 +24,7 @@ export async function listCases(
   const filter = and(
     statusFilter(status, ctx.clock.now()),
     type && eq(cases.type, type),
-    assignedTo === undefined
-      ? undefined
-      : or(eq(cases.assignedClerk, assignedTo), eq(cases.assignedNotary, assignedTo)),
+    assignedTo === undefined ? undefined : heldBy(assignedTo),
   );
   return readPage(ctx, scope, filter, scope.own ? 'createdAt' : 'submittedAt', cursor);
 }
@@ -62,6 +60,11 @@ function statusFilter(status: CaseSearch['status'], now: Date): SQL | undefined 
   if (status !== 'overdue') return status && eq(cases.status, status);
   const late = lt(cases.dueOn, vietnamDay(now));
   return and(isOpen(cases.status), inArray(cases.status, DEADLINE_STATUSES), late);
+}
+
+function heldBy(userId: string): SQL | undefined {
+  const assigned = or(eq(cases.assignedClerk, userId), eq(cases.assignedNotary, userId));
+  return and(isOpen(cases.status), assigned);
 }
 
 function notarizedIn(year: number): SQL | undefined {

@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
 import { sha256 } from '../platform/sha256';
 import type { LoadedCase } from './load-case';
-import { caseEvents } from './tables';
+import { caseEventHeads, caseEvents } from './tables';
 
 export interface NewEvent {
   kind: EventKind;
@@ -22,6 +22,9 @@ export function linkHash(previousHash: string | null, link: ChainLink): string {
   const content = [previousHash, caseId, sequence, kind, actorId, at, details.toString('base64')];
   return sha256(JSON.stringify(content));
 }
+
+export const headProof = (ctx: Context, hash: string): string =>
+  ctx.keys.token('event chain', hash);
 
 /** Adds a step to the timeline of a locked case, and returns the chain's new head. */
 export async function recordEvent(
@@ -45,5 +48,10 @@ export async function recordEvent(
   const link = { caseId, sequence, kind, actorId, at, details };
   const hash = linkHash(last?.hash ?? null, link);
   await tx.insert(caseEvents).values({ ...link, hash });
+  const proof = headProof(ctx, hash);
+  await tx
+    .insert(caseEventHeads)
+    .values({ caseId, proof })
+    .onConflictDoUpdate({ target: caseEventHeads.caseId, set: { proof } });
   return { sequence, hash };
 }

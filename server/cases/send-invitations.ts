@@ -3,6 +3,7 @@ import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { addDays, startOfDay, vietnamDay } from '@notary/core/time';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { sendSms } from '../accounts/send-sms';
 import { users } from '../accounts/tables';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import type { Context } from '../platform/context';
@@ -31,7 +32,7 @@ export async function sendInvitations(
   const ids = untold.map(party => party.id);
   await tx.update(parties).set({ invitedAt: ctx.clock.now() }).where(inArray(parties.id, ids));
   for (const { phone } of untold) {
-    //SMS
+    await ctx.jobs.enqueue(tx, sendSms, { phone, text: INVITATION_TEXT });
   }
   const accounts = await tx
     .select({ id: users.id })

@@ -41,6 +41,13 @@ export function isOpen(status: PgColumn): SQL {
   return sql`${status} in (${sql.raw(OPEN_STATUSES.map(name => `'${name}'`).join(', '))})`;
 }
 
+/** The six digits that end a registry number. */
+export const registrySequence = (number: PgColumn): SQL => sql`right(${number}, 6)`;
+
+/** The digits that start a book number, without leading zeros. */
+export const bookSequence = (number: PgColumn): SQL =>
+  sql`ltrim(split_part(${number}, '/', 1), '0')`;
+
 export const cases = pgTable(
   'cases',
   {
@@ -76,6 +83,11 @@ export const cases = pgTable(
       .where(isOpen(table.status)),
     index().on(table.officeId, table.notarizedAt, table.id),
     index().on(table.officeId, table.type, table.notarizedAt, table.id),
+    index('cases_registry_sequence_index').on(
+      table.officeId,
+      registrySequence(table.registryNumber),
+    ),
+    index('cases_book_sequence_index').on(table.officeId, bookSequence(table.bookNumber)),
     index().on(table.correctsCaseId),
   ],
 );
@@ -180,3 +192,9 @@ export const caseEvents = pgTable(
   },
   table => [primaryKey({ columns: [table.caseId, table.sequence] })],
 );
+
+/** A keyed hash of each chain's last link, so that the database alone cannot shorten or rehash it. */
+export const caseEventHeads = pgTable('case_event_heads', {
+  caseId: uuid().primaryKey(),
+  proof: text().notNull(),
+});

@@ -10,12 +10,12 @@ import type { Context } from '../platform/context';
 export function addStaff(
   ctx: Context,
   { officeId }: StaffActor,
-  { idNumber, phone, role, unit = null }: NewStaff,
+  { idNumber, phone, role, unit }: NewStaff,
 ): Promise<{ id: string }> {
   return ctx.commit(async tx => {
     const [added] = await tx
       .update(users)
-      .set({ role, officeId, unit })
+      .set({ role, officeId, unit: unit || null })
       .where(
         and(
           eq(users.idToken, idToken(ctx, idNumber)),

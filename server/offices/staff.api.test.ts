@@ -24,7 +24,7 @@ test('a manager adds a verified person, who can work at once, and changes their 
     role: 'notary',
     unit: 'Tổ 1',
   });
-  await change(manager, person, { unit: null });
+  await change(manager, person, { unit: ' ' });
   expect((await manager.call(api.listStaff))[0]).toMatchObject({ role: 'notary', unit: null });
   const notaries = await clerk.call(api.listNotaries, { params: { id } });
   expect(notaries.map(notary => notary.fullName)).toEqual(['BÙI THỊ MỚI', 'TRẦN CÔNG CHÍNH']);

@@ -4,6 +4,7 @@ import { Problem } from '@notary/core/problem';
 import { lockCaseFor, requireRevision, type LoadedCase } from '../cases/load-case';
 import { moveCase } from '../cases/move-case';
 import type { NewEvent } from '../cases/record-event';
+import { recordRequest } from '../drafting/record-in-book';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
 import { voidRound } from '../signing/round';
@@ -34,7 +35,7 @@ export function refuseCase(
     const theCase = await lockCaseFor(ctx, tx, actor, id, 'refuse');
     requireRevision(theCase, revision);
     await endCase(ctx, tx, theCase, { kind: 'refused', actorId: actor.id, note: reason });
-    //BOOK
+    await recordRequest(ctx, tx, theCase, { actorId: actor.id, refusal: reason });
     return {};
   });
 }

@@ -29,7 +29,10 @@ export function changeStaff(
     const member = found((await lockRoster(tx, actor)).filter(one => one.id === id));
     const { role = member.role, unit } = change;
     if (id === actor.id && role !== member.role) throw new Problem('own_role');
-    await tx.update(users).set({ role, unit }).where(eq(users.id, id));
+    await tx
+      .update(users)
+      .set({ role, unit: unit === '' ? null : unit })
+      .where(eq(users.id, id));
     await freeCases(ctx, tx, actor, { id, role });
     return {};
   });

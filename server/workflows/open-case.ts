@@ -3,6 +3,7 @@ import type { StaffActor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { lockCaseFor } from '../cases/load-case';
 import { moveCase } from '../cases/move-case';
+import { recordRequest } from '../drafting/record-in-book';
 import { lockStaff } from '../offices/lock-staff';
 import type { Context } from '../platform/context';
 
@@ -14,7 +15,7 @@ export function openCase(ctx: Context, actor: StaffActor, id: string): Promise<D
     const theCase = await lockCaseFor(ctx, tx, actor, id, 'open');
     const event = { kind: 'opened', actorId: actor.id } as const;
     await moveCase(ctx, tx, theCase, 'in_review', event, { assignedClerk: actor.id });
-    //BOOK
+    await recordRequest(ctx, tx, theCase, { actorId: actor.id });
     return {};
   });
 }

@@ -1,13 +1,13 @@
 import { submissionRefusal } from '@notary/core/cases/submission';
 import type { Done } from '@notary/core/contract/shapes';
-import { dueDate } from '@notary/core/law/deadline';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { accessCase, lockCaseFor, ownPartyOf } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import { moveCase, withReturnNote } from '../cases/move-case';
+import { recentProof, recordVerification } from '../cases/record-verification';
 import { sendInvitations } from '../cases/send-invitations';
-import { recentProof, recordVerification } from '../cases/verify-party';
+import { startDeadline } from '../drafting/deadlines';
 import type { Context } from '../platform/context';
 import { queuePageReading } from '../recognition/queue-page-reading';
 import { indexCase } from '../search/index-case';
@@ -21,7 +21,6 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
     const refusal = submissionRefusal(facts.pageCount, theCase.parties);
     if (refusal) throw new Problem(refusal);
 
-    const now = ctx.clock.now();
     await moveCase(
       ctx,
       tx,
@@ -30,8 +29,8 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
       { kind: 'submitted', actorId: actor.id },
       {
         ...withReturnNote(theCase, null),
-        submittedAt: theCase.submittedAt ?? now,
-        dueOn: dueDate(theCase.type, now, []),
+        submittedAt: theCase.submittedAt ?? ctx.clock.now(),
+        dueOn: await startDeadline(ctx, tx, theCase),
       },
     );
     const creator = ownPartyOf(theCase);

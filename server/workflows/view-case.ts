@@ -6,6 +6,7 @@ import type { CaseView, OfferedAction } from '@notary/core/contract/case-view';
 import { feeOf } from '@notary/core/law/fee';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
+import { turnRefusal, unsignedParties } from '@notary/core/signing/round';
 import { readPerson } from '../accounts/people';
 import { describeContent } from '../cases/describe-case';
 import { admit, loadCase, type AccessedCase } from '../cases/load-case';
@@ -15,6 +16,7 @@ import { summarizeCase } from '../cases/summarize-case';
 import type { Context } from '../platform/context';
 import { riskStanding } from '../risk/risk-standing';
 import { describeSigning } from '../signing/describe-signing';
+import { loadRound } from '../signing/load-round';
 
 type Gates = Partial<Record<CaseAction, Problem | null>>;
 
@@ -32,6 +34,8 @@ export async function viewCase(ctx: Context, actor: Actor, id: string): Promise<
     gatesOfReview(ctx, theCase),
     logCaseView(ctx, ctx.db, actor, theCase, 'case'),
   ]);
+  const signingOpen =
+    signing.document?.state === 'frozen' && (await partyMaySign(ctx, signing.document.id));
   const pageCount = content.pages.length;
   const unready = submissionRefusal(pageCount, theCase.parties);
   const { status, parties, returnNote, bookNumber, correctsCaseId } = theCase;
@@ -40,7 +44,7 @@ export async function viewCase(ctx: Context, actor: Actor, id: string): Promise<
     ...content,
     ...signing,
     ...{ returnNote, bookNumber, correctsCaseId, selfieNeeded },
-    nextActor: nextActor({ status, parties, signatures: signing.signatures, signingOpen: false }),
+    nextActor: nextActor({ status, parties, signatures: signing.signatures, signingOpen }),
     riskJustification: risk?.justification ?? null,
     feeVnd: feeOf(toFacts(theCase, content.fields, pageCount)),
     actions: offer(theCase, { ...gates, ...reviewGates, submit: unready && new Problem(unready) }),
@@ -82,8 +86,14 @@ function offer(
 
 async function needsSelfie(ctx: Context, actor: Actor, theCase: AccessedCase): Promise<boolean> {
   if (!theCase.ownParty || theCase.ownParty.verification === 'verified') return false;
+  if (theCase.ownParty.verification === 'failed') return true;
   const { checkedAt } = await readPerson(ctx, ctx.db, actor.id);
   return !isRecentCheck(checkedAt, ctx.clock.now());
+}
+
+async function partyMaySign(ctx: Context, documentId: string): Promise<boolean> {
+  const { signatures } = await loadRound(ctx.db, documentId);
+  return unsignedParties(signatures).some(own => !turnRefusal(own, signatures, ctx.clock.now()));
 }
 
 async function gatesOfReview(ctx: Context, theCase: AccessedCase): Promise<Gates> {

@@ -12,6 +12,8 @@ export const EventKind = z.enum([
   'party_accepted',
   'party_declined',
   'party_verified',
+  'party_failed',
+  'type_changed',
   'particulars_set',
   'pages_changed',
   'recognized',

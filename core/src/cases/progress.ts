@@ -43,7 +43,10 @@ export const DEADLINE_STATUSES = [
   'awaiting_signatures',
 ] as const satisfies CaseStatus[];
 
+export function deadlineRuns(status: CaseStatus): boolean {
+  return DEADLINE_STATUSES.some(listed => listed === status);
+}
+
 export function isOverdue(status: CaseStatus, dueOn: Day | null, now: Date): boolean {
-  const running = DEADLINE_STATUSES.some(listed => listed === status);
-  return running && dueOn !== null && dueOn < vietnamDay(now);
+  return deadlineRuns(status) && dueOn !== null && dueOn < vietnamDay(now);
 }

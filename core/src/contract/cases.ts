@@ -4,6 +4,7 @@ import { Capacity, CaseStatus, CaseType, Transaction } from '../model';
 import { MAX_PAGES } from '../photos';
 import { CaseSummary, PartyPhoto } from './case-view';
 import { endpoint } from './endpoint';
+import { CheckOutcome } from './identity';
 import { ById, Done, Id, IdNumberInput, Paging, PhoneInput, paged, textInput } from './shapes';
 
 const ByPart = z.object({ id: Id, partId: Id });
@@ -54,7 +55,11 @@ export const listCases = endpoint({
   reply: paged(CaseSummary),
 });
 
-export const CaseSearch = CaseFilter.extend({ text: SearchText, assignedTo: Id.optional() });
+export const CaseSearch = CaseFilter.extend({
+  text: SearchText,
+  /** Only the open cases that this member of staff holds. */
+  assignedTo: Id.optional(),
+});
 export type CaseSearch = z.infer<typeof CaseSearch>;
 
 export const searchCases = endpoint({
@@ -141,12 +146,6 @@ export const declineInvitation = endpoint({
   reply: Done,
 });
 
-export const PartyCheck = z.object({
-  result: z.enum(['match', 'mismatch', 'unavailable']),
-  reason: z.string().optional(),
-});
-export type PartyCheck = z.infer<typeof PartyCheck>;
-
 export const verifySelf = endpoint({
   method: 'POST',
   path: '/cases/:id/verify',
@@ -154,7 +153,7 @@ export const verifySelf = endpoint({
   access: 'verified',
   params: ById,
   body: z.object({ selfieRef: Id.optional() }),
-  reply: PartyCheck,
+  reply: CheckOutcome,
 });
 
 export const verifyPartyAtCounter = endpoint({
@@ -164,7 +163,7 @@ export const verifyPartyAtCounter = endpoint({
   access: 'notary',
   params: ByPart,
   body: z.object({ faceMatchesCard: z.literal(true) }),
-  reply: PartyCheck,
+  reply: CheckOutcome,
 });
 
 export const getPartyPhoto = endpoint({

@@ -1,18 +1,9 @@
 import { z } from 'zod';
+import { cleanLine } from '../formats/text';
 import { CaseType, Role } from '../model';
 import { Office } from './case-view';
 import { endpoint } from './endpoint';
-import {
-  ById,
-  Done,
-  Id,
-  IdNumberInput,
-  Instant,
-  Paging,
-  PhoneInput,
-  lineInput,
-  paged,
-} from './shapes';
+import { ById, Done, Id, IdNumberInput, Instant, Paging, PhoneInput, paged } from './shapes';
 
 export const listOffices = endpoint({
   method: 'GET',
@@ -57,7 +48,8 @@ export const listStaff = endpoint({
   reply: z.array(StaffMember),
 });
 
-const Unit = lineInput(60).nullable().optional();
+/** Empty for none. */
+const Unit = z.string().overwrite(cleanLine).max(60, 'too_long').optional();
 
 export const NewStaff = z.object({
   idNumber: IdNumberInput,

@@ -16,6 +16,11 @@ export const casesErrors = {
     vi: 'Hồ sơ đã nộp không thể chuyển sang nơi khác. Hãy hủy và tạo yêu cầu mới.',
     en: 'A submitted case cannot move to another office. Cancel it and start a new request.',
   },
+  type_fixed: {
+    status: 409,
+    vi: 'Hồ sơ sửa đổi phải cùng loại với văn bản gốc.',
+    en: 'A correction keeps the type of its original.',
+  },
   pages_missing: {
     status: 422,
     vi: 'Hãy thêm ít nhất một trang giấy tờ.',
