@@ -29,7 +29,7 @@ export async function loadFacts(db: Db, theCase: LoadedCase): Promise<CaseFacts>
 }
 
 export function toFacts(theCase: LoadedCase, fields: LoadedField[], pageCount: number): CaseFacts {
-  const { id, type, transaction, office, parties } = theCase;
+  const { id, type, transaction, correctsCaseId, office, parties } = theCase;
   const present = fields
     .filter(field => field.value !== '')
     .map(({ key, value, confidence, editedBy }) => ({
@@ -38,5 +38,5 @@ export function toFacts(theCase: LoadedCase, fields: LoadedField[], pageCount: n
       confidence,
       confirmed: editedBy !== null || confidence >= CONFIDENT,
     }));
-  return { id, type, transaction, office, parties, fields: present, pageCount };
+  return { id, type, transaction, correctsCaseId, office, parties, fields: present, pageCount };
 }

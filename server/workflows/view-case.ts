@@ -1,4 +1,5 @@
 import { CASE_ACTIONS, actionRefusal, type CaseAction } from '@notary/core/cases/actions';
+import type { CaseFacts } from '@notary/core/cases/facts';
 import { isRecentCheck } from '@notary/core/cases/parties';
 import { nextActor } from '@notary/core/cases/progress';
 import { submissionRefusal } from '@notary/core/cases/submission';
@@ -13,10 +14,12 @@ import { admit, loadCase, type AccessedCase } from '../cases/load-case';
 import { toFacts } from '../cases/load-facts';
 import { logCaseView } from '../cases/log-view';
 import { summarizeCase } from '../cases/summarize-case';
+import { draftGate } from '../drafting/draft-gate';
 import type { Context } from '../platform/context';
 import { riskStanding } from '../risk/risk-standing';
 import { describeSigning } from '../signing/describe-signing';
 import { loadRound } from '../signing/load-round';
+import { changeNotaryGate, forwardGate } from './forward-gate';
 
 type Gates = Partial<Record<CaseAction, Problem | null>>;
 
@@ -26,18 +29,16 @@ export async function viewCase(ctx: Context, actor: Actor, id: string): Promise<
   if (outline.viewer === 'invitee') return outline;
 
   const staff = outline.viewer === 'staff';
-  const [content, { gates, ...signing }, risk, selfieNeeded, reviewGates] = await Promise.all([
+  const [content, { gates, ...signing }, risk, selfieNeeded] = await Promise.all([
     describeContent(ctx, ctx.db, theCase),
     describeSigning(ctx, ctx.db, theCase, actor),
     staff ? riskStanding(ctx.db, theCase) : null,
     needsSelfie(ctx, actor, theCase),
-    gatesOfReview(ctx, theCase),
     logCaseView(ctx, ctx.db, actor, theCase, 'case'),
   ]);
   const signingOpen =
     signing.document?.state === 'frozen' && (await partyMaySign(ctx, signing.document.id));
-  const pageCount = content.pages.length;
-  const unready = submissionRefusal(pageCount, theCase.parties);
+  const facts = toFacts(theCase, content.fields, content.pages.length);
   const { status, parties, returnNote, bookNumber, correctsCaseId } = theCase;
   return {
     ...outline,
@@ -46,8 +47,8 @@ export async function viewCase(ctx: Context, actor: Actor, id: string): Promise<
     ...{ returnNote, bookNumber, correctsCaseId, selfieNeeded },
     nextActor: nextActor({ status, parties, signatures: signing.signatures, signingOpen }),
     riskJustification: risk?.justification ?? null,
-    feeVnd: feeOf(toFacts(theCase, content.fields, pageCount)),
-    actions: offer(theCase, { ...gates, ...reviewGates, submit: unready && new Problem(unready) }),
+    feeVnd: feeOf(facts),
+    actions: offer(theCase, { ...gates, ...(await gatesBeforeSigning(ctx, theCase, facts)) }),
   };
 }
 
@@ -96,7 +97,19 @@ async function partyMaySign(ctx: Context, documentId: string): Promise<boolean> 
   return unsignedParties(signatures).some(own => !turnRefusal(own, signatures, ctx.clock.now()));
 }
 
-async function gatesOfReview(ctx: Context, theCase: AccessedCase): Promise<Gates> {
-  if (actionRefusal('forward', theCase.status, theCase.standings)) return {};
-  return {}; //GATES
+/** Only the gates of actions that this reader is offered are worked out. */
+async function gatesBeforeSigning(
+  ctx: Context,
+  theCase: AccessedCase,
+  facts: CaseFacts,
+): Promise<Gates> {
+  const offered = (action: CaseAction): boolean =>
+    !actionRefusal(action, theCase.status, theCase.standings);
+  const unready = submissionRefusal(facts.pageCount, theCase.parties);
+  return {
+    submit: unready && new Problem(unready),
+    generateDraft: offered('generateDraft') ? await draftGate(ctx, ctx.db, theCase, facts) : null,
+    forward: offered('forward') ? await forwardGate(ctx, ctx.db, theCase, facts) : null,
+    changeNotary: offered('changeNotary') ? await changeNotaryGate(ctx.db, theCase) : null,
+  };
 }

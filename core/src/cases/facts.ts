@@ -29,6 +29,8 @@ export interface CaseFacts {
   id: string;
   type: CaseType;
   transaction: Transaction | null;
+  /** Set when the case corrects an earlier deed. */
+  correctsCaseId?: string | null;
   office: { id: string; name: string; type: OfficeType; provinceCode: string; address: string };
   parties: PartyFacts[];
   fields: FieldFacts[];
