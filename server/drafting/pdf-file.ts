@@ -1,0 +1,49 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { FONTS } from './typeface';
+
+export type Pdf = PDFKit.PDFDocument;
+
+export interface Marks {
+  specimen: boolean;
+  draft?: boolean;
+}
+
+const RED = '#B91C1C';
+const MARK_SIZE = 10;
+
+/** An empty PDF/A-2b file. Its pages stay open, so that each can be given the page count. */
+export function startPdf(title: string, createdAt: Date): Pdf {
+  return new PDFDocument({
+    pdfVersion: '1.7',
+    subset: 'PDF/A-2b',
+    font: FONTS.regular,
+    lang: 'vi',
+    autoFirstPage: false,
+    bufferPages: true,
+    info: { Title: title, CreationDate: createdAt, Creator: 'Digital Notarization Platform' },
+  });
+}
+
+/** Numbers the current page (Law on Notarization, article 51), and marks a draft or a specimen. */
+export function markPage(doc: Pdf, label: string, { specimen, draft }: Marks): void {
+  const { width, height, margins } = doc.page;
+  const centred = (text: string, y: number): void => {
+    const left =
+      margins.left + (width - margins.left - margins.right - doc.widthOfString(text)) / 2;
+    doc.text(text, left, y, { lineBreak: false });
+  };
+  const warning = [
+    ...(draft ? ['DỰ THẢO'] : []),
+    ...(specimen ? ['BẢN MẪU (SPECIMEN) - KHÔNG CÓ GIÁ TRỊ PHÁP LÝ'] : []),
+  ];
+  doc.font(FONTS.bold).fontSize(MARK_SIZE).fillColor(RED);
+  if (warning.length > 0) centred(warning.join(' · '), 22);
+  doc.font(FONTS.regular).fillColor('black');
+  centred(label, height - 34);
+}
+
+export function finishPdf(doc: Pdf): Promise<Buffer> {
+  doc.end();
+  return buffer(doc);
+}

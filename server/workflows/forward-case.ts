@@ -1,0 +1,57 @@
+import type { Forwarding } from '@notary/core/contract/drafting';
+import type { Done } from '@notary/core/contract/shapes';
+import type { Actor } from '@notary/core/policy';
+import { isProblem, type Problem } from '@notary/core/problem';
+import { accessCase, lockCaseFor, requireRevision } from '../cases/load-case';
+import { moveCase } from '../cases/move-case';
+import { arrange, holdNotary } from '../drafting/arrange';
+import { keepDocument } from '../drafting/documents';
+import { requireDeedFacts } from '../drafting/draft-gate';
+import { stageDocument } from '../drafting/stage-document';
+import type { Context } from '../platform/context';
+import { checkRisk, recheckRisk } from '../risk/check-risk';
+import { lockAssets } from '../risk/lock-assets';
+import { openRound } from '../signing/round';
+import { forwardGate } from './forward-gate';
+
+/** Freezes the document with its testimony, and asks the parties and the notary to sign it. */
+export async function forwardCase(
+  ctx: Context,
+  actor: Actor,
+  caseId: string,
+  request: Forwarding,
+): Promise<Done> {
+  const { notaryId } = request;
+  const seen = await accessCase(ctx, ctx.db, actor, caseId, 'forward');
+  requireRevision(seen, request.revision);
+  const arrangement = await arrange(ctx, seen, request);
+  await recheckRisk(ctx, caseId);
+  refuse(await forwardGate(ctx, ctx.db, seen, undefined, notaryId));
+  const staged = await stageDocument(ctx, seen, await requireDeedFacts(ctx.db, seen), arrangement);
+
+  try {
+    return await ctx.commit(async tx => {
+      await holdNotary(tx, seen.officeId, notaryId);
+      const theCase = await lockCaseFor(ctx, tx, actor, caseId, 'forward');
+      requireRevision(theCase, seen.revision);
+      await lockAssets(ctx, tx, theCase);
+      await checkRisk(ctx, tx, theCase);
+      refuse(await forwardGate(ctx, tx, theCase, undefined, notaryId));
+
+      const document = await keepDocument(ctx, tx, theCase, staged);
+      const assigned = { assignedNotary: notaryId };
+      const event = { kind: 'forwarded', actorId: actor.id, note: arrangement.notaryName } as const;
+      await moveCase(ctx, tx, theCase, 'awaiting_signatures', event, assigned);
+      await openRound(ctx, tx, { ...theCase, ...assigned }, document);
+      return {};
+    });
+  } catch (error) {
+    // The refusal rolled back the warning that caused it, and the clerk must see that warning.
+    if (isProblem(error, 'warnings_unjustified')) await recheckRisk(ctx, caseId);
+    throw error;
+  }
+}
+
+export function refuse(refusal: Problem | null): void {
+  if (refusal) throw refusal;
+}
