@@ -16,7 +16,7 @@ export function claimedIdentity(
     fullName,
     dateOfBirth,
     sex: card?.sex ?? null,
-    address: address ?? card?.address ?? null,
+    address: address || (card?.address ?? null),
     issuedOn: card?.issuedOn ?? null,
     expiresOn: card?.expiresOn ?? null,
   };

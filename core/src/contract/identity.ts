@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { parseCode } from '../formats/person';
+import { cleanLine } from '../formats/text';
 import { MismatchReason } from '../identity/mismatch';
 import { Sex } from '../model';
 import { endpoint } from './endpoint';
@@ -97,7 +98,8 @@ export const ClaimedDetails = z.object({
     .overwrite(name => name.toUpperCase())
     .regex(/^\p{L}[\p{L}\p{M} '’.-]*$/u, 'name_invalid'),
   dateOfBirth: z.iso.date('birth_date_invalid'),
-  address: lineInput(300).optional(),
+  /** Left out or empty, it is taken from the card. */
+  address: z.string().overwrite(cleanLine).max(300, 'too_long').optional(),
 });
 export type ClaimedDetails = z.output<typeof ClaimedDetails>;
 

@@ -18,10 +18,16 @@ export function maskIdNumber(idNumber: string): string {
   return idNumber.slice(-4).padStart(idNumber.length, '•');
 }
 
-/** A one-time code of this many digits, as typed or pasted, or null. */
+/** A one-time code of this many digits, as typed, or null. */
 export function parseCode(typed: string, length: number): string | null {
   const digits = withoutSeparators(typed);
   return digits.length === length && /^\d+$/.test(digits) ? digits : null;
+}
+
+/** The code in what was typed, or in a whole text message that was pasted, or null. */
+export function pickCode(text: string, length: number): string | null {
+  const inMessage = /\p{L}/u.test(text) ? text.match(/\d+/g) : null;
+  return parseCode(text, length) ?? inMessage?.find(run => run.length === length) ?? null;
 }
 
 /** `0912 345 678`, as people read a number aloud. */

@@ -1,0 +1,89 @@
+import { requestCode } from '@notary/core/contract/accounts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useIsDemo } from '@/api';
+import {
+  Button,
+  Hero,
+  ProblemNotice,
+  Row,
+  Screen,
+  Segmented,
+  SpecimenPill,
+  TextField,
+} from '@/components';
+import { useForm } from '@/hooks/use-form';
+import { useLanguage, useT } from '@/lang';
+import { usePreferences } from '@/stores/preferences';
+import { DemoAccounts } from './DemoAccounts';
+
+/** Each language goes by its own name, so that it is found by someone who cannot read the other. */
+const LANGUAGES = [
+  { value: 'vi', label: 'Tiếng Việt' },
+  { value: 'en', label: 'English' },
+] as const;
+
+interface Props {
+  phone: string;
+  onSend: (phone: string) => Promise<void>;
+}
+
+export function WelcomeStep({ phone, onSend }: Props): ReactNode {
+  const t = useT();
+  const isDemo = useIsDemo();
+  const form = useForm(requestCode.body, { phone });
+  const send = form.submit(body => onSend(body.phone));
+  return (
+    <Screen onBack={null}>
+      <Hero
+        icon="ribbon-outline"
+        title={t('common.appName')}
+        subtitle={t('identity.signIn.tagline')}
+      >
+        <SpecimenPill />
+      </Hero>
+      <Segmented
+        label={t('identity.signIn.language')}
+        options={LANGUAGES}
+        value={useLanguage()}
+        onChange={language => usePreferences.setState({ language })}
+      />
+      <TextField
+        label={t('common.phone')}
+        kind="phone"
+        hint={t('identity.signIn.phoneHint')}
+        returnKeyType="send"
+        onSubmit={send}
+        {...form.field('phone')}
+      />
+      <ProblemNotice error={form.problem} />
+      <Button
+        label={t('identity.signIn.sendCode')}
+        needsConnection
+        busy={form.busy}
+        onPress={send}
+      />
+      <Button
+        label={t('identity.signIn.verifyDocument')}
+        icon="qr-code-outline"
+        variant="secondary"
+        onPress={() => router.push('/verify')}
+      />
+      {isDemo && <DemoAccounts onRegister={onSend} />}
+      <Row spread>
+        <Button
+          small
+          variant="plain"
+          label={t('identity.signIn.terms')}
+          onPress={() => router.push('/profile/terms')}
+        />
+        <Button
+          small
+          variant="plain"
+          label={t('identity.signIn.privacy')}
+          onPress={() => router.push('/profile/privacy')}
+        />
+      </Row>
+    </Screen>
+  );
+}
