@@ -49,6 +49,8 @@ export default {
   experiments: { baseUrl: '/app' },
   extra: { apiUrl: server.apiUrl, router: { sitemap: false } },
   plugins: [
+    ['./plugins/with-pinning.cjs', server],
+    './plugins/with-no-outside-services.cjs',
     'expo-router',
     'expo-font',
     'expo-sharing',

@@ -3,8 +3,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { watchNetwork } from '@/device/network';
 import { refreshUser, restoreSession, stageOf, useSession } from '@/stores/session';
+import { announceAlerts } from './announce-alerts';
 import { checkServer } from './connection';
 import { sendOutbox } from './outbox/send-outbox';
+import { prepareForOffline } from './prepare-for-offline';
 
 const RETRY_EVERY = 5 * SECOND;
 
@@ -14,8 +16,9 @@ export async function catchUp(): Promise<void> {
   await checkServer();
   if (!onlineManager.isOnline()) return;
   await refreshUser();
-  if (stageOf(useSession.getState().user) === 'signed_out') return;
+  if (stageOf(useSession.getState().user) !== 'ready') return;
   await sendOutbox();
+  await Promise.all([announceAlerts(), prepareForOffline()]);
 }
 
 /** Catches up now, on reconnect, on return to the front, at sign-in, and once a minute. */

@@ -1,7 +1,6 @@
 import type { CallArguments } from '@notary/core/client';
 import type { Endpoint, Input, Reply } from '@notary/core/contract/endpoint';
-import { isProblem } from '@notary/core/problem';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useProblemText, useT } from '@/lang';
 import { refreshUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
@@ -24,6 +23,7 @@ interface QueuedOptions<E extends Endpoint> extends CommandOptions<Reply<E> | nu
 
 /** Rereads what is on screen, and the account. A failed read shows on its own screen. */
 export async function refreshAll(): Promise<void> {
+  if (!onlineManager.isOnline()) return;
   await Promise.allSettled([rereadReplies(), refreshUser()]);
 }
 
@@ -42,7 +42,7 @@ export function useAction<Result, Argument = void>(
     async onError(error) {
       if (!quiet) toast(explain(error), 'bad');
       // A refusal often means that the screen is out of date.
-      if (!isProblem(error, 'offline')) await refreshAll();
+      await refreshAll();
     },
   });
 }

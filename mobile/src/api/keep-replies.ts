@@ -44,9 +44,8 @@ function newestThatFit(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     // A reread that failed offline leaves the last good reply, and that is what is kept.
-    .map(({ queryKey, queryHash, state }) => ({
-      queryKey,
-      queryHash,
+    .map(({ state, ...query }) => ({
+      ...query,
       state: { ...state, status: 'success', error: null, fetchFailureReason: null },
     }))
     .filter(query => {

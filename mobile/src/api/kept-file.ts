@@ -1,6 +1,6 @@
 import type { Endpoint, FileReply, Input } from '@notary/core/contract/endpoint';
 import { Problem } from '@notary/core/problem';
-import { onlineManager, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { sha256 } from '@/device/digest';
 import { vault } from '@/stores/vault';
@@ -10,29 +10,17 @@ import { keyOf, read } from './reads';
 
 type FileEndpoint = Endpoint & { reply: { file: string } };
 
-export const KEPT_FILES = 'document.';
+const KEPT_FILES = 'document.';
 const Label = z.object({
   contentType: z.string(),
   fileName: z.string().optional(),
   sha256: z.string(),
 });
 
-/** A file that opens offline once it has been opened online. It is checked at every opening. */
-export function useKeptFile<E extends FileEndpoint>(
-  endpoint: E,
-  input: Input<E>,
-  expectedSha256: string | undefined,
-): UseQueryResult<FileReply> {
-  return useQuery({
-    queryKey: [...keyOf(FILES, endpoint, input), expectedSha256],
-    queryFn: expectedSha256 ? () => openKeptFile(endpoint, input, expectedSha256) : skipToken,
-    staleTime: Infinity,
-    gcTime: 0,
-    structuralSharing: false,
-  });
-}
-
-/** The server's copy comes first: only that shows a change to the stored original. */
+/**
+ * A file that opens offline once it has been opened online, checked at every opening. The server's
+ * copy comes first: only that shows a change to the stored original.
+ */
 export async function openKeptFile<E extends FileEndpoint>(
   endpoint: E,
   input: Input<E>,

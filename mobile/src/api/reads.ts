@@ -60,7 +60,7 @@ export function usePagedEndpoint<E extends Endpoint>(
 
   const query = useInfiniteQuery({
     ...useSharedOptions(options),
-    queryKey: [...keyOf(REPLIES, endpoint, input), 'pages'],
+    queryKey: keyOfPages(endpoint, input),
     queryFn: ({ pageParam }) =>
       read(endpoint, {
         ...given,
@@ -95,6 +95,10 @@ export function read<E extends Endpoint>(endpoint: E, input: unknown): Promise<R
 
 export function keyOf(kind: string, { method, path }: Endpoint, input: unknown): unknown[] {
   return [kind, `${method} ${path}`, input ?? {}];
+}
+
+export function keyOfPages(endpoint: Endpoint, input: unknown): unknown[] {
+  return [...keyOf(REPLIES, endpoint, input), 'pages'];
 }
 
 function useSharedOptions({

@@ -88,6 +88,8 @@ function Refusal({ batch, step }: { batch: Batch; step: Step }): ReactNode {
   const explain = useProblemText();
   const retry = useAction(() => retryStep(batch, step));
   const leaveOut = useAction(() => leaveOutStep(batch, step));
+  // Sent again it would be as stale. Its author redoes it over the newer value, or lets it go.
+  const stale = step.refusal?.code === 'stale';
   // Leaving out a write that others need would drop them too, unasked.
   const standsAlone = stepsWithout(batch.steps, step).length === batch.steps.length - 1;
   return (
@@ -103,13 +105,15 @@ function Refusal({ batch, step }: { batch: Batch; step: Step }): ReactNode {
       </Text>
       <Typed step={step} />
       <Row wrap>
-        <Button
-          small
-          variant="secondary"
-          label={t('common.retry')}
-          busy={retry.isPending}
-          onPress={() => retry.mutate()}
-        />
+        {!stale && (
+          <Button
+            small
+            variant="secondary"
+            label={t('common.retry')}
+            busy={retry.isPending}
+            onPress={() => retry.mutate()}
+          />
+        )}
         {standsAlone && (
           <Button
             small

@@ -6,7 +6,8 @@ const FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker', 'DocumentPicker', 
 /** Deletes a temporary copy. A file outside the app's cache is the user's own, and stays. */
 export function discardLeftover(uri: string): void {
   const file = new File(uri);
-  if (FOLDERS.includes(file.parentDirectory.name) && file.exists) file.delete();
+  const cached = file.uri.startsWith(Paths.cache.uri);
+  if (cached && file.exists) file.delete();
 }
 
 /** Deletes what a kill, or another app still reading a shared file, made us leave behind. */

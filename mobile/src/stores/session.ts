@@ -70,7 +70,9 @@ export function restoreSession(): Promise<void> {
 }
 
 export async function startSession({ user, ...tokens }: Session): Promise<void> {
-  await (useSession.getState().user ? leave(OUTBOX) : leaving);
+  await Promise.allSettled([leaving]);
+  stopKeepingReplies?.();
+  queryClient.clear();
   await openVault(user.id);
   await vault.writeJson(USER, user);
   await setCredentials({ ...tokens, accountId: user.id });
@@ -83,6 +85,10 @@ export async function refreshUser(): Promise<void> {
   const user = await call(getMe);
   if (turn < userReads.shown) return;
   userReads = { ...userReads, shown: turn };
+  // Proving an identity that already has an account moves the session to that account.
+  const credentials = currentCredentials();
+  if (credentials && credentials.accountId !== user.id)
+    return startSession({ ...credentials, user });
   if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
   useSession.setState({ user });
   await vault.writeJson(USER, user);

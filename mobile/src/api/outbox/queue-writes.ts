@@ -69,11 +69,13 @@ export async function sendOrQueue<E extends Endpoint>(
   const checked = endpoint.body?.safeParse(step.input.body ?? {});
   if (checked?.error) throw Problem.fromIssues(checked.error.issues);
 
-  await sendOutbox();
-  const overtakes = unsentBatches().some(
-    batch => stateOf(batch) === 'queued' && caseOf(batch) === (caseId ?? null),
-  );
-  if (onlineManager.isOnline() && !overtakes) {
+  // It must not overtake an earlier write to the same case.
+  const behind = (): boolean =>
+    unsentBatches().some(
+      batch => stateOf(batch) === 'queued' && caseOf(batch) === (caseId ?? null),
+    );
+  if (behind()) await sendOutbox();
+  if (onlineManager.isOnline() && !behind()) {
     try {
       return await api(endpoint, ...([input, { idempotencyKey: step.id }] as CallArguments<E>));
     } catch (error) {
