@@ -75,3 +75,18 @@ create trigger final_change before update or delete on book_entries for each row
   execute function refuse_change();
 --> statement-breakpoint
 create trigger final_truncate before truncate on book_entries execute function refuse_change();
+--> statement-breakpoint
+create trigger final_change before update or delete on ledger_entries for each row
+  execute function refuse_change();
+--> statement-breakpoint
+create trigger final_truncate before truncate on ledger_entries execute function refuse_change();
+--> statement-breakpoint
+create trigger final_change before update or delete on ledger_subtrees for each row
+  execute function refuse_change();
+--> statement-breakpoint
+create trigger final_truncate before truncate on ledger_subtrees execute function refuse_change();
+--> statement-breakpoint
+create trigger final_change before update or delete on tombstones for each row
+  execute function refuse_change();
+--> statement-breakpoint
+create trigger final_truncate before truncate on tombstones execute function refuse_change();
