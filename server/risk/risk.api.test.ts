@@ -239,7 +239,7 @@ describe('the blocked list', () => {
 });
 
 describe('the search', () => {
-  test('the queue finds a case by name, ID, asset, words or number, and drafts stay hidden', async () => {
+  test('the archive finds a case by name, ID, asset, words or number, and drafts stay hidden', async () => {
     const office = await server.office();
     const people = [{ idNumber: '000080555001', fullName: 'Đặng Văn Đức' }];
     const fields = { 'vehicle.plate': '30A12345', 'vehicle.brand': 'Toyota Vios' };
@@ -257,7 +257,10 @@ describe('the search', () => {
       sequence,
       '7/2020',
     ]) {
-      const where = and(eq(cases.officeId, office.id), matchingCases(server.ctx, office.id, text));
+      const where = and(
+        eq(cases.officeId, office.id),
+        await matchingCases(server.ctx, office.id, text),
+      );
       expect(await server.ctx.db.select({ id: cases.id }).from(cases).where(where), text).toEqual([
         { id: deed.id },
       ]);
@@ -267,6 +270,24 @@ describe('the search', () => {
     await expect(office.clerk.call(searchRisk, { body: {} })).rejects.toMatchObject(
       refusal('search_empty'),
     );
+  });
+
+  test('a very common name shows its newest cases, and no deed on the asset is left out', async () => {
+    const office = await server.office();
+    const people = [{ idNumber: '000080444001', fullName: 'Nguyễn Văn An' }];
+    const fields = { 'land.serial': 'CC00000001' };
+    const ids = [];
+    await server.ctx.db.transaction(async tx => {
+      for (let days = 0; days < 210; days++) {
+        const createdAt = later(server.clock.now(), -days * DAY);
+        const details = { people, createdAt, fields: days >= 180 ? fields : {} };
+        ids.push((await plantCase(server.ctx, tx, office, details)).id);
+      }
+    });
+    const found = async body =>
+      (await office.clerk.call(searchRisk, { body })).map(hit => hit.matchedCaseId).sort();
+    expect(await found({ keywords: ['nguyen van an'] })).toEqual(ids.slice(0, 10).sort());
+    expect(await found({ assetIds: ['CC00000001'] })).toEqual(ids.slice(180).sort());
   });
 
   test('it agrees with reading every case in the clear', async () => {

@@ -25,6 +25,7 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
 import { dataKeys } from '../platform/tables';
 import { findEntries } from './find-blocks';
+import { narrowCases } from './narrow-cases';
 import { caseIndex, caseMarks } from './tables';
 import { assetTokens, officeTokens, pageTokens } from './tokens';
 
@@ -35,11 +36,11 @@ interface Probe {
   ids: SQL;
 }
 
-/** The risk search over the encrypted database, in two statements whatever is asked. */
+/** The risk search over the encrypted database, in at most three statements whatever is asked. */
 export function storedRecords(ctx: Context, db: Db): RiskRecords {
   return {
     async find(query) {
-      const hits = await runProbes(ctx, db, probesFor(ctx, query));
+      const hits = await runProbes(ctx, db, await probesFor(ctx, db, query));
       const of = (finds: Probe['finds']): Hit[] => hits.filter(hit => hit.finds === finds);
       return {
         onAssets: of('asset').map(hit => hit.record),
@@ -52,36 +53,53 @@ export function storedRecords(ctx: Context, db: Db): RiskRecords {
   };
 }
 
-function probesFor(ctx: Context, query: RiskQuery): Probe[] {
-  const { officeId, caseId, subject, pageHashes, userIds, partyIds, keywords } = query;
+async function probesFor(ctx: Context, db: Db, query: RiskQuery): Promise<Probe[]> {
+  const { officeId, caseId, subject, pageHashes, userIds } = query;
   const other = and(isNotNull(cases.submittedAt), caseId ? ne(cases.id, caseId) : undefined);
-  const select = (where: SQL): SQL =>
-    sql`select ${cases.id} from ${cases} where ${other} and ${where}`;
-  const newest = (where: SQL): SQL =>
-    sql`${select(where)} order by ${cases.createdAt} desc, ${cases.id} desc limit ${MAX_HITS}`;
+  const select = (...where: (SQL | undefined)[]): SQL =>
+    sql`select ${cases.id} from ${cases} where ${and(other, ...where)}`;
+  const newest = (...where: (SQL | undefined)[]): SQL =>
+    sql`${select(...where)} order by ${cases.createdAt} desc, ${cases.id} desc limit ${MAX_HITS}`;
   const marked = (tokens: string[]): SQL =>
     sql`${cases.id} in (select ${caseMarks.caseId} from ${caseMarks} where ${inArray(caseMarks.token, tokens)})`;
-  const holding = (operator: typeof arrayContains, terms: string[]): SQL =>
-    sql`${eq(cases.officeId, officeId)} and ${cases.id} in (select ${caseIndex.caseId} from ${caseIndex} where ${operator(caseIndex.terms, officeTokens(ctx, officeId, terms))})`;
 
   const strangers = notInArray(cases.createdBy, userIds);
+  const asked = termsAsked(ctx, query);
+  const narrowed = await narrowCases(
+    db,
+    asked.map(({ held }) => held),
+  );
   return [
     { finds: 'asset', term: '', ids: select(marked(assetTokens(ctx, subject.assets))) },
-    {
-      finds: 'page',
-      term: '',
-      ids: newest(sql`${marked(pageTokens(ctx, pageHashes))} and ${strangers}`),
-    },
-    ...partyIds.map((term): Probe => {
-      return { finds: 'person', term, ids: newest(holding(arrayContains, [idTerm(term)])) };
-    }),
-    // Apart, so that cases which merely have the same words never crowd out the whole name.
+    { finds: 'page', term: '', ids: newest(marked(pageTokens(ctx, pageHashes)), strangers) },
+    ...asked.map(({ finds, term }, index) => ({
+      finds,
+      term,
+      ids: newest(eq(cases.officeId, officeId), narrowed[index]),
+    })),
+  ];
+}
+
+/** For each ID number and keyword, what the office's index must hold. */
+function termsAsked(
+  ctx: Context,
+  { officeId, partyIds, keywords }: RiskQuery,
+): (Omit<Probe, 'ids'> & { held: SQL })[] {
+  const holding = (operator: typeof arrayContains, terms: string[]): SQL[] =>
+    terms.length > 0 ? [operator(caseIndex.terms, officeTokens(ctx, officeId, terms))] : [];
+  return [
+    ...partyIds.flatMap(term =>
+      holding(arrayContains, [idTerm(term)]).map(held => ({
+        finds: 'person' as const,
+        term,
+        held,
+      })),
+    ),
     ...keywords.flatMap(term => {
+      // Apart, so that cases which merely have the same words never crowd out the whole name.
       const { exact, words } = textQuery(term);
-      const byWords = words.length > 0 ? [holding(arrayContains, words)] : [];
-      return [holding(arrayOverlaps, exact), ...byWords].map((where): Probe => {
-        return { finds: 'keyword', term, ids: newest(where) };
-      });
+      const ways = [...holding(arrayOverlaps, exact), ...holding(arrayContains, words)];
+      return ways.map(held => ({ finds: 'keyword' as const, term, held }));
     }),
   ];
 }

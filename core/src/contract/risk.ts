@@ -71,7 +71,6 @@ export const searchRisk = endpoint({
   access: 'clerk',
   body: SearchTerms.extend({ caseId: Id.optional() }),
   reply: z.array(RiskWarning),
-  perMinute: 600,
 });
 
 export const Searched = z.object({
