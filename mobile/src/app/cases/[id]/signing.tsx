@@ -1,0 +1,1 @@
+export { SigningScreen as default } from '@/screens/signing/SigningScreen';

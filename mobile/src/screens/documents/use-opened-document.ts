@@ -1,0 +1,45 @@
+import type { Document } from '@notary/core/contract/case-view';
+import type { FileReply } from '@notary/core/contract/endpoint';
+import { downloadDocument, getDocument } from '@notary/core/contract/signing';
+import { isProblem } from '@notary/core/problem';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/api';
+import { openKeptFile } from '@/api/kept-file';
+import { FILES } from '@/api/query-client';
+import { sha256 } from '@/device/digest';
+
+export interface OpenedDocument {
+  file: FileReply;
+  sha256: string;
+  /** Of the frozen content within these very bytes. A signer confirms it. */
+  contentSha256: string;
+}
+
+/** With `holdStill`, another's signature does not reload the pages under someone who is reading. */
+export function useOpenedDocument(
+  document: Document,
+  holdStill = false,
+): UseQueryResult<OpenedDocument> {
+  return useQuery({
+    queryKey: [FILES, 'opened document', document.id, holdStill ? null : document.sha256],
+    queryFn: () => openDocument(document),
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
+
+async function openDocument(document: Document): Promise<OpenedDocument> {
+  const input = { params: { id: document.id } };
+  try {
+    const file = await openKeptFile(downloadDocument, input, document.sha256);
+    const content = file.bytes.slice(0, document.contentLength);
+    return { file, sha256: document.sha256, contentSha256: await sha256(content) };
+  } catch (error) {
+    if (document.final || !isProblem(error, 'integrity_failed')) throw error;
+    // Someone may have signed since the hash was read, which is no cause for alarm.
+    const latest = await api(getDocument, input).catch(() => document);
+    if (latest.sha256 === document.sha256) throw error;
+    return openDocument(latest);
+  }
+}
