@@ -43,11 +43,12 @@ export async function describeContent(
   };
 }
 
-function describeParty({ standings, ownParty }: AccessedCase, party: LoadedParty): Party {
+function describeParty(theCase: AccessedCase, party: LoadedParty): Party {
+  const { standings, ownParty, correctsCaseId } = theCase;
   const { id, caseId, userId, idNumber, capacity, invitation, verification } = party;
-  // The deed names each party's ID number, but nobody's phone.
-  const knowsPhone =
-    party.id === ownParty?.id || standings.includes('staff') || standings.includes('creator');
+  // The deed names each party's ID number, but nobody's phone. A correction's are copied.
+  const typedThem = standings.includes('creator') && correctsCaseId === null;
+  const knowsPhone = party.id === ownParty?.id || standings.includes('staff') || typedThem;
   const refs: [PartyPhoto, string | null][] = [
     ['card', party.cardRef],
     ['selfie', party.selfieRef],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as api from '@notary/core/contract/cases';
+import { correctCase } from '@notary/core/contract/drafting';
 import { changeStaff, deactivateStaff } from '@notary/core/contract/offices';
 import { expect, test } from 'vitest';
 import { signAs } from '../demo/case-steps';
@@ -89,6 +90,18 @@ test('a case that is cancelled while it is sealed ends as one or the other', asy
       ? { status: 'notarized', registryNumber: expect.any(String) }
       : { status: 'cancelled', registryNumber: null },
   );
+});
+
+test('of two parties who submit a correction of one deed at once, one goes on', async () => {
+  const { parties, params } = await caseAt(server, 'sealed');
+  const body = { reason: 'Sai số thửa' };
+  const drafts = [];
+  for (const party of parties) drafts.push(await party.call(correctCase, { params, body }));
+  expect((await view(parties[1], drafts[1])).parties[1].phone).toMatch(/^•{7}/);
+  const calls = parties.map((party, index) =>
+    party.call(api.submitCase, { params: drafts[index] }),
+  );
+  expect(await tally(calls)).toEqual({ ok: 1, correction_open: 1 });
 });
 
 test('two managers who remove each other at once leave one manager', async () => {

@@ -36,7 +36,7 @@ async function ownScope(ctx: Context, actor: Actor, text: string | undefined): P
       .from(cases)
       .where(inArray(cases.id, joined));
     const officeIds = theirOffices.map(office => office.id);
-    const condition = and(inArray(cases.id, joined), matchingCases(ctx, officeIds, text));
+    const condition = and(inArray(cases.id, joined), await matchingCases(ctx, officeIds, text));
     return { own: true, condition, invitedTo: [] };
   }
   const invitations = await ctx.db
@@ -75,7 +75,7 @@ async function officeScope(
     eq(cases.officeId, officeId),
     isNotNull(cases.submittedAt),
     notExists(named),
-    text ? matchingCases(ctx, officeId, text) : undefined,
+    text ? await matchingCases(ctx, officeId, text) : undefined,
   );
   return { own: false, condition, invitedTo: [] };
 }

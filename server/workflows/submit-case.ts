@@ -1,14 +1,19 @@
+import { isSealed } from '@notary/core/cases/status';
 import { submissionRefusal } from '@notary/core/cases/submission';
 import type { Done } from '@notary/core/contract/shapes';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
-import { accessCase, lockCaseFor, ownPartyOf } from '../cases/load-case';
+import { and, eq, ne, notInArray } from 'drizzle-orm';
+import { lockToken } from '../accounts/lock-token';
+import { accessCase, lockCaseFor, ownPartyOf, type LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import { moveCase, withReturnNote } from '../cases/move-case';
 import { recentProof, recordVerification } from '../cases/record-verification';
 import { sendInvitations } from '../cases/send-invitations';
+import { cases } from '../cases/tables';
 import { startDeadline } from '../drafting/deadlines';
 import type { Context } from '../platform/context';
+import type { Tx } from '../platform/database/database';
 import { queuePageReading } from '../recognition/queue-page-reading';
 import { indexCase } from '../search/index-case';
 
@@ -20,6 +25,7 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
     const facts = await loadFacts(tx, theCase);
     const refusal = submissionRefusal(facts.pageCount, theCase.parties);
     if (refusal) throw new Problem(refusal);
+    await requireSoleCorrection(tx, theCase);
 
     await moveCase(
       ctx,
@@ -42,4 +48,23 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
     await queuePageReading(ctx, tx, id);
     return {};
   });
+}
+
+/** Each party to a deed may hold a draft correction of it. Only the first to submit one goes on. */
+async function requireSoleCorrection(tx: Tx, theCase: LoadedCase): Promise<void> {
+  const { id, correctsCaseId } = theCase;
+  if (correctsCaseId === null) return;
+  await lockToken(tx, correctsCaseId);
+  const [rival] = await tx
+    .select({ status: cases.status })
+    .from(cases)
+    .where(
+      and(
+        eq(cases.correctsCaseId, correctsCaseId),
+        ne(cases.id, id),
+        notInArray(cases.status, ['draft', 'cancelled']),
+      ),
+    );
+  if (rival)
+    throw new Problem(isSealed(rival.status) ? 'correction_superseded' : 'correction_open');
 }

@@ -6,6 +6,7 @@ export const cases = defineTexts({
       title: 'Requests',
       empty: 'No requests yet',
       emptyHint: 'Photograph your papers and send them to an office. You only go there to sign.',
+      sending: 'Your request appears here once it is sent',
       start: 'Start a request',
       invitation: 'Invitation',
       invitedBy: '{{name}} invites you',
@@ -86,8 +87,6 @@ export const cases = defineTexts({
       noPhoto: 'No photo on file',
       faceMatches: 'This person is before me, and their face matches their ID card',
       verified: 'Identity verified',
-      unavailable:
-        'The population database is not answering. This did not count as an attempt. Try again later.',
     },
     page: {
       title: 'Pages',
@@ -226,6 +225,7 @@ export const cases = defineTexts({
       title: 'Yêu cầu',
       empty: 'Chưa có yêu cầu nào',
       emptyHint: 'Chụp giấy tờ và gửi đến nơi công chứng. Bạn chỉ cần đến đó để ký.',
+      sending: 'Yêu cầu sẽ hiện ở đây sau khi gửi xong',
       start: 'Tạo yêu cầu',
       invitation: 'Lời mời',
       invitedBy: '{{name}} mời bạn tham gia',
@@ -306,8 +306,6 @@ export const cases = defineTexts({
       noPhoto: 'Hồ sơ không có ảnh',
       faceMatches: 'Người này đang có mặt trước tôi và khuôn mặt khớp với thẻ căn cước',
       verified: 'Đã xác thực danh tính',
-      unavailable:
-        'Cơ sở dữ liệu quốc gia về dân cư chưa phản hồi. Lần này không bị tính. Hãy thử lại sau.',
     },
     page: {
       title: 'Giấy tờ',

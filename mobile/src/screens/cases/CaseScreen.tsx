@@ -17,8 +17,8 @@ import { useReadAlerts } from '../alerts/use-read-alerts';
 import { TYPE_ICONS, caseTitle } from './case-title';
 import { CaseNotices } from './CaseNotices';
 import { FieldsSection } from './FieldsSection';
-import { Invitation, InvitationButtons } from './Invitation';
-import { MainButtons } from './MainButtons';
+import { Invitation } from './Invitation';
+import { mainButtons } from './main-buttons';
 import { MoreActions } from './MoreActions';
 import { OverviewSection } from './OverviewSection';
 import { PagesSection } from './PagesSection';
@@ -30,11 +30,9 @@ import { waitingFor } from './waiting-for';
 
 export function CaseScreen(): ReactNode {
   const query = useCaseView();
-  const { data } = query;
   useReadAlerts(useLocalSearchParams<{ id: string }>().id);
-  const Buttons = data?.invited ? InvitationButtons : MainButtons;
   return (
-    <ResultScreen onRefresh={query.refetch} footer={data && <Buttons view={data} />}>
+    <ResultScreen onRefresh={query.refetch} footer={query.data && mainButtons(query.data)}>
       <Loaded query={query}>
         {view => (view.invited ? <Invitation view={view} /> : <CaseDetail view={view} />)}
       </Loaded>

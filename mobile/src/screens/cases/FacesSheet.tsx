@@ -17,7 +17,7 @@ import {
 import { useBlockScreenshots } from '@/device/screen-capture';
 import { useT } from '@/lang';
 import { radius, space } from '@/theme';
-import { CheckNotice } from './CheckNotice';
+import { OutcomeNotice } from '../identity/OutcomeNotice';
 import { offerOf } from './offers';
 
 interface Props {
@@ -44,32 +44,11 @@ export function FacesSheet({ view, party, onClose }: Props): ReactNode {
   return (
     <Sheet visible title={party.fullName ?? t('cases.party.unnamed')} onClose={onClose}>
       <Fact label={t('common.idNumber')} value={party.idNumber} mono />
-      {party.verification === 'verified' && (
-        <Row align="flex-start">
-          {PartyPhoto.options.map(photo => (
-            <View key={photo} style={[styles.side, photo === 'card' && styles.card]}>
-              <Text variant="label" muted>
-                {t(`cases.party.${photo}`)}
-              </Text>
-              {party.photos.includes(photo) ? (
-                <RemoteImage
-                  endpoint={getPartyPhoto}
-                  input={{ params: { ...params, photo } }}
-                  label={t(`cases.party.${photo}`)}
-                  fit="contain"
-                  style={styles.photo}
-                />
-              ) : (
-                <Text muted>{t('cases.party.noPhoto')}</Text>
-              )}
-            </View>
-          ))}
-        </Row>
-      )}
+      {party.verification === 'verified' && <Faces party={party} />}
       {party.verification !== 'verified' && offerOf(view, 'verifyAtCounter') && (
         <>
           <Checkbox label={t('cases.party.faceMatches')} value={matches} onChange={setMatches} />
-          <CheckNotice outcome={verify.data} />
+          <OutcomeNotice outcome={verify.data} />
           <ProblemNotice error={verify.error} />
           <Button
             label={t('common.confirm')}
@@ -84,8 +63,42 @@ export function FacesSheet({ view, party, onClose }: Props): ReactNode {
   );
 }
 
+function Faces({ party }: { party: Party }): ReactNode {
+  const t = useT();
+  const [large, setLarge] = useState(false);
+  const photos = PartyPhoto.options.map(photo => (
+    <View key={photo} style={[styles.side, !large && { flex: photo === 'card' ? 2 : 1 }]}>
+      <Text variant="label" muted>
+        {t(`cases.party.${photo}`)}
+      </Text>
+      {party.photos.includes(photo) ? (
+        <RemoteImage
+          endpoint={getPartyPhoto}
+          input={{ params: { id: party.caseId, partId: party.id, photo } }}
+          label={t(`cases.party.${photo}`)}
+          fit="contain"
+          style={large ? styles.large : styles.small}
+        />
+      ) : (
+        <Text muted>{t('cases.party.noPhoto')}</Text>
+      )}
+    </View>
+  ));
+  return (
+    <>
+      {large ? photos : <Row align="flex-start">{photos}</Row>}
+      <Button
+        small
+        variant="plain"
+        label={t(large ? 'cases.page.zoomOut' : 'cases.page.zoomIn')}
+        onPress={() => setLarge(!large)}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  side: { flex: 1, gap: space.xs },
-  card: { flex: 2 },
-  photo: { width: '100%', height: 180, borderRadius: radius.row },
+  side: { gap: space.xs },
+  small: { width: '100%', height: 160, borderRadius: radius.row },
+  large: { width: '100%', height: 270, borderRadius: radius.row },
 });

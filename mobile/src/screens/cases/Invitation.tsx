@@ -45,7 +45,6 @@ export function InvitationButtons({ view }: { view: CaseView }): ReactNode {
   const params = { id: view.id };
   const accept = useCommand(acceptInvitation);
   const [declining, setDeclining] = useState(false);
-  if (!offerOf(view, 'answerInvitation')) return null;
 
   const decline = async (): Promise<void> => {
     await api(declineInvitation, { params });

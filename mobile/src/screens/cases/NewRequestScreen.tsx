@@ -40,7 +40,6 @@ export function NewRequestScreen(): ReactNode {
         void settled.then(({ state }) => {
           if (state === 'sent')
             toast(t(submit ? 'cases.request.submitted' : 'cases.request.draftSaved'));
-          if (state === 'queued') toast(t('common.queued'), 'caution');
         });
       },
     },

@@ -4,7 +4,7 @@ import { listOffices } from '@notary/core/contract/offices';
 import { SECOND, formatInstant } from '@notary/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useEndpoint, usePagedEndpoint } from '@/api';
+import { useEndpoint, useOutbox, usePagedEndpoint } from '@/api';
 import {
   CaseStatusChip,
   ListRow,
@@ -28,6 +28,7 @@ export function RequestsScreen(): ReactNode {
   );
   // Read here so that the directory is on the device before a request is started offline.
   useEndpoint(listOffices, { query: {} });
+  const sending = useOutbox().length > 0;
   return (
     <ListScreen
       title={t('cases.home.title')}
@@ -41,12 +42,16 @@ export function RequestsScreen(): ReactNode {
       list={list}
       keyOf={(item: CaseSummary) => item.id}
       renderItem={(item, index) => <RequestRow item={item} index={index} />}
-      empty={{
-        icon: 'document-text-outline',
-        title: t('cases.home.empty'),
-        message: t('cases.home.emptyHint'),
-        action: { label: t('cases.home.start'), onPress: startRequest },
-      }}
+      empty={
+        sending
+          ? { icon: 'cloud-upload-outline', title: t('cases.home.sending') }
+          : {
+              icon: 'document-text-outline',
+              title: t('cases.home.empty'),
+              message: t('cases.home.emptyHint'),
+              action: { label: t('cases.home.start'), onPress: startRequest },
+            }
+      }
     />
   );
 }

@@ -6,8 +6,14 @@ import { Button, toast } from '@/components';
 import { useT } from '@/lang';
 import { offerOf } from './offers';
 
+interface Props {
+  view: CaseView;
+  secondary?: boolean;
+  onDone?: () => void;
+}
+
 /** Submission queues behind the case's unsent pages, so that the office never gets half of them. */
-export function SubmitButton({ view, onDone }: { view: CaseView; onDone?: () => void }): ReactNode {
+export function SubmitButton({ view, secondary, onDone }: Props): ReactNode {
   const t = useT();
   const { id } = view;
   const waiting = useOutbox(id).flatMap(batch => batch.steps.filter(step => !step.sent));
@@ -35,6 +41,7 @@ export function SubmitButton({ view, onDone }: { view: CaseView; onDone?: () => 
   return (
     <Button
       label={label}
+      variant={secondary ? 'secondary' : 'primary'}
       closed={pagesComing ? null : offer.closed?.reason}
       disabled={waiting.some(step => step.path === submitCase.path)}
       busy={submit.isPending}

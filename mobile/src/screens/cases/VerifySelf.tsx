@@ -5,7 +5,7 @@ import { useCommand } from '@/api';
 import { Button, Notice, ProblemNotice, toast } from '@/components';
 import { useT } from '@/lang';
 import { SelfieStep } from '../identity/selfie-step';
-import { CheckNotice } from './CheckNotice';
+import { OutcomeNotice } from '../identity/OutcomeNotice';
 
 export function VerifySelf({ view }: { view: CaseView }): ReactNode {
   const t = useT();
@@ -33,7 +33,7 @@ export function VerifySelf({ view }: { view: CaseView }): ReactNode {
           onPress={() => (view.selfieNeeded ? setPosing(true) : check())}
         />
       </Notice>
-      <CheckNotice outcome={verify.data} />
+      <OutcomeNotice outcome={verify.data} />
       <ProblemNotice error={verify.error} />
       {posing && (
         <SelfieStep
