@@ -48,7 +48,7 @@ test("the manager's block shows in a clerk's check until it is released", async 
   await manager.getByRole('textbox', { name: 'Issuer' }).fill('Tòa án nhân dân Mẫu');
   await manager.getByRole('textbox', { name: 'Reference number' }).fill('12/QĐ-BPKCTT');
   await button(manager, 'Add to the list').click();
-  await expect(manager.getByText('Enter a certificate serial')).toBeVisible();
+  await expect(manager.getByText('Enter one asset at a time')).toBeVisible();
   await snap(manager, 'blocked-new');
   await manager
     .getByRole('textbox', { name: 'Assets' })

@@ -1,35 +1,24 @@
 import type { Alert } from '@notary/core/contract/alerts';
-import { PAGE_SIZE, type Paged } from '@notary/core/contract/shapes';
-import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import type { Paged } from '@notary/core/contract/shapes';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { cases } from '../cases/tables';
+import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
 import type { Db, Tx } from '../platform/database/database';
 import { newestFirst, toPage } from '../platform/database/paging';
 import { alerts } from './tables';
 
-export async function readInbox(db: Db, userId: string, cursor?: string): Promise<Paged<Alert>> {
-  const page = newestFirst(alerts.createdAt, alerts.id, cursor);
-  const rows = await db
-    .select()
-    .from(alerts)
-    .where(and(eq(alerts.userId, userId), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
-  const { items, nextCursor } = toPage(rows, row => [row.createdAt, row.id]);
-  return { items: items.map(toAlert), nextCursor };
+export function readInbox(db: Db, userId: string, cursor?: string): Promise<Paged<Alert>> {
+  return readPage(db, eq(alerts.userId, userId), cursor);
 }
 
 export async function readUnread(
   db: Db,
   userId: string,
 ): Promise<{ count: number; newest: Alert[] }> {
-  const rows = await db
-    .select()
-    .from(alerts)
-    .where(unreadBy(userId))
-    .orderBy(desc(alerts.createdAt), desc(alerts.id))
-    .limit(PAGE_SIZE);
-  const count = rows.length < PAGE_SIZE ? rows.length : await db.$count(alerts, unreadBy(userId));
-  return { count, newest: rows.map(toAlert) };
+  const { items, nextCursor } = await readPage(db, unreadBy(userId));
+  const count = nextCursor ? await db.$count(alerts, unreadBy(userId)) : items.length;
+  return { count, newest: items };
 }
 
 export async function markRead(
@@ -48,7 +37,27 @@ function unreadBy(userId: string): SQL | undefined {
   return and(eq(alerts.userId, userId), isNull(alerts.readAt));
 }
 
-function toAlert({ id, kind, caseId, status, ...row }: typeof alerts.$inferSelect): Alert {
-  const createdAt = row.createdAt.toISOString();
-  return { id, kind, caseId, status, read: row.readAt !== null, createdAt };
+async function readPage(db: Db, which: SQL | undefined, cursor?: string): Promise<Paged<Alert>> {
+  const page = newestFirst(alerts.createdAt, alerts.id, cursor);
+  const rows = await db
+    .select({ alert: alerts, caseType: cases.type, officeName: offices.name })
+    .from(alerts)
+    .leftJoin(cases, eq(cases.id, alerts.caseId))
+    .leftJoin(offices, eq(offices.id, cases.officeId))
+    .where(and(which, page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = toPage(rows, ({ alert }) => [alert.createdAt, alert.id]);
+  return {
+    nextCursor,
+    items: items.map(({ alert: { id, kind, caseId, status, readAt, createdAt }, ...ofCase }) => ({
+      id,
+      kind,
+      caseId,
+      ...ofCase,
+      status,
+      read: readAt !== null,
+      createdAt: createdAt.toISOString(),
+    })),
+  };
 }

@@ -1,7 +1,8 @@
 import { cleanLine } from '@notary/core/formats/text';
-import { eq, like, or, sql, type SQL } from 'drizzle-orm';
-import { cases } from '../cases/tables';
+import { and, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
+import { bookSequence, cases, registrySequence } from '../cases/tables';
 import type { Context } from '../platform/context';
+import { narrowCases } from './narrow-cases';
 import { caseIndex } from './tables';
 import { holdsText } from './tokens';
 
@@ -10,29 +11,40 @@ const BOOK_NUMBER = /^(\d{1,6})\/(\d{4})(?:\/\p{L}.*)?$/u;
 const SEQUENCE = /^\d{1,6}$/;
 
 /**
- * A condition on `cases`: those that a typed text finds by number, ID number, asset, whole name or
- * words. Tokens are keyed per office, so only numbers are found outside `officeIds`.
+ * A condition on `cases`: those of these offices that a typed text finds by number, ID number,
+ * asset, whole name or words. The caller adds who may see them.
  */
-export function matchingCases(
+export async function matchingCases(
   ctx: Context,
-  officeIds: string | readonly string[] | null,
+  offices: string | readonly string[],
   text: string,
-): SQL {
+): Promise<SQL> {
+  const officeIds = [offices].flat();
   const typed = cleanLine(text).replace(/ ?\/ ?/g, '/');
   const [, office, sequence] = REGISTRY_NUMBER.exec(typed) ?? [];
   if (office && sequence) {
     return eq(cases.registryNumber, `${office.toUpperCase()}/${sequence.padStart(6, '0')}`);
   }
 
-  const offices = [officeIds ?? []].flat();
-  const held = or(...offices.map(officeId => holdsText(ctx, caseIndex.terms, officeId, text)));
-  const byTerms = sql`${cases.id} in (select ${caseIndex.caseId} from ${caseIndex} where ${held ?? sql`false`})`;
-  const byNumber = numbered(typed);
-  return byNumber ? sql`(${byNumber} or ${byTerms})` : byTerms;
+  const held = or(...officeIds.map(officeId => holdsText(ctx, caseIndex.terms, officeId, text)));
+  const [byTerms] = await narrowCases(ctx.db, held ? [held] : []);
+  const ids = await numbered(ctx, officeIds, typed);
+  return or(byTerms, ids.length > 0 ? inArray(cases.id, ids) : undefined) ?? sql`false`;
 }
 
-function numbered(typed: string): SQL | null {
-  if (SEQUENCE.test(typed)) return like(cases.registryNumber, `%/${typed.padStart(6, '0')}`);
+/** The cases that a bare sequence, or a book number such as `17/2027`, may mean. */
+async function numbered({ db }: Context, officeIds: string[], typed: string): Promise<string[]> {
   const [, number, year] = BOOK_NUMBER.exec(typed) ?? [];
-  return number ? sql`${cases.bookNumber} ~ ${`^0*${Number(number)}/${year}`}` : null;
+  if (!number && !SEQUENCE.test(typed)) return [];
+  const bearing = number
+    ? and(
+        eq(bookSequence(cases.bookNumber), String(Number(number))),
+        like(cases.bookNumber, `%/${year}/%`),
+      )
+    : eq(registrySequence(cases.registryNumber), typed.padStart(6, '0'));
+  const rows = await db
+    .select({ id: cases.id })
+    .from(cases)
+    .where(and(inArray(cases.officeId, officeIds), bearing));
+  return rows.map(row => row.id);
 }

@@ -1,16 +1,19 @@
 import { z } from 'zod';
-import { CaseStatus } from '../model';
+import { CaseStatus, CaseType } from '../model';
 import { endpoint } from './endpoint';
 import { Done, Id, Instant, Paging, paged } from './shapes';
 
 export const AlertKind = z.enum(['invited', 'status_changed', 'turn_to_sign']);
 export type AlertKind = z.infer<typeof AlertKind>;
 
-/** It names a case and holds none of its content. */
+/** It tells no more of a case than an invitation does. */
 export const Alert = z.object({
   id: Id,
   kind: AlertKind,
   caseId: Id,
+  /** Both are null once the case is erased. */
+  caseType: CaseType.nullable(),
+  officeName: z.string().nullable(),
   status: CaseStatus.nullable(),
   read: z.boolean(),
   createdAt: Instant,

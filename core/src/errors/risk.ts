@@ -3,8 +3,8 @@ import type { ErrorTable } from './define';
 export const riskErrors = {
   asset_invalid: {
     status: 400,
-    vi: 'Nhập số phát hành giấy chứng nhận (AA 01234567), thửa đất (thửa 12, tờ 3, xã Đông Ngạc), biển số hoặc số khung.',
-    en: 'Enter a certificate serial (AA 01234567), a parcel (thửa 12, tờ 3, xã Đông Ngạc), a plate or a chassis number.',
+    vi: 'Mỗi dòng một tài sản: số phát hành giấy chứng nhận (AA 01234567), thửa đất (thửa 12, tờ 3, xã Đông Ngạc), biển số hoặc số khung.',
+    en: 'Enter one asset at a time: a certificate serial (AA 01234567), a parcel (thửa 12, tờ 3, xã Đông Ngạc), a plate or a chassis number.',
   },
   search_empty: {
     status: 400,

@@ -128,3 +128,20 @@ test('a case has one asset for each numbered group that can be identified', () =
 test.each(['', 'nhà của tôi', '12', 'thửa 12', 'thửa 12 tờ 3'])('"%s" names no asset', typed => {
   expect(parseAsset(typed)).toBeNull();
 });
+
+test.each([
+  'AA01234567, AA01234568',
+  'BA123456 BA123457',
+  '30A-123.45 / 30A-123.46',
+  'thửa 12, 13 tờ 3, xã Đông Ngạc',
+  'thửa 12 và 13, tờ 3, xã Đông Ngạc',
+  'thửa 12 tờ 3, thửa 13 tờ 3, xã Đông Ngạc',
+])('"%s" is refused rather than read as one asset', typed => {
+  expect(parseAsset(typed)).toBeNull();
+});
+
+test('a serial and a parcel on one line both find the land', () => {
+  const typed = 'GCN số BA 123456, thửa 12, tờ 3, xã Phú Mậu, Thừa Thiên Huế';
+  expect(same(typed, 'BA123456')).toBe(true);
+  expect(same(typed, 'thửa 12 tờ 3 xã Phú Mậu')).toBe(true);
+});

@@ -32,10 +32,15 @@ const CAPTION =
   /^(?:(?:giay chung nhan|gcn|qsdd|so phat hanh|so do|so hong|seri|serial|bien kiem soat|bien so|bks|plate|so khung|chassis|vin|(?:so|xe)(?!\W*[\d ]{6,9}$))\b[\s:.]*)+/;
 const PARCEL = /\b(?:thua(?: dat)?|parcel)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/;
 const SHEET = /\b(?:to(?: ban do)?|tbd|(?:map )?sheet)(?: so)?[\s:.]*(\d+[a-z]?\b(?:-\d+)?)/g;
+const SERIAL = /\b(?!so\b)[a-z]{1,2} ?(?:\d{8}|\d{6})\b/;
+const SEVERAL_PARCELS =
+  /\bthua(?: dat)?(?: so)?\W*\d+[a-z]?(?: ?(?:[,;&+/]|va) ?\d|\b.*\bthua(?: dat)?(?: so)?\W*\d)/;
+const SEVERAL_CODES = /^(?:[a-z]{1,2}\d{6,8}|\d\d[a-z]{1,2}\d{4,6}){2,}$/;
 
-/** One identifier as typed into a search box, or null if it names no asset. */
+/** One asset as typed into a box. Null for none, and for several, so that none is lost unseen. */
 export function parseAsset(typed: string): Asset | null {
   const text = foldAccents(typed.normalize('NFKC'));
+  if (SEVERAL_PARCELS.test(text)) return null;
   const parcel = PARCEL.exec(text);
   const asset = parcel ? typedParcel(text, parcel) : typedCode(text.replace(CAPTION, ''));
   return asset && asset.keys.length > 0 ? { ...asset, label: typed } : null;
@@ -120,14 +125,15 @@ function typedParcel(text: string, parcel: RegExpExecArray): Asset | null {
   const mentions = [...text.matchAll(SHEET)].sort((one, other) => distance(one) - distance(other));
   const sheet = mentions.find(([mention]) => /ban do|tbd/.test(mention)) ?? mentions[0];
   if (!sheet) return null;
-  const address = text.replace(parcel[0], ',').replace(sheet[0], ',');
-  return land({ parcel: parcel[1], sheet: sheet[1], address });
+  const address = text.replace(parcel[0], ',').replace(sheet[0], ',').replace(SERIAL, ',');
+  return land({ serial: SERIAL.exec(text)?.[0], parcel: parcel[1], sheet: sheet[1], address });
 }
 
 function typedCode(text: string): Asset | null {
   const code = compact(text);
   if (/^\d\d[a-z]{1,2}\d{4,6}$/.test(code)) return vehicle({ plate: text });
-  if (!/^(?=.*\d)[a-z0-9]{5,20}$/.test(code) || /[a-z]{2,} [a-z]{2,}/.test(text)) return null;
+  if (!/^(?=.*\d)[a-z0-9]{5,17}$/.test(code) || /[a-z]{2,} [a-z]{2,}|[,;]/.test(text)) return null;
+  if (/[ /]/.test(text) && SEVERAL_CODES.test(code)) return null;
   // Older chassis numbers have no fixed form, so any other code may be either.
   const readings = [land({ serial: code }), vehicle({ chassis: code })] as const;
   const likely = readings[/^[a-z]{1,2}\d{6,8}$/.test(code) ? 0 : 1];

@@ -27,7 +27,7 @@ export const blockedList: Rule = ({ subject, keywords, entries }) =>
       },
       { ground, list, reference, issuer, day: formatDay(issuedOn) },
     );
-    const rule = kind === 'block' ? 'official_block' : 'caution';
+    const rule = kind === 'block' && identifiedBy(entry, subject) ? 'official_block' : 'caution';
     return [{ rule, severity: 'high', match: [id], wording, entryId: id }];
   });
 

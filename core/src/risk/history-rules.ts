@@ -36,8 +36,8 @@ export const earlierSale: Rule = ({ subject, history }) =>
     };
     const wording = fillWording(
       {
-        vi: 'Tài sản này đã được chuyển quyền bằng văn bản công chứng ({deed}). {parts}',
-        en: 'This asset was already transferred by a notarized deed ({deed}). {parts}',
+        vi: '{parts} Tài sản này đã được chuyển quyền bằng văn bản công chứng ({deed}).',
+        en: '{parts} This asset was already transferred by a notarized deed ({deed}).',
       },
       { deed: cite(record), parts },
     );
@@ -56,7 +56,10 @@ const PARTS = {
   },
   sold: { vi: '{name} là bên bán trước đây.', en: '{name} was the earlier seller.' },
   bought: { vi: '{name} là bên mua trước đây.', en: '{name} was the earlier buyer.' },
-  tookPart: { vi: '{name} đã tham gia giao dịch đó.', en: '{name} took part in it.' },
+  tookPart: {
+    vi: '{name} đã tham gia giao dịch trước đây.',
+    en: '{name} took part in the earlier sale.',
+  },
 } satisfies Record<string, Wording>;
 
 function partPlayed(now: Person, then: Person): Wording {
@@ -102,8 +105,8 @@ export const earlierMortgage: Rule = ({ history }) =>
       match: [record.id],
       record,
       wording: citing(record, {
-        vi: 'Tài sản này đã được thế chấp ({deed}). Hãy kiểm tra việc giải chấp.',
-        en: 'This asset was mortgaged ({deed}). Check that the mortgage has been released.',
+        vi: 'Hãy kiểm tra việc giải chấp: tài sản này đã được thế chấp ({deed}).',
+        en: 'Check for a release: this asset was mortgaged ({deed}).',
       }),
     }));
 

@@ -87,7 +87,7 @@ describe('an earlier notarized sale', () => {
       'high not_last_owner',
     ]);
     expect(reason('earlier_sale', sale(1, 3), [deed(sale(1, 2))])).toBe(
-      'This asset was already transferred by a notarized deed (Sale of land or a house, no. T1/2026/000001, 05/01/2026, VPCC Mẫu). ĐẶNG VĂN ĐỨC is the earlier seller, selling again.',
+      'ĐẶNG VĂN ĐỨC is the earlier seller, selling again. This asset was already transferred by a notarized deed (Sale of land or a house, no. T1/2026/000001, 05/01/2026, VPCC Mẫu).',
     );
   });
 
@@ -315,6 +315,12 @@ describe('the blocked list', () => {
     expect(listed({ kind: 'block', idNumber: '000080000002' })).toEqual(['high official_block']);
     expect(listed({ fullName: 'Vũ Thị Hòa' })).toEqual(['high caution']);
     expect(listed({ fullName: 'X', note: 'Phôi giả ở Đông Ngạc' }, ['phoi gia'])).toEqual([
+      'high caution',
+    ]);
+  });
+
+  test('an official block that shares only a name with the case is a caution', () => {
+    expect(listed({ kind: 'block', assetIds: ['AA00000002'], fullName: 'Vũ Thị Hòa' })).toEqual([
       'high caution',
     ]);
   });

@@ -12,7 +12,7 @@ export const risk = defineTexts({
     none: 'No warnings',
     count_one: '{{count}} warning',
     count_other: '{{count}} warnings',
-    checkedAt: 'Risk check of {{at}}',
+    checkedAt: 'Checked at {{at}}',
     clear: 'Nothing found',
     answered: 'Nothing left to justify',
     barred: 'Officially blocked',
@@ -43,7 +43,8 @@ export const risk = defineTexts({
     openCase: 'Open that case',
     openEntry: 'Open the entry',
     otherOffice: 'That case is another office’s, so its content is not shown.',
-    barHint: 'No justification lifts an official block. The manager records its release.',
+    barHint:
+      'Where the block bars the case, no justification lifts it. The manager records its release.',
     justify: 'Justify',
     rejustify: 'Edit the justification',
     justification: 'Justification',
@@ -51,7 +52,7 @@ export const risk = defineTexts({
     saveJustification: 'Save the justification',
     rule: {
       official_block: 'Official block',
-      caution: 'Caution on the blocked list',
+      caution: 'On the blocked list',
       earlier_sale: 'Party in an earlier sale',
       not_last_owner: 'Not the last known owner',
       not_title_owner: 'Differs from the title',
@@ -143,7 +144,7 @@ export const risk = defineTexts({
     openEntry: 'Xem mục ngăn chặn',
     otherOffice: 'Hồ sơ đó thuộc tổ chức khác nên không hiển thị nội dung.',
     barHint:
-      'Giải trình không thay được việc giải tỏa. Trưởng văn phòng ghi nhận khi có quyết định giải tỏa.',
+      'Khi hồ sơ bị ngăn chặn, giải trình không thay được việc giải tỏa. Trưởng văn phòng ghi nhận khi có quyết định giải tỏa.',
     justify: 'Giải trình',
     rejustify: 'Sửa giải trình',
     justification: 'Nội dung giải trình',
@@ -151,7 +152,7 @@ export const risk = defineTexts({
     saveJustification: 'Lưu giải trình',
     rule: {
       official_block: 'Lệnh ngăn chặn',
-      caution: 'Có trong danh sách cảnh báo',
+      caution: 'Có trong danh sách ngăn chặn',
       earlier_sale: 'Đã tham gia giao dịch trước',
       not_last_owner: 'Không phải chủ gần nhất',
       not_title_owner: 'Khác với giấy chứng nhận',

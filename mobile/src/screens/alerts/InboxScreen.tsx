@@ -55,6 +55,9 @@ export function InboxScreen(): ReactNode {
           icon={ICONS[alert.kind]}
           tone={alert.read ? 'neutral' : 'info'}
           title={t(`alerts.kind.${alert.kind}`)}
+          subtitle={
+            alert.caseType && `${t(`model.caseType.${alert.caseType}`)} · ${alert.officeName}`
+          }
           meta={formatInstant(new Date(alert.createdAt))}
           trailing={!alert.read && <StatusPill small tone="info" label={t('alerts.unread')} />}
           onPress={() => open(alert)}

@@ -5,6 +5,12 @@ import { StatusPill, type IconName } from '@/components';
 import { useT } from '@/lang';
 import type { Tone } from '@/theme';
 
+const STATE_ICONS: Record<BlockedEntry['state'], IconName> = {
+  in_force: 'lock-closed',
+  expired: 'time',
+  released: 'lock-open',
+};
+
 export function EntryState({ entry, small }: { entry: BlockedEntry; small?: boolean }): ReactNode {
   const t = useT();
   return (
@@ -12,6 +18,7 @@ export function EntryState({ entry, small }: { entry: BlockedEntry; small?: bool
       small={small}
       label={t(`risk.list.state.${entry.state}`)}
       tone={lookOf(entry).tone}
+      icon={STATE_ICONS[entry.state]}
     />
   );
 }

@@ -10,7 +10,7 @@ export function RiskHero({ report: { check, warnings } }: { report: RiskReport }
   const t = useT();
   if (!check) {
     return (
-      <Hero icon="shield-outline" title={t('risk.title')} subtitle={t('risk.uncheckedHint')}>
+      <Hero icon="shield-outline" title={t('risk.title')}>
         <StatusPill label={t('risk.unchecked')} tone="neutral" icon="time" />
       </Hero>
     );

@@ -18,6 +18,7 @@ import {
   ProblemNotice,
   ResultScreen,
   Section,
+  Text,
   TextField,
 } from '@/components';
 import { useForm } from '@/hooks/use-form';
@@ -69,28 +70,26 @@ function RiskCheck({ report, view }: { report: RiskReport; view: CaseView }): Re
   const forward = view.actions.find(({ action }) => action === 'forward');
   const settled = check !== null && !check.outdated && tab === 'warnings';
   const noAsset = view.type === 'contract' && check?.searched.assets.length === 0;
-  const footer = mayCheck && (
-    <>
-      {settled && forward && (
-        <Button
-          needsConnection
-          label={t('risk.forward')}
-          closed={forward.closed?.reason}
-          onPress={() => router.push(`/cases/${view.id}/forward`)}
-        />
-      )}
-      <Button
-        needsConnection
-        variant={settled ? 'secondary' : 'primary'}
-        label={t(check ? 'risk.runAgain' : 'risk.run')}
-        busy={form.busy}
-        onPress={run}
-      />
-    </>
+  const runButton = mayCheck && (
+    <Button
+      needsConnection
+      variant={settled ? 'secondary' : 'primary'}
+      label={t(check ? 'risk.runAgain' : 'risk.run')}
+      busy={form.busy}
+      onPress={run}
+    />
+  );
+  const forwardButton = forward && (
+    <Button
+      needsConnection
+      label={t('risk.forward')}
+      closed={forward.closed?.reason}
+      onPress={() => router.push(`/cases/${view.id}/forward`)}
+    />
   );
 
   return (
-    <ResultScreen onRefresh={refreshAll} footer={footer}>
+    <ResultScreen onRefresh={refreshAll} footer={settled ? forwardButton : runButton}>
       <RiskHero report={report} />
       <NeedsConnection />
       <ProblemNotice error={form.problem} />
@@ -98,7 +97,7 @@ function RiskCheck({ report, view }: { report: RiskReport; view: CaseView }): Re
       {noAsset && (
         <Notice tone="caution" title={t('risk.noAsset')} message={t('risk.noAssetHint')} />
       )}
-      {check && (
+      {(check || mayCheck) && (
         <PillTabs
           value={tab}
           onChange={setTab}
@@ -109,7 +108,7 @@ function RiskCheck({ report, view }: { report: RiskReport; view: CaseView }): Re
         />
       )}
       {tab === 'warnings' && warnings.length > 0 && <CaseWarnings caseId={view.id} />}
-      {mayCheck && (!check || tab === 'search') && (
+      {mayCheck && tab === 'search' && (
         <Section icon="add-circle-outline" title={t('risk.more')}>
           <TextField
             kind="multiline"
@@ -132,6 +131,12 @@ function RiskCheck({ report, view }: { report: RiskReport; view: CaseView }): Re
         </Section>
       )}
       {check && (tab === 'search' || warnings.length === 0) && <SearchedSection check={check} />}
+      {!check && tab === 'warnings' && (
+        <Text muted center>
+          {t('risk.uncheckedHint')}
+        </Text>
+      )}
+      {settled && runButton}
     </ResultScreen>
   );
 }
