@@ -13,6 +13,7 @@ const project = platform => ({
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('.pnpm', '@noble'),
   ),
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/phone.cjs'],
 });
 

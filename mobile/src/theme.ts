@@ -70,6 +70,7 @@ export const overlay = {
   ink: '#FFFFFF',
   strip: 'rgba(0, 0, 0, 0.62)',
   scrim: 'rgba(0, 0, 0, 0.45)',
+  shade: 'rgba(0, 0, 0, 0.32)',
   control: 'rgba(40, 40, 44, 0.78)',
   toast: '#1F2937',
 };

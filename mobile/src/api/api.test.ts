@@ -96,11 +96,12 @@ describe('a session', () => {
   test('a session that moves to another account leaves the first one’s data behind', async () => {
     await app.vault.writeJson('note', 'of the first account');
     app.queryClient.setQueryData(['reply'], 'of the first account');
-    session.user.id = randomUUID();
+    const other = { ...session.user, id: randomUUID() };
+    server.change(session.user.id, other);
     await app.refreshUser();
     expect(app.queryClient.getQueryData(['reply'])).toBeUndefined();
     expect(await app.vault.list('note')).toEqual([]);
-    expect((await launch()).useSession.getState().user).toEqual(session.user);
+    expect((await launch()).useSession.getState().user).toEqual(other);
   });
 
   test('a cold start offline, with an expired token, shows the saved replies', async () => {
@@ -277,6 +278,15 @@ describe('the outbox', () => {
     );
     expect(received()).toEqual(['parties', PAGES[0], PAGES[2], 'submit']);
     expect(await app.vault.list('outbox.')).toEqual([]);
+  });
+
+  test.each([
+    ['every request', () => true, 'queued'],
+    ['uploads alone', ({ file }) => Boolean(file), 'refused'],
+  ])('when a proxy answers %s with its own page, no photo is lost', async (_, blocks, state) => {
+    server.line = request => (blocks(request) ? refusal('bad_reply') : undefined);
+    expect((await (await queueRequest()).settled).state).toBe(state);
+    expect(await app.vault.list('outbox.photo.')).toHaveLength(PAGES.length);
   });
 
   test('a page whose upload expired on the server is uploaded again', async () => {

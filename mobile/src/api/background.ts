@@ -25,14 +25,13 @@ export async function catchUp(): Promise<void> {
 export function keepCatchingUp(): () => void {
   // Whatever fails here is tried again at the next of these moments.
   const run = (): void => void catchUp().catch(() => undefined);
+  const retry = (): void =>
+    void (onlineManager.isOnline() ? sendOutbox() : checkServer()).catch(() => undefined);
   const foreground = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') run();
   });
-  const timers = [
-    setInterval(run, MINUTE),
-    setInterval(() => onlineManager.isOnline() || void checkServer(), RETRY_EVERY),
-  ];
+  const timers = [setInterval(run, MINUTE), setInterval(retry, RETRY_EVERY)];
   const stops = [
     watchNetwork(connected => (connected ? void checkServer() : onlineManager.setOnline(false))),
     onlineManager.subscribe(online => online && run()),

@@ -22,7 +22,7 @@ interface Props<Item> extends FrameProps {
   renderItem: (item: Item, index: number) => ReactNode;
   /** Search, filters and notices, above the first row. */
   header?: ReactNode;
-  empty: EmptyProps;
+  empty: EmptyProps | null;
 }
 
 /** A list with its loading, empty and error states, paging and pull-to-refresh. Children are sheets. */
@@ -60,7 +60,9 @@ export function ListScreen<Item>({
           { paddingBottom: (frame.footer ? 0 : inset) + space.lg },
         ]}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}
+        ListEmptyComponent={
+          <Loaded query={list}>{() => empty && <EmptyState {...empty} />}</Loaded>
+        }
         ListFooterComponent={
           list.hasNextPage ? (
             <Button

@@ -66,6 +66,8 @@ export function TextField({
         autoComplete="off"
         {...KINDS[kind]}
         {...passed}
+        // The browser build reads only the older name of submitBehavior.
+        blurOnSubmit={passed.submitBehavior === 'submit' ? false : undefined}
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.secondaryText}

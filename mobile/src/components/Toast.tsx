@@ -11,7 +11,8 @@ import { Text } from './Text';
 /** A modal covers the root, so each has a host of its own. The newest one draws. */
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-export function ToastHost(): ReactNode {
+/** A toast lies over the title bar, or `belowBar` where the bar's buttons must stay in sight. */
+export function ToastHost({ belowBar }: { belowBar?: boolean }): ReactNode {
   const id = useId();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -29,7 +30,9 @@ export function ToastHost(): ReactNode {
   if (!shown) return null;
   const bad = shown.tone === 'bad';
   return (
-    <View style={[styles.place, { top: top + TOUCH_TARGET + space.xl }]}>
+    <View
+      style={[styles.place, { top: top + space.md + (belowBar ? TOUCH_TARGET + space.md : 0) }]}
+    >
       <View
         role="alert"
         style={[styles.toast, { backgroundColor: bad ? colors.danger : overlay.toast }]}
@@ -49,6 +52,7 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
+    zIndex: 2,
     left: space.lg,
     right: space.lg,
     alignItems: 'center',

@@ -58,6 +58,7 @@ export function standInServer() {
     generation: 1,
     line: request => void request,
     count: path => server.requests.filter(request => request.path === path).length,
+    change: (id, details) => accounts.set(id, { ...accounts.get(id), ...details }),
     expireTokens: () => server.generation++,
     signIn(details = {}) {
       const user = {

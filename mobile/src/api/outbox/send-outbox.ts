@@ -1,15 +1,18 @@
 import { endpoint } from '@notary/core/contract/endpoint';
 import { uploadPhoto } from '@notary/core/contract/uploads';
+import type { ErrorCode } from '@notary/core/errors/codes';
 import { isProblem, Problem } from '@notary/core/problem';
 import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { vault } from '@/stores/vault';
-import { call, isUnanswered } from '../client';
+import { call } from '../client';
+import { checkServer } from '../connection';
 import { rereadReplies } from '../query-client';
 import { inputOf, nextStep, type Batch, type Step } from './batch';
 import { changeStep, photoName, unsentBatches, useOutboxStore } from './store';
 
 const AnyReply = z.object({ id: z.string().optional() });
+const PASSING: ErrorCode[] = ['offline', 'signed_out', 'device_unknown', 'rate_limited'];
 
 let running: Promise<void> = Promise.resolve();
 
@@ -64,8 +67,10 @@ async function uploadPage(batch: Batch, step: Step, uploadKey: string): Promise<
 }
 
 /** Null when the write is not at fault and only has to wait. */
-function asRefusal(error: unknown): Partial<Step> | null {
-  if (!isProblem(error) || isUnanswered(error)) return null;
-  if (['signed_out', 'device_unknown', 'rate_limited'].includes(error.code)) return null;
+async function asRefusal(error: unknown): Promise<Partial<Step> | null> {
+  if (!isProblem(error) || PASSING.includes(error.code)) return null;
+  // A proxy's error page means an outage, unless the server answers everything else.
+  if (error.code === 'bad_reply') await checkServer();
+  if (!onlineManager.isOnline()) return null;
   return { refusal: error.toDocument('en') };
 }

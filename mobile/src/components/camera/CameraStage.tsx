@@ -116,15 +116,16 @@ export function CameraStage({
           )}
           {controls?.(state === 'ready')}
         </View>
-        <ToastHost />
+        <ToastHost belowBar />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: overlay.ground },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: overlay.ground },
   top: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -141,5 +142,11 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   picture: { flex: 1 },
   zoom: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
-  strip: { alignItems: 'center', gap: space.lg, padding: space.lg, backgroundColor: overlay.strip },
+  strip: {
+    zIndex: 1,
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.lg,
+    backgroundColor: overlay.strip,
+  },
 });

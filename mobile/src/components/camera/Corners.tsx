@@ -27,7 +27,13 @@ export function Corners({ shape }: { shape: FrameShape }): ReactNode {
 
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <Animated.View style={[styles.guide, { width, height: width / SHAPES[shape] }, pulse]}>
+      <Animated.View
+        style={[
+          styles.guide,
+          { width, height: width / SHAPES[shape], borderRadius: shape === 'oval' ? '50%' : BEND },
+          pulse,
+        ]}
+      >
         {shape === 'oval' ? (
           <View style={styles.oval} />
         ) : (
@@ -48,7 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  guide: { position: 'absolute' },
+  // White corners would vanish on a white page, so all around the guide is dimmed.
+  guide: { position: 'absolute', boxShadow: `0 0 0 1400px ${overlay.shade}` },
   oval: { flex: 1, borderRadius: '50%', borderWidth: STROKE, borderColor: overlay.ink },
   corner: { position: 'absolute', width: ARM, height: ARM, borderColor: overlay.ink },
   topLeft: {
