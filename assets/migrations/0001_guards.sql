@@ -90,3 +90,6 @@ create trigger final_change before update or delete on tombstones for each row
   execute function refuse_change();
 --> statement-breakpoint
 create trigger final_truncate before truncate on tombstones execute function refuse_change();
+--> statement-breakpoint
+create trigger final_update before update on witnessings for each row
+  execute function refuse_change();

@@ -42,7 +42,7 @@ it('keeps one root when several servers start together', async () => {
   await Promise.all([1, 2, 3].map(() => prepareAuthority(server.ctx)));
   const roots = fromPem((await rootsServed()).toString());
   expect(roots).toHaveLength(1);
-  expect(new X509Certificate(roots[0]).subject).toMatch(/specimen/i);
+  expect(new X509Certificate(roots[0]).subject).toContain('MẪU');
 });
 
 it.each([

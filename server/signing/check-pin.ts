@@ -4,6 +4,7 @@ import { SECOND, later } from '@notary/core/time';
 import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../platform/context';
+import { loadSigner, type LoadedSigner } from './load-signer';
 import { signers } from './tables';
 import { waitTurn } from './wait-turn';
 
@@ -17,26 +18,28 @@ interface Charge {
 }
 
 /**
- * Runs `check`, which gives null for a wrong PIN. The try is charged first, so neither a crash nor
- * a flood of requests gets a free guess. A person's tries take turns, so a right PIN sent twice
- * clears its own charge before the next is made.
+ * Runs `open`, which gives null for a wrong PIN, and then `use`. The try is charged first, so
+ * neither a crash nor a flood of requests gets a free guess. A person's tries take turns, so a right
+ * PIN sent twice clears its own charge before the next is made.
  */
-export async function checkPin<Opened>(
+export async function checkPin<Opened, Result>(
   ctx: Context,
   userId: string,
-  check: () => Promise<Opened | null>,
-): Promise<Opened> {
+  open: (signer: LoadedSigner) => Promise<Opened | null>,
+  use: (opened: Opened, signer: LoadedSigner) => Promise<Result>,
+): Promise<Result> {
   const { pinTries, lockedUntil, turnEnd } = await waitTurn(() => charge(ctx, userId));
   let opened: Opened | null = null;
   try {
-    opened = await check();
+    const signer = await loadSigner(ctx, ctx.db, userId);
+    opened = await open(signer);
+    if (opened !== null) return await use(opened, signer);
   } finally {
     await ctx.db
       .update(signers)
       .set({ checkingUntil: null, ...(opened !== null && { pinTries: 0, lockedUntil: null }) })
       .where(and(eq(signers.userId, userId), eq(signers.checkingUntil, turnEnd)));
   }
-  if (opened !== null) return opened;
   if (lockedUntil) throw locked(lockedUntil);
   throw new Problem('pin_wrong', { values: { triesLeft: MAX_PIN_TRIES - pinTries } });
 }

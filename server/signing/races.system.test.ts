@@ -6,6 +6,7 @@ import { createClient } from '@notary/core/client';
 import { SECOND, vietnamYear } from '@notary/core/time';
 import { describe, expect, it, vi } from 'vitest';
 import { inProcess } from '../demo/transports';
+import { runAudit } from '../integrity/audit/run-audit';
 import { openPostgres } from '../platform/database/postgres';
 import { startTestServer, useTestServer } from '../testing/test-server';
 import { LEASE_LASTS } from './sealing-lease';
@@ -142,4 +143,8 @@ describe('sealing', () => {
       expected.map(([y, n]) => [`${office.unitCode}/${y}/00000${n}`, `0${n}/${y}/CCGDĐT`]),
     );
   });
+});
+
+it('leaves the audit clean after all of these', async () => {
+  expect((await runAudit(server.ctx)).faults).toEqual([]);
 });

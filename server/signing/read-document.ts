@@ -14,8 +14,11 @@ export async function readRound(ctx: Context, db: Db, round: Round): Promise<Buf
   const additions = round.signatures
     .flatMap(({ fileRef, revision }) => (fileRef && revision ? { fileRef, revision } : []))
     .sort((a, b) => a.revision - b.revision);
-  const pieces = [round.document, ...additions].map(({ fileRef }) => ctx.files.read(db, fileRef));
-  const pdf = Buffer.concat(await Promise.all(pieces));
+  const pieces: Buffer[] = [];
+  for (const { fileRef } of [round.document, ...additions]) {
+    pieces.push(await ctx.files.read(db, fileRef));
+  }
+  const pdf = Buffer.concat(pieces);
   if (sha256(pdf) !== round.document.sha256) throw new Problem('integrity_failed');
   return pdf;
 }

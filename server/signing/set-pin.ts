@@ -3,7 +3,6 @@ import { Problem } from '@notary/core/problem';
 import type { Context } from '../platform/context';
 import { checkPin } from './check-pin';
 import { keyHolder } from './key-holder';
-import { loadSigner } from './load-signer';
 import { issueSignerCredential, replaceCredential, requireStrongPin } from './signer-credential';
 import { certificates, signers } from './tables';
 
@@ -26,14 +25,15 @@ export async function changePin(
   { currentPin, pin }: { currentPin: string; pin: string },
 ): Promise<Done> {
   await requireStrongPin(ctx, userId, pin);
-  const { row, credential } = await checkPin(ctx, userId, async () => {
-    const { row, credential: stored, key } = await loadSigner(ctx, ctx.db, userId);
-    const keyHandle = await keyHolder(ctx).changePin(stored.keyHandle, currentPin, pin);
-    if (keyHandle === null) return null;
-    return { row, credential: key.encrypt(signers.credential, userId, { ...stored, keyHandle }) };
-  });
-  return ctx.commit(async tx => {
-    await replaceCredential(tx, { userId, certSerial: row.certSerial, credential }, row);
-    return {};
-  });
+  return checkPin(
+    ctx,
+    userId,
+    ({ credential }) => keyHolder(ctx).changePin(credential.keyHandle, currentPin, pin),
+    (keyHandle, { row, key, credential: stored }) =>
+      ctx.commit(async tx => {
+        const credential = key.encrypt(signers.credential, userId, { ...stored, keyHandle });
+        await replaceCredential(tx, { userId, certSerial: row.certSerial, credential }, row);
+        return {};
+      }),
+  );
 }

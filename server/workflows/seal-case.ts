@@ -62,7 +62,10 @@ export async function sealCase(
   }
 }
 
-/** Nothing that this does is visible, or uses a number, unless the commit follows. */
+/**
+ * Reading the round checks that the parties' signatures are the bytes that they made. Nothing here
+ * is visible, or uses a number, unless the commit follows.
+ */
 async function makeDeed(
   ctx: Context,
   lease: SealingLease,
@@ -103,8 +106,7 @@ async function confirmNothingChanged(
   { certSerial, sealSerial }: SealedDeed,
 ): Promise<LoadedCase> {
   await endLease(tx, lease);
-  const partySerials = turn.signatures.flatMap(signature => signature.certSerial ?? []);
-  await holdCertificates(tx, [...partySerials, certSerial, sealSerial]);
+  await holdCertificates(tx, [certSerial, sealSerial]);
   const theCase = await lockCaseFor(ctx, tx, actor, turn.theCase.id, 'seal');
   await lockAssets(ctx, tx, theCase);
   const refusal =
