@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 /** Runs in the page: the camera becomes a canvas that shows whatever is held up to it. */
 export function installFakeCamera() {
+  if (!navigator.mediaDevices) return;
   const canvas = Object.assign(document.createElement('canvas'), { width: 1920, height: 1440 });
   let picture;
   const draw = () => {

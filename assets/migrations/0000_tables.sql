@@ -222,6 +222,42 @@ CREATE TABLE "identity_photos" (
 	CONSTRAINT "identity_photos_file_unique" UNIQUE("file_ref")
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"office_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"case_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"document_sha256" text NOT NULL,
+	"registry_number" text NOT NULL,
+	"chain_hash" text NOT NULL,
+	"sealed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_office_id_position_pk" PRIMARY KEY("office_id","position"),
+	CONSTRAINT "ledger_entries_case_unique" UNIQUE("case_id"),
+	CONSTRAINT "ledger_entries_document_unique" UNIQUE("document_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_subtrees" (
+	"office_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"end" integer NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "ledger_subtrees_office_id_start_end_pk" PRIMARY KEY("office_id","start","end")
+);
+--> statement-breakpoint
+CREATE TABLE "ledgers" (
+	"office_id" uuid PRIMARY KEY NOT NULL,
+	"size" integer NOT NULL,
+	"root_hash" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"signature" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"case_id" uuid PRIMARY KEY NOT NULL,
+	"erased_at" timestamp (3) with time zone NOT NULL,
+	"proof" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "offices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -444,6 +480,7 @@ ALTER TABLE "counter_codes" ADD CONSTRAINT "counter_codes_device_id_devices_id_f
 ALTER TABLE "identity_checks" ADD CONSTRAINT "identity_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identity_photos" ADD CONSTRAINT "identity_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identity_photos" ADD CONSTRAINT "identity_photos_file_ref_files_id_fk" FOREIGN KEY ("file_ref") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledgers" ADD CONSTRAINT "ledgers_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paper_views" ADD CONSTRAINT "paper_views_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "page_readings" ADD CONSTRAINT "page_readings_file_ref_files_id_fk" FOREIGN KEY ("file_ref") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "page_readings" ADD CONSTRAINT "page_readings_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -478,6 +515,8 @@ CREATE INDEX "cases_office_id_type_submitted_at_id_index" ON "cases" USING btree
 CREATE INDEX "cases_open_index" ON "cases" USING btree ("office_id","submitted_at","id") WHERE "cases"."status" in ('submitted', 'in_review', 'returned', 'awaiting_signatures');--> statement-breakpoint
 CREATE INDEX "cases_office_id_notarized_at_id_index" ON "cases" USING btree ("office_id","notarized_at","id");--> statement-breakpoint
 CREATE INDEX "cases_office_id_type_notarized_at_id_index" ON "cases" USING btree ("office_id","type","notarized_at","id");--> statement-breakpoint
+CREATE INDEX "cases_registry_sequence_index" ON "cases" USING btree ("office_id",right("registry_number", 6));--> statement-breakpoint
+CREATE INDEX "cases_book_sequence_index" ON "cases" USING btree ("office_id",ltrim(split_part("book_number", '/', 1), '0'));--> statement-breakpoint
 CREATE INDEX "cases_corrects_case_id_index" ON "cases" USING btree ("corrects_case_id");--> statement-breakpoint
 CREATE INDEX "extracted_fields_page_id_index" ON "extracted_fields" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "pages_case_id_index" ON "pages" USING btree ("case_id");--> statement-breakpoint

@@ -1,0 +1,100 @@
+import type { CaseView } from '@notary/core/contract/case-view';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Button,
+  CaseStatusChip,
+  Hero,
+  Loaded,
+  Notice,
+  OutboxList,
+  ResultScreen,
+  RoundButton,
+} from '@/components';
+import { useT } from '@/lang';
+import { caseTitle } from '@/screens/cases/case-title';
+import { offerOf } from '@/screens/cases/offers';
+import { PagesSection } from '@/screens/cases/PagesSection';
+import { ParticularsEditor } from '@/screens/cases/ParticularsEditor';
+import { useCaseView } from '@/screens/cases/use-case-view';
+import { space } from '@/theme';
+import { FieldsForm } from './FieldsForm';
+import { NextSteps } from './NextSteps';
+import { PagePane } from './PagePane';
+import { RecognitionCard } from './RecognitionCard';
+
+const SIDE_BY_SIDE_FROM = 900;
+
+export function WorkspaceScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const t = useT();
+  const query = useCaseView();
+  const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  const [chosenPage, setChosenPage] = useState<string>();
+  const viewCase = (): void => router.navigate(`/cases/${id}`);
+
+  return (
+    <ResultScreen
+      title={t('workspace.title')}
+      wide={wide}
+      scroll={!wide}
+      actions={
+        <RoundButton icon="information" label={t('workspace.viewCase')} onPress={viewCase} />
+      }
+    >
+      <Loaded query={query}>
+        {view => {
+          const work = <Work view={view} onPage={setChosenPage} onViewCase={viewCase} />;
+          if (!wide) return work;
+          const page = view.pages.find(page => page.id === chosenPage) ?? view.pages[0];
+          return (
+            <View style={styles.panes}>
+              {page && <PagePane view={view} pageId={page.id} onPage={setChosenPage} />}
+              <ScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
+                {work}
+              </ScrollView>
+            </View>
+          );
+        }}
+      </Loaded>
+    </ResultScreen>
+  );
+}
+
+interface WorkProps {
+  view: CaseView;
+  onPage(pageId: string): void;
+  onViewCase(): void;
+}
+
+function Work({ view, onPage, onViewCase }: WorkProps): ReactNode {
+  const t = useT();
+  return (
+    <>
+      <Hero icon="briefcase-outline" title={t(caseTitle(view))} subtitle={view.creatorName}>
+        <CaseStatusChip status={view.status} large />
+      </Hero>
+      <OutboxList caseId={view.id} />
+      {offerOf(view, 'editFields') ? (
+        <>
+          <ParticularsEditor view={view} />
+          <PagesSection view={view} />
+          <RecognitionCard view={view} />
+          <FieldsForm view={view} onPage={onPage} />
+          <NextSteps view={view} />
+        </>
+      ) : (
+        <Notice tone="info" message={t('workspace.notInReview')}>
+          <Button variant="secondary" label={t('workspace.viewCase')} onPress={onViewCase} />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: space.xl },
+  pane: { flex: 1 },
+  paneContent: { gap: space.xl, paddingBottom: space.xxl },
+});
