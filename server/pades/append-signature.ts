@@ -2,7 +2,14 @@ import { vietnamDay, vietnamTime } from '@notary/core/time';
 import { drawBlank, drawSignature, sizeOf, type Appearance } from './appearances';
 import { factsOf } from './certificate-facts';
 import { signDigest } from './cms';
-import { TIMESTAMP_SLOT, fixedEntries, slotOf, type SlotLayout, type Widget } from './layout';
+import {
+  NOTARY_LOCK,
+  TIMESTAMP_SLOT,
+  fixedEntries,
+  slotOf,
+  type SlotLayout,
+  type Widget,
+} from './layout';
 import { Revision, pdfText } from './revision';
 import type { Signer } from './signing-key';
 import type { TimestampService } from './timestamp-service';
@@ -49,7 +56,7 @@ export async function appendSignature(
   const certificates = [signer.certificate, ...signer.chain];
   const signature = revision.addSignature(
     '/Type /Sig /Filter /Adobe.PPKLite /SubFilter /ETSI.CAdES.detached ' +
-      `/Name ${pdfText(name)} /M ${pdfDate(signedAt)}`,
+      `/Name ${pdfText(name)} /M ${pdfDate(signedAt)} ${slot.lock ? lockingEntry(revision) : ''}`,
     certificates.reduce((room, { length }) => room + length, SIGNER_INFO_ROOM + TOKEN_ROOM),
   );
   const drawing = drawSignature(layout.font, slot, appearance, { signedAt, serial });
@@ -102,6 +109,13 @@ function fill(
     widget.object,
     `<< ${fixedEntries(widget)} /V ${value} /AP << /N ${appearance} >> >>`,
   );
+}
+
+/** ISO 32000-1, 12.8.2.4: the signature repeats its field's lock. */
+function lockingEntry({ catalog }: Revision): string {
+  const parameters = `<< /Type /TransformParams /V /1.2 ${NOTARY_LOCK} >>`;
+  const method = `/TransformMethod /FieldMDP /TransformParams ${parameters}`;
+  return `/Reference [<< /Type /SigRef /Data ${catalog} ${method} >>]`;
 }
 
 function pdfDate(instant: Date): string {

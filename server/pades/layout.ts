@@ -15,6 +15,8 @@ export interface Widget {
   page: number;
   /** Left, bottom, right, top. */
   rect: [number, number, number, number];
+  /** The object that says which fields this signature locks. */
+  lock?: number;
 }
 
 export interface Blank extends Widget {
@@ -44,6 +46,9 @@ export function slotOf(layout: SlotLayout, id: string): Widget {
   return slot;
 }
 
+/** Once the notary has signed, other validators too refuse a change to the date or the numbers. */
+export const NOTARY_LOCK = `/Action /Exclude /Fields [(${SEAL_SLOT}) (${TIMESTAMP_SLOT})]`;
+
 const PRINTED = 4;
 const READ_ONLY = 1;
 const REQUIRED = 2;
@@ -52,5 +57,6 @@ const REQUIRED = 2;
 export function fixedEntries(widget: Widget | Blank): string {
   const kind = 'fontSize' in widget ? `/Tx /Ff ${READ_ONLY} /DA (/F 0 Tf)` : `/Sig /Ff ${REQUIRED}`;
   const place = `/P ${widget.page} 0 R /Rect [${widget.rect.join(' ')}]`;
-  return `/Type /Annot /Subtype /Widget /F ${PRINTED} /T (${widget.name}) /FT ${kind} ${place}`;
+  const lock = widget.lock ? ` /Lock ${widget.lock} 0 R` : '';
+  return `/Type /Annot /Subtype /Widget /F ${PRINTED} /T (${widget.name}) /FT ${kind} ${place}${lock}`;
 }

@@ -2,6 +2,8 @@ import { CHECK_URL_ENTRY } from '@notary/core/proofs/check-code';
 import type {} from 'pdfkit';
 import {
   DEED_MARK,
+  NOTARY_LOCK,
+  NOTARY_SLOT,
   SEAL_SLOT,
   TIMESTAMP_SLOT,
   fixedEntries,
@@ -29,7 +31,6 @@ interface Internals {
     font: { hasGlyphForCodePoint(codePoint: number): boolean };
     encode(text: string): [string[], { advanceWidth: number }[]];
   };
-  endAcroForm(): void;
 }
 
 /** Latin with its supplements, Vietnamese, the letters of the highland languages, and dashes. */
@@ -68,7 +69,11 @@ export class SlotReserver {
 
   signature(id: string, box: Box): void {
     if (this.#slots.some(slot => slot.id === id)) throw new Error(`${id} is reserved twice`);
-    this.#slots.push(this.#reserve({ id, name: id }, box));
+    const lock =
+      id === NOTARY_SLOT
+        ? this.#write(verbatim(`/Type /SigFieldLock ${NOTARY_LOCK}`)).id
+        : undefined;
+    this.#slots.push(this.#reserve({ id, name: id, lock }, box));
   }
 
   seal(box: Box): void {
@@ -100,7 +105,7 @@ export class SlotReserver {
       }),
     });
     // pdfkit's own form support writes a form that PDF/A forbids.
-    doc.endAcroForm = () => undefined;
+    doc.endAcroForm = () => doc;
     return {
       slots: this.#slots,
       blanks: this.#blanks,
@@ -124,9 +129,8 @@ export class SlotReserver {
       page: page.dictionary.id,
       rect: [left, top - height, left + width, top],
     };
-    // pdfkit writes an object of an unknown class as its text, so both writers share one source.
-    const source = `<< ${fixedEntries(widget)} /AP << /N ${empty.id} 0 R >> >>`;
-    Object.assign(reference, { data: { [Symbol.toStringTag]: 'Source', toString: () => source } });
+    const data = verbatim(`${fixedEntries(widget)} /AP << /N ${empty.id} 0 R >>`);
+    Object.assign(reference, { data });
     reference.end(undefined);
     (page.annotations as Reference[]).push(reference);
     this.#fields.push(reference);
@@ -138,6 +142,11 @@ export class SlotReserver {
     reference.end(stream);
     return reference;
   }
+}
+
+/** pdfkit writes an object of an unknown class as its text, so both writers share one source. */
+function verbatim(entries: string): object {
+  return { [Symbol.toStringTag]: 'Verbatim', toString: () => `<< ${entries} >>` };
 }
 
 /** The same letters for every deed, so that the layout tells nothing about its parties. */

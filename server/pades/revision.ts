@@ -15,6 +15,8 @@ export function pdfText(text: string): string {
  * and this class write it, so the cost of signing is one pass of SHA-256.
  */
 export class Revision {
+  /** A reference to the catalog. */
+  readonly catalog: string;
   readonly #pdf: Uint8Array;
   readonly #trailer: string;
   readonly #objects = new Map<number, string>();
@@ -24,6 +26,7 @@ export class Revision {
     const tail = Buffer.from(pdf.subarray(-TRAILER_SEARCH_BYTES)).toString('latin1');
     const [, size, entries, previous] = TRAILER.exec(tail) ?? [];
     if (!size || !entries || !previous) throw new Error('The file was not written as a deed');
+    this.catalog = `${parseInt(entries.slice('/Root '.length))} 0 R`;
     this.#pdf = pdf;
     this.#size = Number(size);
     this.#trailer = `${entries} /Prev ${previous}`;

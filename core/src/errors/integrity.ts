@@ -23,7 +23,7 @@ export const integrityErrors = {
   },
   pdf_unreadable: {
     status: 400,
-    vi: 'Không đọc được tệp này dưới dạng PDF.',
-    en: 'This file cannot be read as a PDF.',
+    vi: 'Không đọc được tệp này dưới dạng PDF: tệp hỏng hoặc có mật khẩu.',
+    en: 'This file cannot be read as a PDF: it is damaged, or needs a password.',
   },
 } satisfies ErrorTable;

@@ -86,6 +86,11 @@ export const FINDINGS = {
     vi: 'Chữ ký dùng thuật toán hoặc độ dài khóa không còn an toàn.',
     en: 'The signature uses an algorithm or a key length that is no longer safe.',
   },
+  structure_ambiguous: {
+    weight: 'doubt',
+    vi: 'Phần được thêm sau chữ ký đầu tiên có thể hiển thị khác nhau tùy phần mềm đọc PDF.',
+    en: 'What was added after the first signature may show differently in different readers.',
+  },
   format_unsupported: {
     weight: 'doubt',
     vi: 'Chữ ký có định dạng chưa được hỗ trợ nên chưa được kiểm tra.',

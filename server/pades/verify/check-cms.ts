@@ -1,6 +1,5 @@
-import { OctetString, Sequence, type AsnType } from 'asn1js';
+import { Constructed, OctetString, Sequence, type AsnType } from 'asn1js';
 import {
-  Certificate,
   ContentInfo,
   IssuerAndSerialNumber,
   AlgorithmIdentifier,
@@ -31,12 +30,21 @@ export interface CheckedSignature extends CheckedCms {
   token: CheckedToken | null;
 }
 
+interface Envelope {
+  signedData: SignedData;
+  signerInfo: SignerInfo;
+  certificates: ParsedCertificate[];
+  enclosed: Uint8Array | null;
+}
+
 const MAX_CERTIFICATES = 20;
+const CONTEXT_CLASS = 3;
 
 /** Throws on a value that is not CMS. `parts` are the signed bytes of the file. */
 export function checkSignature(value: Uint8Array, parts: Uint8Array[]): CheckedSignature {
-  const { signedData, signerInfo, enclosed } = open(value);
-  const checked = checkSignerInfo(signedData, signerInfo, enclosed ? [enclosed] : parts);
+  const envelope = open(value);
+  const { signerInfo, enclosed } = envelope;
+  const checked = checkSignerInfo(envelope, enclosed ? [enclosed] : parts);
   const token = attributeOf(signerInfo.unsignedAttrs, OID.signatureTimestamp);
   return {
     ...checked,
@@ -64,36 +72,40 @@ export function checkToken(value: Uint8Array, parts: Uint8Array[]): CheckedToken
 
 /** Checks a token's own signature, and not what it was given for. */
 export function openToken(value: Uint8Array): CheckedCms & { info: TSTInfo } {
-  const { signedData, signerInfo, enclosed } = open(value);
+  const envelope = open(value);
+  const { signedData, enclosed } = envelope;
   if (!enclosed || signedData.encapContentInfo.eContentType !== OID.timestampInfo) {
     throw new Error('The value is not a timestamp token');
   }
   const info = TSTInfo.fromBER(new Uint8Array(enclosed));
-  return { ...checkSignerInfo(signedData, signerInfo, [enclosed]), info };
+  return { ...checkSignerInfo(envelope, [enclosed]), info };
 }
 
-function open(value: Uint8Array): {
-  signedData: SignedData;
-  signerInfo: SignerInfo;
-  enclosed: Uint8Array | null;
-} {
-  const signedData = new SignedData({ schema: ContentInfo.fromBER(new Uint8Array(value)).content });
+function open(value: Uint8Array): Envelope {
+  const schema = ContentInfo.fromBER(new Uint8Array(value)).content as Sequence;
+  // The certificates are taken out as bytes. Through pkijs they would be parsed and encoded anew.
+  const bag = schema.valueBlock.value.find(
+    ({ idBlock }) => idBlock.tagClass === CONTEXT_CLASS && idBlock.tagNumber === 0,
+  );
+  schema.valueBlock.value = schema.valueBlock.value.filter(part => part !== bag);
+  const certificates = (bag instanceof Constructed ? bag.valueBlock.value : [])
+    .filter(item => item instanceof Sequence)
+    .slice(0, MAX_CERTIFICATES)
+    .map(item => parseCertificate(item.valueBeforeDecodeView));
+
+  const signedData = new SignedData({ schema });
   const [signerInfo, ...others] = signedData.signerInfos;
   if (!signerInfo || others.length > 0) throw new Error('A PDF signature has exactly one signer');
   const content = signedData.encapContentInfo.eContent?.getValue();
-  return { signedData, signerInfo, enclosed: content?.byteLength ? new Uint8Array(content) : null };
+  const enclosed = content?.byteLength ? new Uint8Array(content) : null;
+  return { signedData, signerInfo, certificates, enclosed };
 }
 
 /** RFC 5652, section 5.6. */
 function checkSignerInfo(
-  signedData: SignedData,
-  info: SignerInfo,
+  { signedData, signerInfo: info, certificates }: Envelope,
   parts: Uint8Array[],
 ): CheckedCms {
-  const certificates = (signedData.certificates ?? [])
-    .filter(item => item instanceof Certificate)
-    .slice(0, MAX_CERTIFICATES)
-    .map(item => parseCertificate(new Uint8Array(item.toSchema().toBER())));
   const signer = certificates.find(candidate => identifies(info, candidate));
   if (!signer) throw new Error("The signer's certificate is missing");
 

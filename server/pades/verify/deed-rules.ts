@@ -1,4 +1,5 @@
 import type { Finding } from '@notary/core/contract/integrity';
+import { fromBER } from 'asn1js';
 import { SEAL_UNIT } from '../certificates';
 import { NOTARY_SLOT, SEAL_SLOT, TIMESTAMP_SLOT } from '../layout';
 import { OID } from '../oids';
@@ -33,11 +34,18 @@ export function deedFindings(view: PdfView, claims: CheckedClaim[], length: numb
       findings.push({ code: 'not_a_seal', slot });
   }
 
-  const signedUpTo = claims.at(-1)?.covered?.end ?? length;
-  if (signedUpTo < length) findings.push({ code: 'unsigned_addition', slot: null });
+  const last = claims.at(-1);
+  if (last?.covered && (last.covered.end < length || !isPaddedWithZeros(last.value))) {
+    findings.push({ code: 'unsigned_addition', slot: null });
+  }
   return findings;
 }
 
 function rankOf({ slot, isTimestamp }: CheckedClaim): number {
   return CLOSING_ORDER.indexOf(isTimestamp ? TIMESTAMP_SLOT : slot);
+}
+
+/** Nothing signs the spare room of the last signature. */
+function isPaddedWithZeros(value: Uint8Array): boolean {
+  return value.subarray(Math.max(fromBER(value).offset, 0)).every(byte => byte === 0);
 }

@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { Certificate, type Extension, type RelativeDistinguishedNames } from 'pkijs';
+import { digestOf } from '../cms';
 
 /** pkijs reads a certificate's fields. OpenSSL, through Node, checks its issuer and signature. */
 export interface ParsedCertificate {
@@ -7,8 +8,19 @@ export interface ParsedCertificate {
   x509: X509Certificate;
 }
 
+/** Every signature and timestamp repeats its chain, and parsing is most of a check's cost. */
+const recent = new Map<string, ParsedCertificate>();
+const MAX_RECENT = 100;
+
 export function parseCertificate(der: Uint8Array): ParsedCertificate {
-  return { fields: Certificate.fromBER(new Uint8Array(der)), x509: new X509Certificate(der) };
+  if (recent.size > MAX_RECENT) recent.clear();
+  const key = digestOf(der).toString('hex');
+  const parsed = recent.get(key) ?? {
+    fields: Certificate.fromBER(new Uint8Array(der)),
+    x509: new X509Certificate(der),
+  };
+  recent.set(key, parsed);
+  return parsed;
 }
 
 export function extensionOf({ fields }: ParsedCertificate, id: string): Extension | undefined {

@@ -29,6 +29,7 @@ export class PdfView {
   private constructor(pdf: PDF) {
     this.#pdf = pdf;
     const catalog = this.dict(pdf.context.info.trailer, 'Root');
+    if (!pdf.isAuthenticated && pdf.isEncrypted) throw new Error('The file needs a password');
     if (!catalog) throw new Error('The file has no catalog');
     this.catalog = catalog;
     this.isDeed = catalog.has(DEED_MARK);
@@ -36,8 +37,8 @@ export class PdfView {
     for (const field of this.list(this.form, 'Fields')) this.#collect(field, null);
   }
 
-  /** Null for bytes that are not a PDF. */
-  static async open(bytes: Uint8Array): Promise<PdfView | null> {
+  /** Null for bytes that are not a PDF, or one that needs a password. */
+  static async open(bytes: Buffer): Promise<PdfView | null> {
     try {
       return new PdfView(
         await PDF.load(new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length)),

@@ -7,6 +7,7 @@ import { checkClaim, type CheckedClaim } from './check-claim';
 import { onlyAddsSignatures } from './compare-revisions';
 import { deedFindings } from './deed-rules';
 import { judgeTrust } from './judge-trust';
+import { narrowTables } from './narrow-tables';
 import { nameParts, parseCertificate } from './parsed-certificate';
 import { PdfView } from './pdf-view';
 import { claimedSignatures, endsRevision, type ClaimedSignature } from './signed-ranges';
@@ -22,14 +23,15 @@ export interface VerifyOptions {
 
 /** Checks any signed PDF. Throws `pdf_unreadable` for a file that is not one. */
 export async function verifyPdf(pdf: Buffer, options: VerifyOptions): Promise<VerificationReport> {
-  const view = await PdfView.open(pdf);
+  const parsable = readOrRefuse(() => narrowTables(pdf));
+  const view = await PdfView.open(parsable);
   if (!view) throw new Problem('pdf_unreadable');
   const roots = options.roots.map(parseCertificate);
   const claims = readOrRefuse(() => claimedSignatures(pdf, view));
   if (claims.length > MAX_SIGNATURES) throw new Problem('pdf_unreadable');
 
   const checked = claims.map(checkClaim);
-  const { changedAfter, isDeed } = await followRevisions(pdf, view, claims);
+  const { changedAfter, isDeed } = await followRevisions(parsable, view, claims);
   const evidence = { roots, ...readOrRefuse(() => readValidationData(view)) };
   const doubts = judgeTrust(checked, evidence, { now: options.now, isDeed });
 
@@ -43,6 +45,7 @@ export async function verifyPdf(pdf: Buffer, options: VerifyOptions): Promise<Ve
     return { claim, report: describe(claim, fault, ownDoubts) };
   });
   if (checked.every(claim => claim.isTimestamp)) findings.push({ code: 'unsigned', slot: null });
+  if (isAmbiguous(pdf, view, claims)) findings.push({ code: 'structure_ambiguous', slot: null });
   if (isDeed) findings.push(...deedFindings(view, checked, pdf.length));
 
   return {
@@ -78,6 +81,18 @@ async function followRevisions(
     previous = { view, end };
   }
   return { changedAfter, isDeed };
+}
+
+/**
+ * Readers differ in how they repair a file, and in how they merge a table with a stream of
+ * cross-references. So what was added to such a file may show them what this parser does not see.
+ */
+function isAmbiguous(pdf: Buffer, view: PdfView, claims: ClaimedSignature[]): boolean {
+  const firstEnd = claims.find(claim => claim.covered)?.covered?.end ?? pdf.length;
+  const added = pdf
+    .toString('latin1', firstEnd)
+    .replace(/#([\da-f]{2})/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+  return added !== '' && (view.wasRepaired || added.includes('/XRefStm'));
 }
 
 function describe(
