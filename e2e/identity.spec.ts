@@ -113,6 +113,48 @@ test.describe('with real recognition', () => {
     await expect(desk.getByText('Identity verified')).toBeVisible();
     await expect(page.getByText('Identity verified')).toBeVisible();
   });
+
+  test('a new number gets the old account back, after a try with the sides swapped', async ({
+    server,
+    openApp,
+  }) => {
+    const { idNumber, fullName } = SPECIMEN_PEOPLE.seller;
+    const { id: officeId } = await server.office();
+    await server.person({ idNumber, fullName, dateOfBirth: '1978-11-17', role: 'clerk', officeId });
+    const page = await openApp();
+    await signInByCode(page, server, '0912345678');
+    await giveConsent(page);
+    await photograph(page, 'Front of the ID card', await readSpecimen('seller-id-back'));
+    await photograph(page, 'Back of the ID card', await readSpecimen('seller-id-front'));
+    await takeSelfie(page);
+    await expect(page.getByText(/The sides are swapped/)).toBeVisible({ timeout: 60_000 });
+    await snap(page, 'swapped');
+    await button(page, 'Retake the card photos').click();
+    await photographCard(page, 'seller');
+    await confirmDetails(page);
+    await expect(page.getByText('Identity verified')).toBeVisible();
+    await button(page, 'Continue').click();
+    await expect(page.getByRole('tab', { name: 'Queue' })).toBeVisible();
+
+    await page.goto(`${server.publicUrl}/app/register?card=new`);
+    await expect(page.getByText('Update your ID card')).toBeVisible();
+    await snap(page, 'renew');
+  });
+});
+
+test('a refused camera is explained, and only after consent', async ({ server, openApp }) => {
+  const page = await openApp();
+  await page.evaluate('window.cameraDenied = true');
+  await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
+  await expect(button(page, 'Gửi mã')).toBeVisible();
+  await snap(page, 'welcome-vi');
+  await page.getByRole('radio', { name: 'English' }).click();
+  await signInByCode(page, server, '0912345678');
+  await expect(page.getByText('Your consent')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await giveConsent(page);
+  await expect(page.getByRole('dialog').getByText(/settings/)).toBeVisible();
+  await snap(page, 'camera-denied');
 });
 
 async function openLock(openApp, server, phone) {

@@ -40,7 +40,7 @@ export function compareCard(front: Side, back: Side, today: Day): ScannedCard {
   };
   const values = pickValues(sources);
   const unsure = KEYS.filter(key => isUnsure(key, values[key], sources));
-  const expired = values.expiresOn !== null && values.expiresOn < today;
+  const expired = hasExpired(values.expiresOn, today);
   const expiry =
     expired && !unsure.includes('expiresOn') ? { code: 'card_expired' as const } : null;
   return {
@@ -49,6 +49,11 @@ export function compareCard(front: Side, back: Side, today: Day): ScannedCard {
     refusal:
       sidesRefusal(front, back) ?? (areTwoCards(front, back) ? { code: 'cards_differ' } : expiry),
   };
+}
+
+/** A card is valid through the day that it names. */
+export function hasExpired(expiresOn: Day | null, today: Day): boolean {
+  return expiresOn !== null && expiresOn < today;
 }
 
 export function isOtherNumber(read: string, other: string, exact: boolean): boolean {

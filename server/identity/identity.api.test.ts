@@ -247,6 +247,15 @@ describe('the ID card', () => {
     expect(await checksOf(user.id)).toEqual([]);
   });
 
+  test('a verified person replaces their card with its successor', async () => {
+    const person = await server.person({ expiresOn: '2020-05-17' });
+    await person.call(api.giveConsent, CONSENT);
+    await photograph(person.call, cardSides({ ...person, expiresOn: '2070-05-17' }, 2024));
+    await verify(person.call, person);
+    const { identity } = await readPerson(server.ctx, server.ctx.db, person.id);
+    expect(identity).toMatchObject({ expiresOn: '2070-05-17', address: '1 Phố Mẫu, Hà Nội' });
+  });
+
   test('an expired card is refused even if the app skips the cross-check', async () => {
     const { call, user } = await consenting();
     const details = newDetails();
@@ -325,9 +334,9 @@ describe('a new number', () => {
 });
 
 describe('at the counter', () => {
-  const atCounter = (staff, code, { idNumber, fullName, dateOfBirth }) =>
+  const atCounter = (staff, code, { idNumber, fullName, dateOfBirth, expiresOn = '' }) =>
     staff.call(api.verifyAtCounter, {
-      body: { code, idNumber, fullName, dateOfBirth, faceCompared: true },
+      body: { code, idNumber, fullName, dateOfBirth, expiresOn, faceCompared: true },
     });
 
   test('a notary verifies someone whose attempts are used, and the record names the notary', async () => {
@@ -338,6 +347,9 @@ describe('at the counter', () => {
     for (let tries = 0; tries < 3; tries++) await verify(call, details);
     const { code } = await call(api.requestCounterCheck);
     await expect(atCounter(clerk, code, details)).rejects.toMatchObject(refusal('role_forbidden'));
+    await expect(
+      atCounter(notary, code, { ...details, expiresOn: '2020-01-01' }),
+    ).rejects.toMatchObject(refusal('card_expired'));
     expect((await atCounter(notary, code, details)).result).toBe('mismatch');
 
     server.population.result = 'match';

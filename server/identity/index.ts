@@ -8,7 +8,7 @@ import { sweepAbandonedAttempts } from './attempts';
 import { checkSelfie } from './check-selfie';
 import { hasConsented, recordConsent } from './consents';
 import { finishScan, openCardPhoto, scanCard } from './scan-card';
-import { requestCounterCheck, verifyAtCounter } from './verify-at-counter';
+import { requestCounterCheck, sweepCounterCodes, verifyAtCounter } from './verify-at-counter';
 import { verifyIdentity } from './verify-identity';
 
 export const identityCapability: Capability = {
@@ -35,5 +35,5 @@ export const identityCapability: Capability = {
     route(api.requestCounterCheck, (ctx, { actor }) => requestCounterCheck(ctx, actor)),
     route(api.verifyAtCounter, (ctx, { actor, body }) => verifyAtCounter(ctx, actor, body)),
   ],
-  sweeps: [sweepAbandonedAttempts],
+  sweeps: [sweepAbandonedAttempts, sweepCounterCodes],
 };

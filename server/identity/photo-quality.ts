@@ -6,7 +6,7 @@ const SIDE = 1000;
 const MIN_BRIGHTNESS = 70;
 const MIN_SHARPNESS = 0.1;
 
-export interface PhotoMeasures {
+interface PhotoMeasures {
   brightness: number;
   /** The strength of the finest edges, as a share of the brightness. */
   sharpness: number;
@@ -21,7 +21,7 @@ export async function cardPhotoFault(
 }
 
 /** Percentiles, not means: the desk around a card may be dark and plain. */
-export async function measurePhoto(photo: Buffer): Promise<PhotoMeasures> {
+async function measurePhoto(photo: Buffer): Promise<PhotoMeasures> {
   const { data, info } = await sharp(photo)
     .resize(SIDE, SIDE, { fit: 'inside' })
     .greyscale()

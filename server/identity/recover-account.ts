@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { moveDevice } from '../accounts/devices';
 import { lockAccount } from '../accounts/lock-caller';
-import { readPerson, type Person } from '../accounts/people';
+import { lockToken } from '../accounts/lock-token';
+import { phoneToken, readPerson, type Person } from '../accounts/people';
 import { textPerson } from '../accounts/send-sms';
 import { devices, users } from '../accounts/tables';
 import type { Context } from '../platform/context';
@@ -25,6 +26,8 @@ export async function recoverAccount(
   tx: Tx,
   { empty, ownerId, deviceId, carried }: Recovery,
 ): Promise<Person> {
+  // A sign-in with the old number must end before this, or find the number free after it.
+  await lockToken(tx, phoneToken(ctx, (await readPerson(ctx, tx, ownerId)).phone));
   await lockAccount(tx, ownerId);
   const owner = await readPerson(ctx, tx, ownerId);
   await textPerson(ctx, tx, owner, NUMBER_CHANGED_TEXT);
@@ -39,8 +42,9 @@ export async function recoverAccount(
   await tx.delete(users).where(eq(users.id, empty.id));
   await ctx.keys.destroy(tx, empty.id);
 
-  const { phone, phoneToken } = empty;
+  const { phone } = empty;
+  const token = phoneToken(ctx, phone);
   const personal = owner.key.encrypt(users.personal, ownerId, { phone, identity: owner.identity });
-  await tx.update(users).set({ phoneToken, personal }).where(eq(users.id, ownerId));
-  return { ...owner, phone, phoneToken };
+  await tx.update(users).set({ phoneToken: token, personal }).where(eq(users.id, ownerId));
+  return { ...owner, phone, phoneToken: token };
 }

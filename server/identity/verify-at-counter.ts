@@ -1,15 +1,17 @@
 import {
   COUNTER_CODE_LENGTH,
+  type CardValues,
   type CheckOutcome,
   type ClaimedDetails,
 } from '@notary/core/contract/identity';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
-import { MINUTE, later } from '@notary/core/time';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { HOUR, MINUTE, later } from '@notary/core/time';
+import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { idToken } from '../accounts/people';
 import { randomCode } from '../accounts/random-code';
 import { devices, users } from '../accounts/tables';
+import type { Sweep } from '../platform/capability';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database/database';
 import { acceptIdentity } from './accept-identity';
@@ -41,9 +43,12 @@ export async function requestCounterCheck(
 export async function verifyAtCounter(
   ctx: Context,
   notary: Actor,
-  { code, ...details }: ClaimedDetails & { code: string },
+  {
+    code,
+    ...details
+  }: ClaimedDetails & Pick<CardValues, 'issuedOn' | 'expiresOn'> & { code: string },
 ): Promise<CheckOutcome> {
-  const identity = claimedIdentity(ctx, details);
+  const identity = claimedIdentity(ctx, details, details);
   const liveCode = and(
     eq(counterCodes.codeToken, tokenOf(ctx, code)),
     gt(counterCodes.expiresAt, ctx.clock.now()),
@@ -64,6 +69,14 @@ export async function verifyAtCounter(
     return outcome;
   });
 }
+
+export const sweepCounterCodes: Sweep = {
+  name: 'old-counter-codes',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    await db.delete(counterCodes).where(lt(counterCodes.expiresAt, clock.now()));
+  },
+};
 
 interface Visitor {
   id: string;

@@ -132,6 +132,12 @@ export const requestCounterCheck = endpoint({
   perMinute: 10,
 });
 
+/** Empty where the notary does not copy it, or the card has no end. */
+const CardDay = z
+  .union([Day, z.literal('').transform(() => null)])
+  .nullable()
+  .default(null);
+
 export const verifyAtCounter = endpoint({
   method: 'POST',
   path: '/ekyc/counter/verify',
@@ -139,6 +145,8 @@ export const verifyAtCounter = endpoint({
   access: 'notary',
   body: ClaimedDetails.extend({
     code: typed(text => parseCode(text, COUNTER_CODE_LENGTH), 'counter_code_invalid'),
+    issuedOn: CardDay,
+    expiresOn: CardDay,
     faceCompared: z.literal(true, 'face_not_compared'),
   }),
   secrets: ['code'],

@@ -30,8 +30,8 @@ export const EKYC_CONSENT_TEXTS = {
     {
       title: { vi: 'Quyền của bạn', en: 'Your rights' },
       text: {
-        vi: 'Bạn có thể từ chối và xác thực trực tiếp với công chứng viên, hoặc yêu cầu xóa dữ liệu, trừ hồ sơ mà pháp luật buộc phải lưu trữ.',
-        en: 'You may decline and be verified by a notary in person. You may ask for deletion, except of records that the law requires to be kept.',
+        vi: 'Bạn có thể từ chối và xác thực trực tiếp với công chứng viên. Bạn có quyền rút lại sự đồng ý và yêu cầu xóa dữ liệu, trừ hồ sơ mà pháp luật buộc phải lưu trữ.',
+        en: 'You may decline and be verified by a notary in person. You may withdraw this consent and ask for deletion, except of records that the law requires to be kept.',
       },
     },
   ],

@@ -35,6 +35,7 @@ export const identity = defineTexts({
     },
     register: {
       title: 'Verify your identity',
+      renewTitle: 'Update your ID card',
       subtitle: 'Have your ID card at hand.',
       steps: {
         front: 'Front of the ID card',
@@ -69,7 +70,7 @@ export const identity = defineTexts({
       askHint: 'A notary checks your ID card in person',
       title: 'Show this code to the notary',
       hint: 'Bring your ID card and this phone to any office on this platform, and open this code there. Never read it out to a caller.',
-      expiresIn: 'Valid for {{time}}. This screen moves on when the notary has verified you.',
+      expiresIn: 'Valid for {{time}}. Keep it open until the notary has verified you.',
       renew: 'Get a new code',
     },
     unlock: {
@@ -110,6 +111,8 @@ export const identity = defineTexts({
       intro:
         'For someone who cannot pass the selfie check, or whose new phone is locked. Read the code from their own phone and copy the details from their original card.',
       code: 'Code on their phone',
+      issuedOn: 'Card issued on',
+      expiresOn: 'Card valid until (if it has an end)',
       compared: 'I have compared this person’s face with their original, unexpired ID card',
       comparedHint: 'The record will name you as the notary who verified them.',
       submit: 'Verify this person',
@@ -151,6 +154,7 @@ export const identity = defineTexts({
     },
     register: {
       title: 'Xác thực danh tính',
+      renewTitle: 'Cập nhật thẻ căn cước',
       subtitle: 'Hãy chuẩn bị thẻ căn cước của bạn.',
       steps: {
         front: 'Mặt trước thẻ căn cước',
@@ -185,7 +189,8 @@ export const identity = defineTexts({
       askHint: 'Công chứng viên trực tiếp đối chiếu thẻ căn cước',
       title: 'Đưa mã này cho công chứng viên',
       hint: 'Hãy mang thẻ căn cước và điện thoại này đến một tổ chức hành nghề công chứng trên hệ thống và mở mã tại đó. Không đọc mã cho người gọi điện.',
-      expiresIn: 'Còn hiệu lực {{time}}. Màn hình sẽ tự chuyển khi công chứng viên xác thực xong.',
+      expiresIn:
+        'Còn hiệu lực {{time}}. Hãy giữ màn hình này đến khi công chứng viên xác thực xong.',
       renew: 'Lấy mã mới',
     },
     unlock: {
@@ -226,6 +231,8 @@ export const identity = defineTexts({
       intro:
         'Dành cho người không xác thực được bằng khuôn mặt hoặc có điện thoại mới đang bị khóa. Hãy đọc mã trên chính điện thoại của họ và nhập thông tin theo bản chính thẻ căn cước.',
       code: 'Mã trên điện thoại',
+      issuedOn: 'Ngày cấp thẻ',
+      expiresOn: 'Có giá trị đến (nếu có thời hạn)',
       compared: 'Tôi đã đối chiếu khuôn mặt với bản chính thẻ căn cước còn hiệu lực',
       comparedHint: 'Hệ thống sẽ ghi nhận bạn là công chứng viên đã xác thực.',
       submit: 'Xác thực người này',

@@ -1,20 +1,12 @@
 import { ClaimedDetails, type CardReading } from '@notary/core/contract/identity';
 import { isProblem } from '@notary/core/problem';
 import type { ReactNode } from 'react';
-import {
-  Button,
-  Group,
-  GroupRow,
-  NeedsConnection,
-  ProblemNotice,
-  Screen,
-  Spinner,
-} from '@/components';
+import { Button, GroupRow, ProblemNotice, Spinner } from '@/components';
 import { useForm } from '@/hooks/use-form';
 import { useT } from '@/lang';
-import { CounterVisit } from './CounterVisit';
 import { DetailsFields, typedDetails } from './DetailsFields';
 import type { CardScan } from './use-card-scan';
+import { StepScreen } from './StepScreen';
 
 interface Props {
   card: CardScan;
@@ -29,12 +21,28 @@ export function ConfirmStep({ onRetakeCard, onRetakeSelfie, ...props }: Props): 
   const { reading, error, retry } = props.card;
   const isRefused = isProblem(error) && error.status === 422;
   return (
-    <Screen
-      onBack={null}
+    <StepScreen
+      retakes={
+        isRefused
+          ? []
+          : [
+              <GroupRow
+                key="retakeCard"
+                icon="id-card-outline"
+                label={t('identity.register.retakeCard')}
+                onPress={onRetakeCard}
+              />,
+              <GroupRow
+                key="retakeSelfie"
+                icon="happy-outline"
+                label={t('identity.register.retakeSelfie')}
+                onPress={onRetakeSelfie}
+              />,
+            ]
+      }
       title={t('identity.register.steps.confirm')}
       subtitle={isRefused ? undefined : t('identity.register.confirmHint')}
     >
-      <NeedsConnection />
       <ProblemNotice error={error} />
       {error && !isRefused && (
         <Button label={t('common.retry')} variant="secondary" needsConnection onPress={retry} />
@@ -51,24 +59,7 @@ export function ConfirmStep({ onRetakeCard, onRetakeSelfie, ...props }: Props): 
       ) : (
         !error && <Spinner label={t('identity.register.reading')} />
       )}
-      <Group>
-        {!isRefused && (
-          <GroupRow
-            icon="id-card-outline"
-            label={t('identity.register.retakeCard')}
-            onPress={onRetakeCard}
-          />
-        )}
-        {!isRefused && (
-          <GroupRow
-            icon="happy-outline"
-            label={t('identity.register.retakeSelfie')}
-            onPress={onRetakeSelfie}
-          />
-        )}
-        <CounterVisit />
-      </Group>
-    </Screen>
+    </StepScreen>
   );
 }
 

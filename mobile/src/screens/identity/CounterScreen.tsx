@@ -4,6 +4,7 @@ import { api } from '@/api';
 import {
   Button,
   Checkbox,
+  DateField,
   NeedsConnection,
   ProblemNotice,
   ResultScreen,
@@ -22,7 +23,13 @@ import { OutcomeNotice } from './OutcomeNotice';
 export function CounterScreen(): ReactNode {
   useBlockScreenshots();
   const t = useT();
-  const form = useForm(verifyAtCounter.body, { code: '', ...typedDetails(), faceCompared: false });
+  const form = useForm(verifyAtCounter.body, {
+    code: '',
+    ...typedDetails(),
+    issuedOn: '',
+    expiresOn: '',
+    faceCompared: false,
+  });
   const [outcome, setOutcome] = useState<CheckOutcome | null>(null);
 
   const submit = form.submit(async body => {
@@ -49,6 +56,8 @@ export function CounterScreen(): ReactNode {
       </Text>
       <TextField label={t('identity.counter.code')} kind="digits" {...form.field('code')} />
       <DetailsFields form={form} />
+      <DateField label={t('identity.counter.issuedOn')} {...form.field('issuedOn')} />
+      <DateField label={t('identity.counter.expiresOn')} {...form.field('expiresOn')} />
       <Checkbox
         label={t('identity.counter.compared')}
         detail={t('identity.counter.comparedHint')}

@@ -43,7 +43,7 @@ function CounterCode({
     <>
       {left.seconds > 0 ? (
         <Card tone="info">
-          <Text variant="title" mono center testID="counter-code">
+          <Text variant="title" center testID="counter-code">
             {`${code.slice(0, 4)} ${code.slice(4)}`}
           </Text>
           <Text variant="small" center>

@@ -1,22 +1,11 @@
 import type { CheckOutcome } from '@notary/core/contract/identity';
 import type { ReactNode } from 'react';
-import {
-  Button,
-  Card,
-  Fact,
-  Group,
-  GroupRow,
-  NeedsConnection,
-  Screen,
-  Section,
-  SignOutButton,
-  Text,
-} from '@/components';
+import { Button, Card, Fact, GroupRow, Section, Text } from '@/components';
 import { useT } from '@/lang';
-import { CounterVisit } from './CounterVisit';
 import { OutcomeHero } from './OutcomeHero';
 import { attemptsRefusal, useEkycStanding } from './standing';
 import { useExplainOutcome } from './use-explain-outcome';
+import { StepScreen } from './StepScreen';
 
 interface Props {
   outcome: CheckOutcome;
@@ -30,8 +19,19 @@ export function FailedStep({ outcome, onRetakeCard, onRetakeSelfie }: Props): Re
   const standing = useEkycStanding();
   const refusal = attemptsRefusal(standing.data);
   return (
-    <Screen
-      onBack={null}
+    <StepScreen
+      retakes={
+        refusal
+          ? []
+          : [
+              <GroupRow
+                key="retakeCard"
+                icon="id-card-outline"
+                label={t('identity.register.retakeCard')}
+                onPress={onRetakeCard}
+              />,
+            ]
+      }
       onRefresh={standing.refetch}
       footer={
         <Button
@@ -44,7 +44,6 @@ export function FailedStep({ outcome, onRetakeCard, onRetakeSelfie }: Props): Re
       }
     >
       <OutcomeHero result={outcome.result} />
-      <NeedsConnection />
       <Section icon="information-circle-outline" title={t('identity.outcome.why')}>
         <Card>
           <Fact label={t('common.reason')}>
@@ -53,17 +52,6 @@ export function FailedStep({ outcome, onRetakeCard, onRetakeSelfie }: Props): Re
           <Fact label={t('identity.outcome.attemptsLeft')} value={standing.data?.attemptsLeft} />
         </Card>
       </Section>
-      <Group>
-        {!refusal && (
-          <GroupRow
-            icon="id-card-outline"
-            label={t('identity.register.retakeCard')}
-            onPress={onRetakeCard}
-          />
-        )}
-        <CounterVisit />
-      </Group>
-      <SignOutButton />
-    </Screen>
+    </StepScreen>
   );
 }

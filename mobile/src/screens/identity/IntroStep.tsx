@@ -1,19 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  Button,
-  Group,
-  GroupRow,
-  Hero,
-  Loaded,
-  NeedsConnection,
-  Screen,
-  Section,
-  SignOutButton,
-} from '@/components';
+import { Button, Group, GroupRow, Hero, Loaded, Section } from '@/components';
 import { useT } from '@/lang';
 import { ConsentForm } from './ConsentForm';
-import { CounterVisit } from './CounterVisit';
 import { attemptsRefusal, useEkycStanding } from './standing';
+import { StepScreen } from './StepScreen';
 
 const STEPS = [
   { name: 'front', icon: 'id-card-outline' },
@@ -22,17 +12,22 @@ const STEPS = [
   { name: 'confirm', icon: 'checkmark-done-outline' },
 ] as const;
 
-export function IntroStep({ onStart }: { onStart: () => void }): ReactNode {
+export function IntroStep({
+  renewing,
+  onStart,
+}: {
+  renewing: boolean;
+  onStart: () => void;
+}): ReactNode {
   const t = useT();
   const query = useEkycStanding();
   return (
-    <Screen onBack={null} onRefresh={query.refetch}>
+    <StepScreen onRefresh={query.refetch}>
       <Hero
         icon="id-card-outline"
-        title={t('identity.register.title')}
+        title={t(renewing ? 'identity.register.renewTitle' : 'identity.register.title')}
         subtitle={t('identity.register.subtitle')}
       />
-      <NeedsConnection />
       <Loaded query={query}>
         {standing =>
           standing.consented || attemptsRefusal(standing) ? (
@@ -56,10 +51,6 @@ export function IntroStep({ onStart }: { onStart: () => void }): ReactNode {
           )
         }
       </Loaded>
-      <Group>
-        <CounterVisit />
-      </Group>
-      <SignOutButton />
-    </Screen>
+    </StepScreen>
   );
 }

@@ -4,6 +4,7 @@ import {
   type CheckOutcome,
   type ClaimedDetails,
 } from '@notary/core/contract/identity';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { upload, useCommand } from '@/api';
 import { Capture } from '@/components';
@@ -26,11 +27,15 @@ const SHOTS = {
   selfie: { step: 'selfie', hint: 'selfieHint', specimen: 'selfie' },
 } as const;
 
-/** Consent, both sides of the card, a selfie while the card is read, confirmation, and the outcome. */
+/**
+ * Consent, both sides of the card, a selfie while the card is read, confirmation, and the outcome.
+ * With `?card=new` a verified person goes through it again, for a card that replaces their old one.
+ */
 export function RegisterScreen(): ReactNode {
   useBlockScreenshots();
   const t = useT();
   const user = useUser();
+  const renewing = useLocalSearchParams<{ card?: string }>().card === 'new';
   const card = useCardScan();
   const [shot, setShot] = useState<Shot | null>(null);
   const [selfieRef, setSelfieRef] = useState<string | null>(null);
@@ -59,7 +64,8 @@ export function RegisterScreen(): ReactNode {
     setSelfieRef(null);
   }
 
-  if (user?.ekycStatus === 'verified') return <VerifiedStep user={user} />;
+  const isDone = user?.ekycStatus === 'verified' && (!renewing || verify.data?.result === 'match');
+  if (isDone) return <VerifiedStep user={user} />;
   const retake = {
     onRetakeCard: () => setShot('id_front'),
     onRetakeSelfie: () => setShot('selfie'),
@@ -76,7 +82,10 @@ export function RegisterScreen(): ReactNode {
           {...retake}
         />
       ) : (
-        <IntroStep onStart={() => setShot(card.reading && !card.error ? 'selfie' : 'id_front')} />
+        <IntroStep
+          renewing={renewing}
+          onStart={() => setShot(card.reading && !card.error ? 'selfie' : 'id_front')}
+        />
       )}
       {shot && (
         <Capture
