@@ -41,7 +41,12 @@ test('each role gets its own tabs, and staff reach their own requests', async ({
   await expect(shown(page, 'No requests yet')).toBeVisible();
   await button(page, 'Back').click();
 
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(`${server.publicUrl}/app/statistics`);
+  await expect(otherTab.getByRole('tab', { name: 'Sync' })).toBeVisible();
   await button(page, 'Sign out').click();
+  await otherTab.waitForURL('**/sign-in');
+  await otherTab.close();
   await page.getByTestId(`demo-account-${clerk.phone}`).click();
   await expect(page.getByRole('tab')).toHaveText([/Queue/, /Archive/, /Verify/, /Profile/]);
   await page.getByRole('tab', { name: 'Profile' }).click();

@@ -1,5 +1,6 @@
 import { searchArchive } from '@notary/core/contract/cases';
 import { listOffices } from '@notary/core/contract/offices';
+import type { Paged } from '@notary/core/contract/shapes';
 import { DAY } from '@notary/core/time';
 import { useSession } from '@/stores/session';
 import { queryClient, REPLIES } from './query-client';
@@ -32,6 +33,7 @@ async function saveArchive(): Promise<void> {
   await queryClient.prefetchInfiniteQuery({
     queryKey,
     queryFn: () => read(searchArchive, input),
-    initialPageParam: null,
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ nextCursor }: Paged<unknown>) => nextCursor,
   });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
-import { radius, space, typography, useTheme, type Tone } from '@/theme';
+import { radius, typography, useTheme, type Tone } from '@/theme';
 import { useSurfaceColor } from './surface';
 import { Text } from './Text';
 

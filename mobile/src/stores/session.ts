@@ -17,6 +17,7 @@ import { queryClient } from '@/api/query-client';
 import { toHex } from '@/device/digest';
 import { sweepLeftovers } from '@/device/leftovers';
 import { clearNotifications } from '@/device/notifications';
+import { tellOtherTabs } from '@/device/other-tabs';
 import { readSecret, writeSecret } from '@/device/secrets';
 import { usePreferences } from './preferences';
 import { openVault, vault, wipeVault } from './vault';
@@ -36,7 +37,7 @@ export const useSession = create<{ user: User | null; restored: boolean }>(() =>
 let restoring: Promise<void> | null = null;
 let leaving: Promise<void> = Promise.resolve();
 let stopKeepingReplies: (() => void) | null = null;
-let userReads = { asked: 0, shown: 0 };
+const userReads = { asked: 0, shown: 0 };
 
 // The author of unsent work did not choose to lose it. It waits, encrypted, for their return.
 whenCredentialsRefused(() => void leave(OUTBOX));
@@ -77,6 +78,7 @@ export async function startSession({ user, ...tokens }: Session): Promise<void> 
   await vault.writeJson(USER, user);
   await setCredentials({ ...tokens, accountId: user.id });
   await enter(user);
+  tellOtherTabs();
 }
 
 export async function refreshUser(): Promise<void> {
@@ -84,7 +86,7 @@ export async function refreshUser(): Promise<void> {
   const turn = ++userReads.asked;
   const user = await call(getMe);
   if (turn < userReads.shown) return;
-  userReads = { ...userReads, shown: turn };
+  userReads.shown = turn;
   // Proving an identity that already has an account moves the session to that account.
   const credentials = currentCredentials();
   if (credentials && credentials.accountId !== user.id)
@@ -132,6 +134,7 @@ function leave(spared?: string): Promise<void> {
       useSession.setState({ user: null });
       queryClient.clear();
       forgetOutbox();
+      tellOtherTabs();
     }
   });
   return leaving;

@@ -1,0 +1,3 @@
+export function tellOtherTabs(): void {
+  // A phone runs one copy of the app.
+}
