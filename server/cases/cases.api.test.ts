@@ -6,6 +6,7 @@ import { DAY, HOUR, MINUTE } from '@notary/core/time';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { upload } from '../demo/case-steps';
+import { keepIdentityPhoto } from '../identity/identity-photos';
 import { blankPhoto, caseAt } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
 import { addBlankPage, emptyDraft, offered, outcome, pageRef, view } from './testing/helpers';
@@ -414,6 +415,22 @@ describe('verification for a case', () => {
     expect((await view(sale.seller, sale)).parties[1].verification).toBe('failed');
   });
 
+  test("the case keeps its own copy of a party's card, whatever becomes of the account's", async () => {
+    const sale = await withInvitee();
+    const { ctx } = server;
+    const registerCard = async width => {
+      const fileRef = await upload(sale.buyer.call, 'id_front', await blankPhoto(width, 1000));
+      const photo = { userId: sale.buyer.id, kind: 'id_front', fileRef };
+      await ctx.db.transaction(tx => keepIdentityPhoto(ctx, tx, photo));
+    };
+    await registerCard(1100);
+    await sale.buyer.call(api.acceptInvitation, sale);
+    await registerCard(1150);
+    const params = { ...sale.part, photo: 'card' };
+    const { bytes } = await sale.office.notary.call(api.getPartyPhoto, { params });
+    expect((await sharp(bytes).metadata()).width).toBe(1100);
+  });
+
   test("only the notary sees a party's selfie, and the party sees that they looked", async () => {
     const sale = await joinedLate();
     await sale.check('match');
@@ -530,11 +547,13 @@ describe('lists', () => {
     const sale = await caseAt(server, 'sealed', { fields: { 'land.serial': 'AB12345678' } });
     const { office } = sale;
     await caseAt(server, 'submitted', { office });
-    const { registryNumber, document, notarizedAt } = await view(office.clerk, sale);
+    const { registryNumber, bookNumber, document, notarizedAt } = await view(office.clerk, sale);
     const find = async (who, body) => ids(await who.call(api.searchArchive, { body }));
     for (const text of [
       '',
       registryNumber,
+      bookNumber,
+      '1',
       'dang van duc',
       sale.parties[1].idNumber,
       'ab 12345678',

@@ -6,7 +6,6 @@ export const cases = defineTexts({
       title: 'Requests',
       empty: 'No requests yet',
       emptyHint: 'Photograph your papers and send them to an office. You only go there to sign.',
-      sending: 'Your request appears here once it is sent',
       start: 'Start a request',
       invitation: 'Invitation',
       invitedBy: '{{name}} invites you',
@@ -43,6 +42,7 @@ export const cases = defineTexts({
     status: 'Status',
     type: 'Type',
     office: 'Office',
+    address: 'Address',
     request: {
       title: 'New request',
       editTitle: 'Edit request',
@@ -225,14 +225,13 @@ export const cases = defineTexts({
       title: 'Yêu cầu',
       empty: 'Chưa có yêu cầu nào',
       emptyHint: 'Chụp giấy tờ và gửi đến nơi công chứng. Bạn chỉ cần đến đó để ký.',
-      sending: 'Yêu cầu sẽ hiện ở đây sau khi gửi xong',
       start: 'Tạo yêu cầu',
       invitation: 'Lời mời',
       invitedBy: '{{name}} mời bạn tham gia',
     },
     queue: {
       title: 'Hồ sơ',
-      search: 'Tên, số định danh, tài sản, số hồ sơ',
+      search: 'Tên, số định danh, tài sản',
       allStatuses: 'Tất cả',
       open: 'Đang xử lý',
       overdue: 'Quá hạn',
@@ -247,7 +246,7 @@ export const cases = defineTexts({
     },
     archive: {
       title: 'Lưu trữ',
-      search: 'Số, tên, số định danh, tài sản, từ khóa',
+      search: 'Số văn bản, tên, tài sản',
       year: 'Năm',
       allYears: 'Mọi năm',
       whose: 'Văn bản của ai',
@@ -262,6 +261,7 @@ export const cases = defineTexts({
     status: 'Trạng thái',
     type: 'Loại yêu cầu',
     office: 'Nơi tiếp nhận',
+    address: 'Địa chỉ',
     request: {
       title: 'Yêu cầu mới',
       editTitle: 'Sửa yêu cầu',

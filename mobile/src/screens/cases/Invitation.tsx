@@ -33,7 +33,7 @@ export function Invitation({ view }: { view: CaseView }): ReactNode {
       <Card>
         <Fact label={t('cases.detail.createdBy')} value={view.creatorName} />
         <Fact label={t('cases.office')} value={view.office.name} />
-        <Fact label={t('common.address')} value={view.office.address} />
+        <Fact label={t('cases.address')} value={view.office.address} />
       </Card>
       {open && <Text muted>{t('cases.detail.invitation', { name: view.creatorName })}</Text>}
     </>

@@ -19,7 +19,7 @@ export function OverviewSection({ view }: { view: CaseView }): ReactNode {
     ],
     ['cases.detail.dueOn', dueOn && deadlineRuns(view.status) ? formatDay(dueOn) : null],
     ['cases.office', office.name],
-    ['common.address', office.address],
+    ['cases.address', office.address],
     ['cases.detail.clerk', view.clerkName],
     ['cases.detail.notary', view.notaryName],
     ['cases.detail.createdBy', view.creatorName],

@@ -1,10 +1,9 @@
 import type { CaseSummary } from '@notary/core/contract/case-view';
 import { listCases } from '@notary/core/contract/cases';
-import { listOffices } from '@notary/core/contract/offices';
 import { SECOND, formatInstant } from '@notary/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useEndpoint, useOutbox, usePagedEndpoint } from '@/api';
+import { useOutbox, usePagedEndpoint } from '@/api';
 import {
   CaseStatusChip,
   ListRow,
@@ -26,8 +25,6 @@ export function RequestsScreen(): ReactNode {
     { query: { scope: 'own' } },
     { refetchInterval: 15 * SECOND },
   );
-  // Read here so that the directory is on the device before a request is started offline.
-  useEndpoint(listOffices, { query: {} });
   const sending = useOutbox().length > 0;
   return (
     <ListScreen
@@ -44,7 +41,7 @@ export function RequestsScreen(): ReactNode {
       renderItem={(item, index) => <RequestRow item={item} index={index} />}
       empty={
         sending
-          ? { icon: 'cloud-upload-outline', title: t('cases.home.sending') }
+          ? null
           : {
               icon: 'document-text-outline',
               title: t('cases.home.empty'),
