@@ -10,7 +10,8 @@ const READING = Object.assign(new ReadingConfig(), {
 });
 
 export function numberInWords(value: number): string {
-  return doReadNumber(String(value), READING);
+  // The library reads 1,200 billion as `một nghìn tỷ hai trăm tỷ`.
+  return doReadNumber(String(value), READING).replace(/nghìn tỷ (?=.*tỷ)/, 'nghìn ');
 }
 
 /** `03 (ba)`. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CONFIDENT } from '@notary/core/cases/facts';
 import { isSealed } from '@notary/core/cases/status';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
@@ -92,15 +93,20 @@ async function copyParties(
   }
 }
 
+/** What the notary signed counts as confirmed, so that a new reading of the pages cannot change it. */
 async function copyFields(tx: Tx, original: LoadedCase, draft: LoadedCase): Promise<void> {
   const fields = (await loadFields(tx, original)).map(({ key, value, confidence, editedBy }) => ({
-    ...{ key, value, confidence, editedBy },
-    ...{ pageId: null, region: null },
+    key,
+    value,
+    confidence,
+    editedBy: editedBy ?? (confidence >= CONFIDENT ? original.assignedNotary : null),
+    pageId: null,
+    region: null,
   }));
   await storeFields(tx, draft, fields);
 }
 
-/** These are the citizen's words, so a clerk must confirm or rewrite them before they are printed. */
+/** The clerk sees the reason as a field that this party typed, and may reword it for the deed. */
 async function restateReason(
   ctx: Context,
   tx: Tx,
@@ -109,7 +115,7 @@ async function restateReason(
   value: string,
 ): Promise<string> {
   const draft = await lockCaseFor(ctx, tx, actor, draftId, 'editRequest');
-  const unconfirmed = { confidence: 0, editedBy: null, pageId: null, region: null };
-  await storeFields(tx, draft, [{ key: 'correction', value, ...unconfirmed }]);
+  const typed = { confidence: 1, editedBy: actor.id, pageId: null, region: null };
+  await storeFields(tx, draft, [{ key: 'correction', value, ...typed }]);
   return draftId;
 }

@@ -25,8 +25,8 @@ export const identity: Check = {
     );
     if (incomplete) {
       return open(
-        `Lời chứng sẽ thiếu nơi cư trú hoặc ngày cấp thẻ của: ${incomplete}. Hãy thêm ảnh thẻ căn cước vào hồ sơ và xác nhận thông tin.`,
-        `The testimony will lack the residence or card issue date of: ${incomplete}. Add the ID card as a page and confirm its fields.`,
+        `Lời chứng sẽ thiếu nơi cư trú hoặc ngày cấp thẻ của: ${incomplete}. Hãy nhập vào các trường thẻ căn cước, cùng số định danh.`,
+        `The testimony will lack the residence or card issue date of: ${incomplete}. Enter them as ID card fields, with the ID number.`,
       );
     }
     return met(
