@@ -1,5 +1,6 @@
 import { DEMO_PIN } from '@notary/core/contract/demo';
 import { expect, type Page } from '@playwright/test';
+import { snap } from '../harness';
 import { button } from './cases';
 
 export async function enterPin(page: Page, pin = DEMO_PIN) {
@@ -17,6 +18,7 @@ export async function witnessSigning(page: Page, names: string[], { photo = true
     await button(page, 'Use a specimen photo').click();
     await expect(button(page, 'Retake the photo')).toBeVisible();
   }
+  await snap(page, 'witness');
   await button(page, 'Start signing').click();
   await expect(page).toHaveURL(/\/signing$/);
 }

@@ -1,36 +1,20 @@
 import { X509Certificate } from 'node:crypto';
 import { DEMO_PIN } from '@notary/core/contract/demo';
-import { EKYC_CONSENT_VERSION, giveConsent } from '@notary/core/contract/identity';
 import * as api from '@notary/core/contract/signing';
-import { DAY, MINUTE } from '@notary/core/time';
+import { MINUTE } from '@notary/core/time';
 import { describe, expect, it } from 'vitest';
-import { users } from '../accounts/tables';
-import { advanceCase, upload } from '../demo/case-steps';
-import { blankPhoto } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
 import { keyHolder } from './key-holder';
 import { loadSigner } from './load-signer';
-import { WRONG_PIN, outcome, roundAt } from './testing/rounds';
+import { NEW_PIN, reset, stateOf, tryPin } from './testing/pins';
+import { WRONG_PIN, outcome } from './testing/rounds';
 
 const server = useTestServer();
-const NEW_PIN = '739204';
 
 async function signer(details = {}) {
   const person = await server.person(details);
   await person.call(api.setPin, { body: { pin: DEMO_PIN } });
   return person;
-}
-
-/** Renewing a young certificate does nothing but check the PIN. */
-const tryPin = (person, pin) => person.call(api.renewCertificate, { body: { pin } });
-const stateOf = person => person.call(api.getPinState);
-
-async function reset(person, { code, pin = NEW_PIN } = {}) {
-  await person.call(giveConsent, { body: { purpose: 'ekyc', version: EKYC_CONSENT_VERSION } });
-  await person.call(api.requestPinReset);
-  const selfieRef = await upload(person.call, 'selfie', await blankPhoto(600, 800));
-  code ??= server.sms.inbox(person.phone)[0].code;
-  return person.call(api.resetPin, { body: { code, selfieRef, pin } });
 }
 
 describe('choosing a PIN', () => {
@@ -99,7 +83,7 @@ describe('a forgotten PIN', () => {
     const person = await signer();
     for (let tries = 0; tries < 3; tries++) await outcome(tryPin(person, WRONG_PIN));
     const before = await stateOf(person);
-    await reset(person);
+    await reset(server, person);
     await server.background.runJobs('send-sms');
 
     const after = await stateOf(person);
@@ -113,63 +97,13 @@ describe('a forgotten PIN', () => {
 
   it('stays as it is without the code or a matching selfie', async () => {
     const person = await signer();
-    expect(await outcome(reset(person, { code: '000000' }))).toBe('code_wrong');
+    expect(await outcome(reset(server, person, { code: '000000' }))).toBe('code_wrong');
     for (const result of ['mismatch', 'unavailable']) {
       server.clock.advance(2 * MINUTE);
       server.population.result = result;
-      expect(await outcome(reset(person))).toBe(`pin_reset_${result}`);
+      expect(await outcome(reset(server, person))).toBe(`pin_reset_${result}`);
     }
     server.population.result = 'match';
     expect(await outcome(tryPin(person, DEMO_PIN))).toBe('ok');
-  });
-});
-
-describe('a certificate', () => {
-  it('once reported, is listed as revoked, voids its open round and cannot sign', async () => {
-    const sealed = await roundAt(server, 'sealed');
-    const { office, parties } = sealed;
-    const [seller] = parties;
-    const signed = await roundAt(server, 'signed', { office, parties });
-    const unsigned = await roundAt(server, 'witnessed', { office, parties });
-    const { serial } = (await stateOf(seller)).certificate;
-    server.clock.advance(MINUTE);
-    await seller.call(api.reportCompromise);
-
-    const list = await server.client()(api.getRevocationList, { params: { generation: 1 } });
-    expect(Buffer.from(list.bytes).toString('hex').toUpperCase()).toContain(serial);
-    expect((await signed.view()).status).toBe('in_review');
-    expect(await outcome(signed.sign(office.notary))).toBe('document_withdrawn');
-    expect(await outcome(unsigned.sign(seller))).toBe('certificate_revoked');
-    expect((await sealed.verify()).verdict).toBe('valid');
-
-    await reset(seller, { pin: DEMO_PIN });
-    await unsigned.advance('sealed');
-    expect((await unsigned.verify()).verdict).toBe('valid');
-  });
-
-  it('renews itself near its end, cannot sign once expired, and leaves old deeds valid', async () => {
-    const old = await roundAt(server, 'sealed');
-    const { office, parties } = old;
-    const [seller, buyer] = parties;
-    const first = (await stateOf(seller)).certificate;
-    server.clock.set(new Date(Date.parse(first.expiresAt) - 30 * DAY));
-    await tryPin(office.notary, DEMO_PIN);
-    await server.ctx.db.update(users).set({ checkedAt: server.clock.now() });
-    const later = await roundAt(server, 'witnessed', { office, parties });
-    const { certSerial } = await later.sign(buyer);
-    expect((await stateOf(buyer)).certificate).toMatchObject({
-      serial: certSerial,
-      state: 'valid',
-    });
-
-    server.clock.advance(31 * DAY);
-    await advanceCase(later, later.id, 'forwarded', 'witnessed');
-    expect(await outcome(later.sign(seller))).toBe('certificate_expired');
-    await tryPin(seller, DEMO_PIN);
-    await later.advance('sealed');
-
-    expect((await stateOf(seller)).certificate).toMatchObject({ state: 'valid' });
-    expect((await later.verify()).verdict).toBe('valid');
-    expect((await old.verify()).verdict).toBe('valid');
   });
 });

@@ -8,9 +8,17 @@ import { describe, expect, it, vi } from 'vitest';
 import { inProcess } from '../demo/transports';
 import { runAudit } from '../integrity/audit/run-audit';
 import { openPostgres } from '../platform/database/postgres';
+import { files } from '../platform/tables';
 import { startTestServer, useTestServer } from '../testing/test-server';
 import { LEASE_LASTS } from './sealing-lease';
-import { WRONG_PIN, interruptibleTimestamps, outcome, rivalSales, roundAt } from './testing/rounds';
+import {
+  WRONG_PIN,
+  answerWarnings,
+  interruptibleTimestamps,
+  outcome,
+  rivalSales,
+  roundAt,
+} from './testing/rounds';
 
 vi.mock('@node-rs/argon2', async original => ({ hashRaw: vi.fn((await original()).hashRaw) }));
 
@@ -69,6 +77,27 @@ it('keeps the signatures of five parties who sign at the same moment', async () 
 });
 
 describe('sealing', () => {
+  it('uses no number and keeps no file when it fails or loses', async () => {
+    const round = await roundAt(server, 'signed');
+    const { office, parties, notary, sign } = round;
+    const cancelled = await roundAt(server, 'signed', { office, parties });
+    const keptFiles = await server.ctx.db.$count(files);
+
+    timestamps.beforeNext = () => Promise.reject(new Error('The service is down'));
+    expect(await outcome(sign(notary))).toBe('timestamp_failed');
+    vi.spyOn(server.blobs, 'put').mockRejectedValueOnce(new Error('The disk is full'));
+    expect(await outcome(sign(notary))).toBe('internal');
+    vi.mocked(server.blobs.put).mockRestore();
+    timestamps.beforeNext = () =>
+      parties[0].call(cancelCase, { params: cancelled.params, body: { reason: 'Đổi ý' } });
+    expect(await outcome(cancelled.sign(notary))).toBe('wrong_status');
+    expect(await server.ctx.db.$count(files)).toBe(keptFiles);
+
+    await sign(notary);
+    const { registryNumber, bookNumber } = await round.view();
+    expect([registryNumber.slice(-7), bookNumber.slice(0, 3)]).toEqual(['/000001', '01/']);
+  });
+
   it('has one winner against a cancellation, a rejection or a revocation', async () => {
     const office = await server.office();
     const body = { reason: 'Đổi ý' };
@@ -103,7 +132,13 @@ describe('sealing', () => {
   it('lets one of two sales of a parcel through when two offices seal at once', async () => {
     const sales = await rivalSales(server);
     const codes = await Promise.all(sales.map(sale => outcome(sale.sign(sale.notary))));
-    expect(codes.sort()).toEqual(['ok', 'warnings_unjustified']);
+    expect(codes.toSorted()).toEqual(['ok', 'warnings_unjustified']);
+
+    // The new warning was stored. Once it is answered, the parties' signatures still stand.
+    const stopped = sales[codes.indexOf('warnings_unjustified')];
+    await answerWarnings(stopped);
+    await stopped.sign(stopped.notary);
+    expect((await stopped.view()).registryNumber).toMatch(/\/000001$/);
   });
 
   it('fences out a sealing that stalled past its lease', async () => {

@@ -11,10 +11,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** The current PIN is asked last, so that a slip in it does not lose the new one. */
+/** The current PIN, then the new one. After a wrong current PIN, only that is asked again. */
 export function ChangePinSheet({ state, onClose }: Props): ReactNode {
   const t = useT();
-  const [pin, setPin] = useState<string | null>(null);
+  const [entered, setEntered] = useState<{ currentPin?: string; pin?: string }>({});
   const change = useCommand(changePin, {
     quiet: true,
     onSuccess() {
@@ -22,17 +22,24 @@ export function ChangePinSheet({ state, onClose }: Props): ReactNode {
       onClose();
     },
   });
+
+  function take(part: typeof entered): void {
+    const { currentPin, pin } = { ...entered, ...part };
+    setEntered({ currentPin, pin });
+    if (currentPin && pin) change.mutate({ body: { currentPin, pin } });
+  }
+
   return (
     <Sheet visible title={t('signing.pin.change')} onClose={onClose}>
-      {pin === null ? (
-        <ChoosePin onChosen={setPin} />
+      {entered.currentPin && !entered.pin ? (
+        <ChoosePin onChosen={pin => take({ pin })} />
       ) : (
         <EnterPin
           state={state}
           prompt={t('signing.pin.enterCurrent')}
           busy={change.isPending}
           error={change.error}
-          onPin={currentPin => change.mutate({ body: { currentPin, pin } })}
+          onPin={currentPin => take({ currentPin })}
         />
       )}
     </Sheet>

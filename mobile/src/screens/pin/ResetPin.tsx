@@ -8,7 +8,9 @@ import { Button, ProblemNotice, Sheet, TextField, toast } from '@/components';
 import { useCountdown } from '@/hooks/use-countdown';
 import { useForm } from '@/hooks/use-form';
 import { useT } from '@/lang';
+import { useUser } from '@/stores/session';
 import { SelfieStep } from '../identity/selfie-step';
+import { DemoSms } from '../sign-in/DemoSms';
 import { ChoosePin } from './ChoosePin';
 
 const CodeForm = z.object({ code: CodeInput });
@@ -16,6 +18,7 @@ const CodeForm = z.object({ code: CodeInput });
 /** The new PIN, a selfie, and last the code, which lasts the shortest. */
 export function ResetPin({ onClose }: { onClose: () => void }): ReactNode {
   const t = useT();
+  const phone = useUser()?.phone;
   const [pin, setPin] = useState<string | null>(null);
   const [selfieRef, setSelfieRef] = useState<string | null>(null);
   const form = useForm(CodeForm, { code: '' });
@@ -50,6 +53,7 @@ export function ResetPin({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet visible unsaved title={t('signing.pin.reset')} onClose={onClose}>
       <TextField label={t('signing.pin.code')} kind="code" autoFocus {...form.field('code')} />
+      {phone && send.isSuccess && <DemoSms phone={phone} onUse={code => form.set('code', code)} />}
       <ProblemNotice error={form.problem ?? send.error} />
       {selfieSpent ? (
         <Button label={t('common.retry')} onPress={() => setSelfieRef(null)} />

@@ -7,6 +7,7 @@ import { offerOf } from '../cases/offers';
 import { SignaturesSection } from '../cases/SignaturesSection';
 import { Particulars } from '../documents/Particulars';
 import { CaseWarnings } from '../risk/CaseWarnings';
+import { hasSigned } from './has-signed';
 import { Witnessings } from './Witnessings';
 
 export function RoundOverview({
@@ -17,7 +18,7 @@ export function RoundOverview({
   document: Document;
 }): ReactNode {
   const t = useT();
-  const signed = offerOf(view, 'sign')?.closed?.code === 'already_signed';
+  const signed = hasSigned(view);
   const status = <CaseStatusChip status={view.status} large />;
   return (
     <>

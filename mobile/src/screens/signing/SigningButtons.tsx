@@ -5,7 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/api';
 import { Button, Column, ReasonSheet, Row, toast } from '@/components';
 import { useT } from '@/lang';
+import { goBack } from '@/navigation/go';
 import { offerOf } from '../cases/offers';
+import { hasSigned } from './has-signed';
 
 interface Props {
   view: CaseView;
@@ -20,6 +22,8 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
   const [rejecting, setRejecting] = useState(false);
   const reject = useCommand(rejectDocument, { quiet: true });
   const sign = offerOf(view, 'sign');
+  const signed = hasSigned(view);
+  const rejectLabel = t(signed ? 'signing.withdraw' : 'signing.reject');
   const seal = offerOf(view, 'seal');
   const witness = offerOf(view, 'witness');
 
@@ -31,7 +35,8 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
 
   return (
     <>
-      {sign && sign.closed?.code !== 'already_signed' && (
+      {signed && <Button label={t('common.done')} onPress={goBack} />}
+      {sign && !signed && (
         <Button
           label={t('signing.sign')}
           icon="create-outline"
@@ -61,12 +66,7 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
           </Column>
         )}
         <Column grow>
-          <Button
-            small
-            variant="plain"
-            label={t('signing.reject')}
-            onPress={() => setRejecting(true)}
-          />
+          <Button small variant="plain" label={rejectLabel} onPress={() => setRejecting(true)} />
         </Column>
       </Row>
       <ReasonSheet
@@ -76,7 +76,7 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
         title={t('signing.rejectTitle')}
         message={t('signing.rejectMessage')}
         label={t('common.reason')}
-        confirmLabel={t('signing.reject')}
+        confirmLabel={rejectLabel}
         schema={RejectionInput.shape.reason}
         onConfirm={confirmRejection}
         onClose={() => setRejecting(false)}

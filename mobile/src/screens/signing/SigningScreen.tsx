@@ -18,6 +18,7 @@ import { offerOf } from '../cases/offers';
 import { useCaseView } from '../cases/use-case-view';
 import { DocumentPane } from '../documents/DocumentPane';
 import { useOpenedDocument } from '../documents/use-opened-document';
+import { hasSigned } from './has-signed';
 import { RoundOverview } from './RoundOverview';
 import { SigningButtons } from './SigningButtons';
 import { SignSheet } from './SignSheet';
@@ -61,7 +62,7 @@ interface RoundProps {
 function Round({ view, document, onRefresh }: RoundProps): ReactNode {
   const t = useT();
   const sign = offerOf(view, 'sign');
-  const toSign = sign !== undefined && sign.closed?.code !== 'already_signed';
+  const toSign = sign !== undefined && !hasSigned(view);
   const [tab, setTab] = useState<Tab>(toSign ? 'document' : 'signatures');
   const [read, setRead] = useState(false);
   const [asking, setAsking] = useState<'sign' | 'seal' | null>(null);
