@@ -187,7 +187,7 @@ test('a notary names the transaction and verifies a party at the counter, and th
 
   const notary = await openAs(office.notary);
   await steps.openFromQueue(notary, seller.fullName);
-  await steps.setParticulars(notary, 'Land sale', {
+  await steps.setParticulars(notary, 'land_sale', {
     [seller.fullName]: 'Seller',
     [buyer.fullName]: 'Buyer',
   });

@@ -67,18 +67,18 @@ export async function openFromQueue(page: Page, creatorName: string) {
   return page.url().split('/').at(-2);
 }
 
-/** On the Workspace. `capacities` maps each party's name to a label, such as Seller. */
+/** On the Workspace. `capacities` maps each party's name to an option's value or label. */
 export async function setParticulars(
   page: Page,
   transaction: string,
   capacities: Record<string, string>,
 ) {
-  for (const [name, label] of [
+  for (const [name, choice] of [
     ['Transaction', transaction],
     ...Object.entries(capacities).map(([party, capacity]) => [`Capacity of ${party}`, capacity]),
   ]) {
     const saved = page.waitForResponse('**/particulars');
-    await page.getByRole('combobox', { name, exact: true }).selectOption({ label });
+    await page.getByRole('combobox', { name, exact: true }).selectOption(choice);
     expect((await saved).ok()).toBe(true);
   }
 }
