@@ -33,7 +33,7 @@ export const riskErrors = {
   },
   warnings_unjustified: {
     status: 409,
-    vi: 'Còn {count} cảnh báo mức cao cần giải trình bằng văn bản.',
+    vi: 'Còn {count} cảnh báo mức cao cần giải trình.',
     en: 'High warnings that still need a written justification: {count}.',
   },
 } satisfies ErrorTable;

@@ -22,6 +22,7 @@ export function Chart({ kind, values, width }: ChartProps): ReactNode {
     width: plotWidth,
     height: CHART_HEIGHT,
     noOfSections: SECTIONS,
+    showFractionalValues: false,
     maxValue: SECTIONS * Math.max(1, Math.ceil(Math.max(...values.map(Number)) / SECTIONS)),
     yAxisLabelWidth: AXIS_WIDTH,
     yAxisThickness: 0,
