@@ -1,6 +1,7 @@
 import * as api from '@notary/core/contract/accounts';
 import { DAY, MINUTE } from '@notary/core/time';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { CAPABILITIES } from '../capabilities';
 import {
   moveToNextMorning,
   newDeviceKey,
@@ -188,6 +189,23 @@ describe('devices', () => {
         refusal('device_unknown'),
       );
     }
+  });
+
+  test('the routes open to an unknown device are only those that unlock or leave it', () => {
+    const open = CAPABILITIES.flatMap(({ routes = [] }) => routes)
+      .filter(({ endpoint }) => endpoint.access === 'any_device')
+      .map(({ endpoint }) => `${endpoint.method} ${endpoint.path}`);
+    expect(open.sort()).toEqual([
+      'GET /ekyc',
+      'GET /users/me',
+      'POST /auth/not-my-account',
+      'POST /auth/sign-out',
+      'POST /consents',
+      'POST /ekyc/counter',
+      'POST /ekyc/unlock',
+      'POST /ekyc/verify',
+      'POST /uploads',
+    ]);
   });
 
   test('a known device approves a new one, and can revoke it again', async () => {
