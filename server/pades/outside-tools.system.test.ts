@@ -165,7 +165,7 @@ describe('an outside timestamp service, played by OpenSSL', () => {
       'serial=serial\nsigner_cert=ts.pem\nsigner_key=ts.key\nsigner_digest=sha256\ndefault_policy=0.4.0.2023.1.1';
     await save('ts.conf', `${shared}\n[service]\ndigests=sha256\n[sha512_only]\ndigests=sha512\n`);
     await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
-    service = httpTimestampService(`http://127.0.0.1:${server.address().port}`);
+    service = httpTimestampService(`http://127.0.0.1:${server.address().port}`, []);
   });
   afterAll(() => void server.close());
 

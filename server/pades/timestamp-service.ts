@@ -8,6 +8,8 @@ import type { Signer } from './signing-key';
 export interface TimestampService {
   /** An RFC 3161 token over a SHA-256 digest, with the service's certificate inside. */
   stamp(digest: Buffer): Promise<Buffer>;
+  /** The roots of an outside service, which the platform's own checks must trust too. */
+  roots?: Buffer[];
 }
 
 /** The signer's certificate must have the `timestamp` profile. */

@@ -9,8 +9,9 @@ import { openToken } from '../pades/verify/check-cms';
 const TIMEOUT = 10 * SECOND;
 
 /** The operator's RFC 3161 service. A token is used only if it answers this very request. */
-export function httpTimestampService(url: string): TimestampService {
+export function httpTimestampService(url: string, roots: Buffer[]): TimestampService {
   return {
+    roots,
     async stamp(digest) {
       const nonce = randomBytes(8).readBigUInt64BE();
       const wantsCertificate = TRUE;

@@ -5,10 +5,10 @@ import { caseEventHeads, caseEvents, cases } from '../../cases/tables';
 import { bookEntries, documents } from '../../drafting/tables';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
-import { trustedRoots } from '../../signing/authority';
 import { findRounds } from '../../signing/load-round';
 import { readRound } from '../../signing/read-document';
 import { seals } from '../../signing/tables';
+import { checkingRoots } from '../checking-roots';
 import { erasureProof } from '../record-erasure';
 import { ledgerEntries, tombstones } from '../tables';
 import { attempt } from './attempt';
@@ -28,7 +28,7 @@ const NAMES_A_CASE = [
 
 /** Visits every case that any table still names, so that its removal from the others shows. */
 export async function* auditCases(ctx: Context, db: Db): Faults {
-  const roots = (await attempt(() => trustedRoots(ctx, db))) ?? [];
+  const roots = (await attempt(() => checkingRoots(ctx, db))) ?? [];
   const ids = inPages<string>((last, limit) => nextCaseIds(db, last, limit));
   for await (const page of ids) {
     for (const id of page) yield* await auditCase(ctx, db, await loadRecords(db, id), roots);

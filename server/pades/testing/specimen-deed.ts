@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { appendArchiveTimestamp, appendSignature } from '../append-signature';
-import { createRootCertificate, issueCertificate } from '../certificates';
+import { createRootCertificate, issueCertificate, type CertificateRequest } from '../certificates';
 import { NOTARY_SLOT, SEAL_SLOT, partySlot } from '../layout';
 import { SlotReserver } from '../reserve-slots';
 import { issueRevocationList, type Revocation } from '../revocation-list';
@@ -30,7 +30,7 @@ export async function createAuthority(now: Date, commonName = 'Chứng thực M�
   const { certificate } = await createRootCertificate(key, subject);
   const root: Signer = { key, certificate, chain: [] };
 
-  async function issue(profile, name: string, issuer = root) {
+  async function issue(profile: CertificateRequest['profile'], name: string, issuer = root) {
     const { publicKey, privateKey } = generateKeyPair();
     const request = { profile, commonName: name, publicKey, specimen: true, now };
     const issued = await issueCertificate(issuer, request);

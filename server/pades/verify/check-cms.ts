@@ -12,6 +12,7 @@ import {
 import { OID } from '../oids';
 import { hashNameOf, hashParts, isWeakHash, isWeakKey, verifySignature } from './algorithms';
 import { extensionOf, parseCertificate, type ParsedCertificate } from './parsed-certificate';
+import { readDer } from './read-der';
 
 /** What mathematics alone says of a signature. Whom to believe is decided elsewhere. */
 export interface CheckedCms {
@@ -82,7 +83,7 @@ export function openToken(value: Uint8Array): CheckedCms & { info: TSTInfo } {
 }
 
 function open(value: Uint8Array): Envelope {
-  const schema = ContentInfo.fromBER(new Uint8Array(value)).content as Sequence;
+  const schema = new ContentInfo({ schema: readDer(value) }).content as Sequence;
   // The certificates are taken out as bytes. Through pkijs they would be parsed and encoded anew.
   const bag = schema.valueBlock.value.find(
     ({ idBlock }) => idBlock.tagClass === CONTEXT_CLASS && idBlock.tagNumber === 0,

@@ -1,10 +1,11 @@
 import { checkDeed } from '@notary/core/contract/integrity';
 import { isProblem } from '@notary/core/problem';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useEndpoint } from '@/api';
 import { EmptyState, ErrorState, ResultScreen, RoundButton, Spinner } from '@/components';
 import { useProblemText, useT } from '@/lang';
+import { useChosenFile } from './chosen-file';
 import { DeedResult } from './DeedResult';
 import { ShareResultSheet } from './ShareResultSheet';
 
@@ -12,6 +13,7 @@ export function CheckScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
   const t = useT();
   const [sharing, setSharing] = useState(false);
+  useEffect(() => () => useChosenFile.setState({ file: null }), []);
   // A saved answer could hide a later correction.
   const { data, error, refetch } = useEndpoint(checkDeed, { body: { code } }, { persist: false });
   const deed = isProblem(error, 'integrity_failed') ? undefined : data;

@@ -1,6 +1,6 @@
 import type { PublicDeed } from '@notary/core/contract/integrity';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   Button,
   Card,
@@ -22,7 +22,6 @@ export function DeedResult({ deed }: { deed: PublicDeed }): ReactNode {
   const t = useT();
   const [tab, setTab] = useState<'data' | 'security'>('data');
   const file = useChosenFile(state => state.file);
-  useEffect(() => () => useChosenFile.setState({ file: null }), []);
   const { record, maker, corrections } = useDeedFacts(deed);
   const { documentSha256 } = deed.receipt.entry;
   const isOtherFile = file !== null && file.sha256 !== documentSha256;
@@ -93,7 +92,7 @@ function FileComparison({
   const choose = (
     <Button
       small
-      variant="secondary"
+      variant={file && matches ? 'plain' : 'primary'}
       icon="document-outline"
       label={t('verify.choosePdf')}
       busy={pdf.isPending}
