@@ -8,6 +8,7 @@ import {
   type FieldGroup,
   type WantedField,
 } from '@notary/core/fields';
+import { NEEDS } from '@notary/core/fields/needs';
 
 /** One line of the form: what it asks for, and the value that the case has for it. */
 export interface FieldSlot extends WantedField {
@@ -51,7 +52,10 @@ export function arrangeFields(view: CaseView, added: string[]): ArrangedFields {
       return definition && !isWanted(key) ? { ...definition, required: false } : [];
     });
 
-  const slots = slotsFor([...wanted, ...optional([...keys, ...offeredKeys(keys)])]);
+  const slots = slotsFor([
+    ...wanted,
+    ...optional([...keys, ...offeredKeys(view.transaction, keys)]),
+  ]);
   const isShown = (slot: FieldSlot): boolean => slot.required || keys.includes(slot.key);
   const sure = slots.filter(slot => isShown(slot) && !isDoubtful(slot.field));
   return {
@@ -62,13 +66,17 @@ export function arrangeFields(view: CaseView, added: string[]): ArrangedFields {
   };
 }
 
-/** The first field of one more parcel or vehicle, and the fields of one more owner. */
-function offeredKeys(keys: string[]): string[] {
+/** One more asset of a kind that the deed can describe, and the details of owners and cards. */
+function offeredKeys(transaction: CaseView['transaction'], keys: string[]): string[] {
   const next = (name: FieldGroup): string => groupPrefix(name, prefixesIn(keys, name).length + 1);
-  const owners = [...prefixesIn(keys, 'owner'), next('owner')];
+  const ofEach = (name: FieldGroup, members: string[]): string[] =>
+    [...prefixesIn(keys, name), next(name)].flatMap(prefix =>
+      members.map(member => `${prefix}.${member}`),
+    );
+  const assets = transaction ? NEEDS[transaction].assets : [];
   return [
-    `${next('land')}.serial`,
-    `${next('vehicle')}.plate`,
-    ...owners.flatMap(prefix => [`${prefix}.fullName`, `${prefix}.idNumber`]),
+    ...assets.map(name => `${next(name)}.${name === 'land' ? 'serial' : 'plate'}`),
+    ...ofEach('owner', ['fullName', 'idNumber']),
+    ...ofEach('card', ['idNumber', 'address', 'issuedOn']),
   ];
 }
