@@ -12,9 +12,11 @@ import { getRootCertificate, setPin } from '@notary/core/contract/signing';
 import { Transaction } from '@notary/core/model';
 import { vietnamYear } from '@notary/core/time';
 import { unzipSync } from 'fflate';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { advanceCase } from '../demo/case-steps';
 import { readSpecimen } from '../demo/specimens';
+import { readQr } from '../recognition/engine/readers/qr';
 import { caseAt } from '../testing/cases';
 import { program } from '../testing/programs';
 import { useTestServer } from '../testing/test-server';
@@ -29,6 +31,15 @@ const run = async (name, args: string): Promise<string> =>
 const save = (name: string, bytes) => writeFile(join(folder, `${name}.pdf`), bytes);
 const textOf = async (name: string) =>
   (await run('pdftotext', `-raw ${name}.pdf -`)).replace(/\s+/g, ' ');
+
+async function qrCodeOn(name: string, page: number) {
+  await run('pdftoppm', `-r 150 -f ${page} -singlefile -png ${name}.pdf ${name}`);
+  const { data, info } = await sharp(join(folder, `${name}.png`))
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return readQr({ pixels: data, width: info.width, height: info.height });
+}
 
 async function expectPdfA(...names: string[]) {
   const report = await run(
@@ -97,6 +108,10 @@ describe('each template', () => {
       }
       expect(text).not.toMatch(/DỰ THẢO|undefined|null|[{}%]/);
       expectUnbrokenPages(text, document.pageCount);
+      const code = arrangement.checkCode.replaceAll('-', '');
+      expect(await qrCodeOn(transaction, document.pageCount)).toBe(
+        `${server.publicUrl}/check#${code}`,
+      );
       await expectSigned(transaction, TRANSACTIONS[transaction].sides.length);
     },
   );
@@ -172,7 +187,7 @@ test('many parties, assets and long text flow on, and every Vietnamese letter su
     'Thửa đất thứ hai',
   ])
     expect(text).toContain(words);
-  expect(text.match(/W{5,}/g).join('')).toHaveLength(300);
+  expect(text.match(/\bW+\b/g).join('')).toHaveLength(300);
   const testimony = text.slice(text.indexOf('LỜI CHỨNG'));
   for (const words of [
     ...parties.map(party => party.fullName),

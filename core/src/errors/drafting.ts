@@ -64,6 +64,10 @@ export const draftingErrors = {
   draft_values_missing: blocked('Còn thiếu: {fields}.', 'Still missing: {fields}.'),
   draft_values_unconfirmed: blocked('Cần xác nhận: {fields}.', 'Still to confirm: {fields}.'),
   draft_values_invalid: blocked('Cần sửa lại: {fields}.', 'Still to correct: {fields}.'),
+  draft_too_long: blocked(
+    'Nội dung đã nhập dài {count} ký tự; một văn bản có tối đa {limit} ký tự.',
+    'The typed values come to {count} characters, and a deed takes at most {limit}.',
+  ),
   draft_pages_missing: blocked(
     'Hãy thêm ảnh các trang của giấy tờ cần chứng thực.',
     'Add the pages of the document to certify.',

@@ -163,6 +163,18 @@ describe('a draft is refused', () => {
       'confirm: Area (Land).',
     ],
     ['naming a reading that is no amount', sale({ priceVnd: '15OO' }), 'correct: Price.'],
+    [
+      'for more text than a deed takes',
+      sale(
+        Object.fromEntries(
+          ['land.house', 'paymentTerms', 'maritalStatement', 'furtherTerms'].map(key => [
+            key,
+            'x'.repeat(10_000),
+          ]),
+        ),
+      ),
+      'at most 40000',
+    ],
     ['for a witness without a reason', sale({}, withWitness), 'missing: Why a witness is needed.'],
   ])('%s', (_, facts, words) => {
     expect(draftRefusal(facts).wording.en).toContain(words);

@@ -19,6 +19,9 @@ export interface DeedFacts extends CaseFacts {
 /** A refusal names this many fields, and counts the rest. */
 const NAMED_FIELDS = 8;
 
+/** Of all the typed values in one deed: about fifteen pages of text. */
+const MAX_CHARACTERS = 40_000;
+
 export function isDeed(facts: CaseFacts): facts is DeedFacts {
   return facts.transaction !== null;
 }
@@ -36,7 +39,7 @@ export function draftRefusal(facts: CaseFacts): Problem | null {
   if (!isDeed(facts)) return new Problem('draft_no_transaction');
   if (isCertification(facts.type) && facts.pageCount === 0)
     return new Problem('draft_pages_missing');
-  return partiesRefusal(facts) ?? valuesRefusal(facts);
+  return partiesRefusal(facts) ?? valuesRefusal(facts) ?? lengthRefusal(facts);
 }
 
 function partiesRefusal({ type, transaction, parties }: DeedFacts): Problem | null {
@@ -70,6 +73,16 @@ function valuesRefusal(facts: DeedFacts): Problem | null {
   ] as const;
   const [code, fields] = faults.find(([, found]) => found.length > 0) ?? [];
   return code && fields ? new Problem(code, { values: { fields: namesOf(fields) } }) : null;
+}
+
+function lengthRefusal(facts: DeedFacts): Problem | null {
+  const printed = new Set(fieldsFor(facts.transaction, contentsOf(facts)).map(field => field.key));
+  const count = facts.fields.reduce(
+    (sum, { key, value }) => sum + (printed.has(key) ? value.length : 0),
+    0,
+  );
+  if (count <= MAX_CHARACTERS) return null;
+  return new Problem('draft_too_long', { values: { count, limit: MAX_CHARACTERS } });
 }
 
 function namesOf(fields: WantedField[]): Wording {

@@ -44,15 +44,18 @@ export function makeRoom(doc: Pdf, pieces: readonly Piece[], index: number): voi
 
 export function heightOf(doc: Pdf, text: string, style: Style, width = WIDTH): number {
   const { before = 0, after = 0 } = style;
-  return before + doc.heightOfString(text, select(doc, style, width)) + after;
+  return before + doc.heightOfString(breakable(text), select(doc, style, width)) + after;
 }
 
 /** Writes at the cursor, flowing onto new pages. */
 export function writeText(doc: Pdf, text: string, style: Style, left = LEFT, width = WIDTH): void {
   const { inset = 0, before = 0, after = 0 } = style;
-  doc.text(text, left + inset, doc.y + before, select(doc, style, width));
+  doc.text(breakable(text), left + inset, doc.y + before, select(doc, style, width));
   doc.y += after;
 }
+
+/** pdfkit takes quadratic time to break a word that is wider than the line. */
+const breakable = (text: string): string => text.replace(/\S{80}(?=\S)/gu, '$&\n');
 
 function select(doc: Pdf, style: Style, width: number): PDFKit.Mixins.TextOptions {
   const { size = BODY_SIZE, bold = false, align = 'left', indent = 0, inset = 0 } = style;
