@@ -26,6 +26,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-font', () => ({
   useFonts: () => [true],
   isLoaded: () => true,
+  loadAsync: async () => undefined,
   renderToImageAsync: async () => ({ uri: 'icon' }),
 }));
 jest.mock('@/pdf/viewer-html', () => ({ loadViewerHtml: async () => '<viewer>' }));

@@ -1,3 +1,6 @@
+import { CAPACITY_NAMES, CASE_TYPE_NAMES, TRANSACTIONS } from '@notary/core/cases/transactions';
+import type { Capacity, CaseType, Transaction } from '@notary/core/model';
+import type { Language } from '@notary/core/wording';
 import { defineTexts } from './define';
 
 export const model = defineTexts({
@@ -12,39 +15,7 @@ export const model = defineTexts({
       archived: 'Archived',
       cancelled: 'Cancelled',
     },
-    caseType: {
-      contract: 'Contract',
-      declaration: 'Declaration',
-      copy_certification: 'Copy certification',
-      signature_certification: 'Signature certification',
-    },
-    transaction: {
-      land_sale: 'Land sale',
-      gift: 'Gift',
-      vehicle_sale: 'Vehicle sale',
-      mortgage: 'Mortgage',
-      lease: 'Lease',
-      power_of_attorney: 'Power of attorney',
-      declaration: 'Declaration',
-      certified_copy: 'Certified copy',
-      certified_signature: 'Certified signature',
-    },
-    capacity: {
-      seller: 'Seller',
-      buyer: 'Buyer',
-      donor: 'Donor',
-      donee: 'Recipient',
-      mortgagor: 'Mortgagor',
-      mortgagee: 'Mortgagee',
-      lessor: 'Lessor',
-      lessee: 'Lessee',
-      principal: 'Principal',
-      attorney: 'Attorney',
-      declarant: 'Declarant',
-      requester: 'Requester',
-      witness: 'Witness',
-      interpreter: 'Interpreter',
-    },
+    ...namesFromCore('en'),
     role: {
       citizen: 'Citizen',
       clerk: 'Clerk',
@@ -100,39 +71,7 @@ export const model = defineTexts({
       archived: 'Đã lưu trữ',
       cancelled: 'Đã hủy',
     },
-    caseType: {
-      contract: 'Hợp đồng',
-      declaration: 'Văn bản cam kết',
-      copy_certification: 'Chứng thực bản sao',
-      signature_certification: 'Chứng thực chữ ký',
-    },
-    transaction: {
-      land_sale: 'Chuyển nhượng quyền sử dụng đất',
-      gift: 'Tặng cho',
-      vehicle_sale: 'Mua bán xe',
-      mortgage: 'Thế chấp',
-      lease: 'Cho thuê',
-      power_of_attorney: 'Ủy quyền',
-      declaration: 'Văn bản cam kết',
-      certified_copy: 'Bản sao chứng thực',
-      certified_signature: 'Chứng thực chữ ký',
-    },
-    capacity: {
-      seller: 'Bên bán',
-      buyer: 'Bên mua',
-      donor: 'Bên tặng cho',
-      donee: 'Bên được tặng cho',
-      mortgagor: 'Bên thế chấp',
-      mortgagee: 'Bên nhận thế chấp',
-      lessor: 'Bên cho thuê',
-      lessee: 'Bên thuê',
-      principal: 'Bên ủy quyền',
-      attorney: 'Bên được ủy quyền',
-      declarant: 'Người cam kết',
-      requester: 'Người yêu cầu',
-      witness: 'Người làm chứng',
-      interpreter: 'Người phiên dịch',
-    },
+    ...namesFromCore('vi'),
     role: {
       citizen: 'Công dân',
       clerk: 'Thư ký nghiệp vụ',
@@ -178,3 +117,24 @@ export const model = defineTexts({
     },
   },
 });
+
+/** The app calls these what the documents and the books call them. */
+function namesFromCore(language: Language): {
+  caseType: Record<CaseType, string>;
+  transaction: Record<Transaction, string>;
+  capacity: Record<Capacity, string>;
+} {
+  return {
+    caseType: mapValues(CASE_TYPE_NAMES, name => name[language]),
+    transaction: mapValues(TRANSACTIONS, ({ name }) => name[language]),
+    capacity: mapValues(CAPACITY_NAMES, name => name[language]),
+  };
+}
+
+function mapValues<Key extends string, Value>(
+  table: Record<Key, Value>,
+  textOf: (value: Value) => string,
+): Record<Key, string> {
+  const texts = Object.entries<Value>(table).map(([key, value]) => [key, textOf(value)]);
+  return Object.fromEntries(texts);
+}

@@ -25,6 +25,7 @@ const ACCOUNT: Link[] = [
   },
   { label: 'profile.pin', icon: 'keypad-outline', path: '/pin' },
   { label: 'profile.devices', icon: 'phone-portrait-outline', path: '/devices' },
+  { label: 'identity.register.renewTitle', icon: 'id-card-outline', path: '/register?card=new' },
 ];
 
 const OFFICE: Link[] = [
