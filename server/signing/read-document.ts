@@ -2,14 +2,12 @@ import { Problem } from '@notary/core/problem';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
 import { sha256 } from '../platform/sha256';
-import { loadRound, type Round } from './load-round';
+import type { Round } from './load-round';
 
-/** The PDF with its signatures so far. Checks no access, and throws `integrity_failed`. */
-export async function readDocument(ctx: Context, db: Db, documentId: string): Promise<Buffer> {
-  return readRound(ctx, db, await loadRound(db, documentId));
-}
-
-/** Joins the frozen content and what each signature added to it, in the order of signing. */
+/**
+ * The PDF so far: the frozen content, then what each signature added. Checks no access, and throws
+ * `integrity_failed`.
+ */
 export async function readRound(ctx: Context, db: Db, round: Round): Promise<Buffer> {
   const additions = round.signatures
     .flatMap(({ fileRef, revision }) => (fileRef && revision ? { fileRef, revision } : []))

@@ -64,7 +64,7 @@ function OpenDocument({ document }: { document: Document }): ReactNode {
         />
       )}
       {state === 'void' && <Notice tone="bad" message={t('signing.document.noEffect')} />}
-      {final && view && <Corrections view={view} />}
+      {final && view && <Corrections view={view} brief={tab === 'document'} />}
       {tab === 'document' && <DocumentPane opened={opened} pageCount={document.pageCount} />}
       {tab === 'details' && (
         <Loaded query={caseQuery}>{loaded => <Details view={loaded} document={document} />}</Loaded>
@@ -77,8 +77,12 @@ function OpenDocument({ document }: { document: Document }): ReactNode {
 }
 
 /** Law on Notarization, article 52: a correction shows whenever the original is looked up. */
-function Corrections({ view }: { view: CaseView }): ReactNode {
+function Corrections({ view, brief }: { view: CaseView; brief: boolean }): ReactNode {
   const t = useT();
+  const number = view.corrections.map(({ registryNumber }) => registryNumber).join(', ');
+  if (brief && number) {
+    return <Notice tone="caution" message={t('signing.document.corrected', { number })} />;
+  }
   return view.corrections.map(({ caseId, registryNumber }) => (
     <Notice
       key={caseId}
