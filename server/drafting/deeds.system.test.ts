@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -12,7 +12,6 @@ import { getRootCertificate, setPin } from '@notary/core/contract/signing';
 import { Transaction } from '@notary/core/model';
 import { vietnamYear } from '@notary/core/time';
 import { unzipSync } from 'fflate';
-import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { advanceCase } from '../demo/case-steps';
 import { readSpecimen } from '../demo/specimens';
@@ -33,12 +32,10 @@ const textOf = async (name: string) =>
   (await run('pdftotext', `-raw ${name}.pdf -`)).replace(/\s+/g, ' ');
 
 async function qrCodeOn(name: string, page: number) {
-  await run('pdftoppm', `-r 150 -f ${page} -singlefile -png ${name}.pdf ${name}`);
-  const { data, info } = await sharp(join(folder, `${name}.png`))
-    .greyscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return readQr({ pixels: data, width: info.width, height: info.height });
+  await run('pdftoppm', `-r 150 -f ${page} -singlefile -gray ${name}.pdf ${name}`);
+  const image = await readFile(join(folder, `${name}.pgm`));
+  const [, width, height] = image.toString('latin1', 0, 20).split(/\s/).map(Number);
+  return readQr({ pixels: image.subarray(-width * height), width, height });
 }
 
 async function expectPdfA(...names: string[]) {
