@@ -19,6 +19,7 @@ const commands = {
     buildServer,
     buildWebApp,
     () => npx('vitest', 'run', '--project', 'system'),
+    () => npm('run', 'test:screens', '--workspace', 'mobile'),
     () => npx('playwright', 'test'),
   ],
   bench: [install, buildServer, () => npx('tsx', 'bench/main.ts', ...args)],

@@ -206,6 +206,7 @@ CREATE TABLE "identity_checks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"unknown_device_id" uuid,
+	"claim_token" text,
 	"notary_id" uuid,
 	"selfie_ref" uuid,
 	"result" text,
@@ -252,6 +253,11 @@ CREATE TABLE "ledgers" (
 	"signature" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lost_cases" (
+	"case_id" uuid PRIMARY KEY NOT NULL,
+	"proof" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tombstones" (
 	"case_id" uuid PRIMARY KEY NOT NULL,
 	"erased_at" timestamp (3) with time zone NOT NULL,
@@ -281,6 +287,12 @@ CREATE TABLE "paper_views" (
 	CONSTRAINT "paper_views_once_per_span" UNIQUE NULLS NOT DISTINCT("user_id","viewer_id","case_id","kind","span")
 );
 --> statement-breakpoint
+CREATE TABLE "call_counts" (
+	"key_token" text PRIMARY KEY NOT NULL,
+	"calls" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "data_keys" (
 	"owner_id" uuid PRIMARY KEY NOT NULL,
 	"master_id" text NOT NULL,
@@ -305,7 +317,34 @@ CREATE TABLE "idempotency_records" (
 --> statement-breakpoint
 CREATE TABLE "installation" (
 	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
-	"mode" text NOT NULL
+	"mode" text NOT NULL,
+	"journal_length" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "journal_outbox" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"turn" bigserial NOT NULL,
+	"entry" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "loose_blobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"delete_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"receipt_token" text NOT NULL,
+	"retained_until" date,
+	"last_manager" boolean DEFAULT false NOT NULL,
+	"shared_deeds" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "deletion_requests_receipt_unique" UNIQUE("receipt_token")
 );
 --> statement-breakpoint
 CREATE TABLE "page_readings" (
@@ -527,9 +566,13 @@ CREATE INDEX "consents_user_id_index" ON "consents" USING btree ("user_id");--> 
 CREATE INDEX "consents_device_id_index" ON "consents" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "identity_checks_user_id_created_at_index" ON "identity_checks" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "identity_checks_expires_at_index" ON "identity_checks" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "identity_checks_claim_token_index" ON "identity_checks" USING btree ("claim_token");--> statement-breakpoint
 CREATE INDEX "paper_views_user_id_at_id_index" ON "paper_views" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "loose_blobs_delete_at_index" ON "loose_blobs" USING btree ("delete_at");--> statement-breakpoint
+CREATE INDEX "deletion_requests_user_id_created_at_index" ON "deletion_requests" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "deletion_requests_one_open" ON "deletion_requests" USING btree ("user_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "page_readings_case_id_index" ON "page_readings" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "blocked_entries_office_id_created_at_id_index" ON "blocked_entries" USING btree ("office_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "blocked_entries_terms_index" ON "blocked_entries" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
