@@ -35,6 +35,10 @@ export class Lane {
       });
       const signal = AbortSignal.timeout(timeLimitMs);
       return (await this.pool.run(input, { name, signal })) as Result;
+    } catch (error) {
+      // WebAssembly that has failed once may be left unusable, so the next task gets a new thread.
+      if (!this.closed) await this.pool?.recycleWorkers();
+      throw error;
     } finally {
       const next = this.waiting.urgent.shift() ?? this.waiting.ordinary.shift();
       if (next) next();

@@ -1,9 +1,11 @@
 import type { Region } from '@notary/core/contract/case-view';
-import { layOut, type PageText, type Token } from './extract/page-text';
+import { layOut, textOf, type PageText, type Token, type Word } from './extract/page-text';
+import type { PlacedLine } from './extract/reading-order';
 import { fitLine } from './image/blobs';
 import { findLines } from './image/find-lines';
 import { pointIn, type Box, type Gray } from './image/gray';
-import { boxOf, cutStrip, gapNear, viewOf, type Strip, type View } from './image/strips';
+import { boxOf, cutStrip, viewOf, type Strip, type View } from './image/strips';
+import { wordEdges } from './image/word-edges';
 import type { Paddle } from './readers/paddle';
 import type { Tesseract } from './readers/tesseract';
 import type { Reading } from './values/reading';
@@ -23,17 +25,11 @@ export interface ReadLines {
   regionOf(tokens: Token[]): Region;
 }
 
-interface Piece {
-  strip: Strip;
-  from: number;
-  to: number;
-}
-
-const FIRST_VIEW: View = { height: 36, margin: 0.08, stretch: 1 };
+const FIRST_VIEW: View = { height: 36, margin: 0.1, stretch: 0.92, crisp: true };
 const LATER_VIEWS: Record<Reading['reader'], [View, View]> = {
   tesseract: [
-    { height: 36, margin: 0.03, stretch: 1.15 },
-    { height: 36, margin: 0.16, stretch: 1.3 },
+    { height: 36, margin: 0.08, stretch: 1, crisp: true },
+    { height: 36, margin: 0.2, stretch: 1, crisp: true },
   ],
   paddle: [
     { height: 48, margin: 0.2, stretch: 1 },
@@ -41,58 +37,54 @@ const LATER_VIEWS: Record<Reading['reader'], [View, View]> = {
   ],
 };
 
+const LEGIBLE = 0.6;
+
 export async function readLines(image: Gray, { paddle, tesseract }: Readers): Promise<ReadLines> {
   const { angle, boxes } = await findLines(image, paddle);
-  const strips = boxes.map(box => cutStrip(image, box));
-  const places = level(
-    strips.map(strip => boxOf(strip)),
-    angle,
-  );
+  const strips = boxes.flatMap(box => cutStrip(image, box) ?? []);
   const lines = [];
-  for (const [index, strip] of strips.entries()) {
-    const words = await tesseract.read(viewOf(strip, FIRST_VIEW));
-    lines.push({ words, left: 0, right: 0, y: 0, height: 0, ...places[index] });
+  for (const { strip, ...place } of level(strips, angle)) {
+    lines.push({ ...place, words: await readStrip(strip, tesseract) });
   }
-
-  const readPiece = async (
-    { strip, from, to }: Piece,
-    reader: Reading['reader'],
-    view: number,
-  ): Promise<Omit<Reading, 'reader'>[]> => {
-    const picture = viewOf(strip, LATER_VIEWS[reader][view ? 1 : 0], from, to);
-    return reader === 'paddle' ? [await paddle.read(picture)] : tesseract.read(picture);
-  };
   return {
     page: layOut(lines),
     angle,
     async reread(tokens, reader, view) {
-      const parts = [];
-      for (const piece of piecesOf(tokens, strips))
-        parts.push(...(await readPiece(piece, reader, view)));
-      const text = parts.map(part => part.text).join(' ');
-      return { reader, text, confidence: Math.min(1, ...parts.map(part => part.confidence)) };
+      const parts: Word[] = [];
+      for (const piece of piecesOf(tokens, strips)) {
+        const picture = viewOf(piece, LATER_VIEWS[reader][view ? 1 : 0]);
+        parts.push(
+          ...(reader === 'paddle' ? [await paddle.read(picture)] : await tesseract.read(picture)),
+        );
+      }
+      const confidence = Math.min(1, ...parts.map(part => part.confidence));
+      return { reader, text: textOf(parts), confidence };
     },
-    regionOf: tokens =>
-      regionAround(
-        piecesOf(tokens, strips).map(({ strip, from, to }) => boxOf(strip, from, to)),
-        image,
-      ),
+    regionOf: tokens => regionAround(piecesOf(tokens, strips).map(boxOf), image),
   };
 }
 
+/** A short line that reads badly gets a second look, since such lines are often values. */
+async function readStrip(strip: Strip, tesseract: Tesseract): Promise<Word[]> {
+  const legibility = (words: Word[]): number =>
+    words.reduce((sum, { confidence }) => sum + confidence, 0) / Math.max(1, words.length);
+  const first = await tesseract.read(viewOf(strip, FIRST_VIEW));
+  if (legibility(first) >= LEGIBLE || strip.image.width > 9 * strip.image.height) return first;
+  const second = await tesseract.read(viewOf(strip, LATER_VIEWS.tesseract[1]));
+  return legibility(second) > legibility(first) ? second : first;
+}
+
 /** Where the lines would lie if the page were flat and upright. */
-function level(
-  boxes: Box[],
-  angle: number,
-): { left: number; right: number; y: number; height: number }[] {
-  const upright = boxes.map(box => ({
-    ...box,
-    ...pointIn({ ...box, x: 0, y: 0, angle: -angle }, box.x, box.y),
-    angle: box.angle - angle,
-  }));
+function level(strips: Strip[], angle: number): (Omit<PlacedLine, 'words'> & { strip: Strip })[] {
+  const upright = strips.map(strip => {
+    const box = boxOf(strip);
+    const centre = pointIn({ ...box, x: 0, y: 0, angle: -angle }, box.x, box.y);
+    return { ...box, ...centre, angle: box.angle - angle, strip };
+  });
   const middle = fitLine(upright.map(({ x, width }) => ({ x: 0, y: x, weight: width }))).at(0);
   const slant = fitLine(upright.map(box => ({ x: box.y, y: box.angle, weight: box.width ** 2 })));
-  return upright.map(({ x, y, width, height }) => ({
+  return upright.map(({ x, y, width, height, strip }) => ({
+    strip,
     left: x - width / 2,
     right: x + width / 2,
     y: y - Math.tan(slant.at(y)) * (x - middle),
@@ -100,17 +92,18 @@ function level(
   }));
 }
 
-/** The tokens' stretch of each line, cut in the middle of the spaces around them. */
-function piecesOf(tokens: Token[], strips: Strip[]): Piece[] {
+/** The tokens' stretch of each line that they stand on. */
+function piecesOf(tokens: Token[], strips: Strip[]): Strip[] {
   return [...new Set(tokens.map(({ line }) => line))].flatMap(line => {
-    const own = tokens.filter(token => token.line === line);
-    const [first, last, strip] = [own[0], own.at(-1), strips[line.source]];
-    if (!first || !last || !strip) return [];
-    const before = line.tokens[line.tokens.indexOf(first) - 1];
-    const after = line.tokens[line.tokens.indexOf(last) + 1];
-    const from = before ? gapNear(strip, before.to, first.from) : 0;
-    const to = after ? gapNear(strip, last.to, after.from) : 1;
-    return to > from ? { strip, from, to } : { strip, from: first.from, to: last.to };
+    const strip = strips[line.source];
+    if (!strip) return [];
+    const edges = wordEdges(
+      strip,
+      line.tokens.map(({ text }) => text),
+    );
+    const left = edges[line.tokens.findIndex(token => tokens.includes(token))];
+    const right = edges[line.tokens.findLastIndex(token => tokens.includes(token)) + 1];
+    return { ...strip, left: left ?? strip.left, right: right ?? strip.right };
   });
 }
 

@@ -6,7 +6,7 @@ import { flattenLight } from './image/flatten-light';
 import { decodeGray } from './image/gray';
 import { readCardQr } from './read-card-qr';
 import { readLines, type Readers, type ReadLines } from './read-lines';
-import { settleFinding } from './values/settle-finding';
+import { SECOND_OPINIONS, settleFinding } from './values/settle-finding';
 
 const LONGEST_SIDE = 2600;
 const TURNS = [0, 270, 180, 90] as const;
@@ -54,10 +54,9 @@ async function readFields(
 async function readMrz({ page, reread }: ReadLines): Promise<ReadField[] | null> {
   const zone = page.lines.filter(isMachineLine).slice(-3);
   const read = zone.map(({ text }) => text);
-  for (const view of [0, 1]) {
-    for (const { tokens } of zone) {
-      read.unshift((await reread(tokens, 'paddle', view)).text);
-    }
+  const numbered = zone.filter(({ text }) => /\d{5}/.test(text));
+  for (const [reader, view] of SECOND_OPINIONS) {
+    for (const { tokens } of numbered) read.push((await reread(tokens, reader, view)).text);
     const fields = parseCardMrz(read);
     if (fields) return fields;
   }

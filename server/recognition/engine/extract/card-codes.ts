@@ -27,23 +27,39 @@ export function parseCardQr(text: string): ReadField[] | null {
   });
 }
 
-/** The three lines on a card's back (ICAO 9303, TD1). Null unless every check digit holds. */
+/**
+ * The zone on a card's back (ICAO 9303, TD1), from any readings of its three lines. Null unless
+ * every check digit holds.
+ */
 export function parseCardMrz(read: string[]): ReadField[] | null {
   const packed = read.map(line => digitsOf(line.toUpperCase().replace(/[^A-Z\d]/g, '')));
-  const first = packed.map(line => /VNM(\d{22})(\d)$/.exec(line)).find(Boolean);
-  const second = packed.map(line => /^(\d{7}[MF]\d{7})VNM(\d)$/.exec(line)).find(Boolean);
-  if (!first?.[1] || !second?.[1]) return null;
+  const firsts = packed.flatMap(line => /VNM(\d{23})$/.exec(line)?.[1] ?? []);
+  const seconds = packed.flatMap(line => {
+    const [, birth, sex, expiry] = /^(\d{7})\D*([MF])\w?(\d{7})V/.exec(line) ?? [];
+    return birth ? `${birth}${sex}${expiry}VNM` : [];
+  });
+  const lastDigits = packed.flatMap(line => /^\d{6}.*VNM.*(\d)$/.exec(line)?.[1] ?? []);
 
   // Readers miscount a run of fillers, so the lines are rebuilt around what the fillers part.
-  const name = likeliestName(read);
-  const { fields: zone, details } = parse([
-    `IDVNM${first[1]}<<${first[2]}`,
-    `${second[1]}VNM`.padEnd(MRZ_LINE - 1, '<') + second[2],
-    ''.padEnd(MRZ_LINE, '<'),
-  ]);
-  if (details.some(({ field, valid }) => field?.endsWith('CheckDigit') && !valid)) return null;
+  const zone = firsts
+    .filter(first => first.slice(0, 9) === first.slice(13, 22))
+    .flatMap(first =>
+      seconds.flatMap(second =>
+        lastDigits.map(last =>
+          parse([
+            `IDVNM${first.slice(0, -1)}<<${first.slice(-1)}`,
+            second.padEnd(MRZ_LINE - 1, '<') + last,
+            '<'.repeat(MRZ_LINE),
+          ]),
+        ),
+      ),
+    )
+    .find(({ details }) =>
+      details.every(({ field, valid }) => valid || !field?.endsWith('CheckDigit')),
+    )?.fields;
+  const idNumber = zone?.optional1?.slice(0, 12);
+  if (!zone || !idNumber) return null;
 
-  const idNumber = first[1].slice(10);
   const date = (century: number, yymmdd?: string | null): string | null =>
     yymmdd ? isoDate(`${century}${yymmdd.slice(0, 2)}`, yymmdd.slice(2, 4), yymmdd.slice(4)) : null;
   return [
@@ -54,7 +70,7 @@ export function parseCardMrz(read: string[]): ReadField[] | null {
       expiresOn: date(20, zone.expirationDate),
     }),
     // The name has no accents and no check digit.
-    ...fields({ fullName: name }, TRUST.disputed),
+    ...fields({ fullName: likeliestName(read) }, TRUST.disputed),
   ];
 }
 

@@ -50,7 +50,7 @@ const ROLES: Record<Role, string[]> = {
   ],
 };
 const BY_LETTER = ['ben a', 'ben b'];
-const PRICE_WORDS = /\bgia\b|tong so tien|so tien (?:mua|ban|chuyen nhuong)/g;
+const PRICE_WORDS = /\bgia\b|tong so tien|thanh tien|so tien (?:mua|ban|chuyen nhuong)/g;
 const OTHER_SUMS =
   /dat coc|tien coc|tra truoc|con lai|le phi|\bthue\b|\bphat\b|\bdot \d|don gia|tam ung|thu lao/g;
 

@@ -12,6 +12,11 @@ export interface Finding {
   contested?: boolean;
 }
 
-export function found(key: string, shape: Finding['shape'], tokens?: Token[] | null): Finding[] {
-  return tokens ? [{ key, shape, tokens }] : [];
+export function found(
+  key: string,
+  shape: Finding['shape'],
+  tokens?: Token[] | null,
+  contested = false,
+): Finding[] {
+  return tokens ? [{ key, shape, tokens, contested }] : [];
 }

@@ -19,27 +19,31 @@ const FILLER = /^(?:\W*|\(?(?:so|s6|la|tai|no|n)\W*|\(m.?\)\W*)$/;
  */
 export function findLabels(page: PageText, phrases: readonly string[]): Label[] {
   const words = page.tokens.map(({ folded }) => bare(folded));
-  const wanted = phrases.map(phrase => ({ phrase, letters: bare(phrase) }));
-  const labels: Label[] = [];
-  page.tokens.forEach((first, index) => {
-    if (!words[index] || first.start < (labels.at(-1)?.end ?? 0)) return;
-    let best: { label: Label; score: number } | undefined;
-    for (const { phrase, letters } of wanted) {
-      const slack = Math.floor((letters.length - 1) / 7);
+  const matches: (Label & { score: number })[] = [];
+  for (const phrase of phrases) {
+    const letters = bare(phrase);
+    const slack = Math.floor((letters.length - 1) / 7);
+    page.tokens.forEach((first, index) => {
       let read = '';
-      for (let at = index; at < words.length && read.length < letters.length + slack; at++) {
-        read += words[at];
+      for (let at = index; words[index] && read.length < letters.length + slack; at++) {
         const last = page.tokens[at];
-        if (!last || Math.abs(read.length - letters.length) > slack) continue;
+        if (!last) break;
+        read += words[at];
+        if (Math.abs(read.length - letters.length) > slack) continue;
         const errors = read === letters ? 0 : slack === 0 ? 1 : editDistance(read, letters);
         const score = letters.length - 3 * errors;
-        if (errors > slack || score <= (best?.score ?? 0)) continue;
-        best = { label: { phrase, first, last, start: first.start, end: last.end }, score };
+        if (errors <= slack)
+          matches.push({ phrase, first, last, start: first.start, end: last.end, score });
       }
-    }
-    if (best) labels.push(best.label);
-  });
-  return labels;
+    });
+  }
+  // Of matches that overlap, the longest and least misread stays.
+  const labels: Label[] = [];
+  for (const match of matches.sort((a, b) => b.score - a.score)) {
+    if (labels.every(({ start, end }) => end <= match.start || start >= match.end))
+      labels.push(match);
+  }
+  return labels.sort((a, b) => a.start - b.start);
 }
 
 export function hasLabel(page: PageText, phrases: readonly string[]): boolean {
@@ -80,5 +84,6 @@ function withoutGloss(tokens: Token[]): Token[] {
 }
 
 function bare(folded: string): string {
-  return folded.replace(/[^a-z0-9]/g, '');
+  // Torn between two accents, Tesseract prints the vowel twice.
+  return folded.replace(/[^a-z0-9]/g, '').replace(/([aeiou])\1/g, '$1');
 }

@@ -1,8 +1,9 @@
+import { provinceOfAddress } from '@notary/core/formats/provinces';
 import { amountInWords } from '../values/number-words';
 import { found, type Finding } from './finding';
-import { findLabels, valueAt, valuesOf, type Label } from './labels';
+import { findLabels, valueAt, valuesOf } from './labels';
 import { address, shaped } from './matchers';
-import { flowFrom, textBefore, textOf, type PageText, type Token } from './page-text';
+import { flowFrom, textBefore, textOf, type PageText, type Span, type Token } from './page-text';
 import { findPeople, peopleAs, type Person } from './people';
 
 const PARCEL = [
@@ -43,7 +44,7 @@ const LAND_ADDRESS = [
   'toa lac',
   'dat tai',
 ];
-const ANY_ADDRESS = ['dia chi', 'vi tri', 'dia diem', 'tai', 'thuoc'];
+const ANY_ADDRESS = ['dia chi', 'vi tri', 'dia diem', 'tai', 'thuoc', 'o'];
 const LAND_TOPIC = ['thua dat', 'thua so', 'so thua', 'to ban do', 'dien tich', 'lo dat'];
 const CHANGES = ['nhung thay doi sau khi cap', 'noi dung thay doi'];
 
@@ -54,7 +55,10 @@ export function extractLandCertificate(page: PageText): Finding[] {
   // Someone named among the later changes may be the owner now.
   const contested = owners.length < people.length;
   return [
-    ...peopleAs('owner', owners).map(finding => ({ ...finding, contested })),
+    ...peopleAs('owner', owners).map(finding => ({
+      ...finding,
+      contested: contested || finding.contested,
+    })),
     ...extractLand(page, people),
   ];
 }
@@ -103,9 +107,7 @@ function findSerial(page: PageText): Token[] | undefined {
 }
 
 function findArea(page: PageText): Finding[] {
-  const [tokens] = findLabels(page, AREA)
-    .map(label => valueAt(label, shaped('area')))
-    .filter(value => value !== null);
+  const tokens = valuesOf(page, AREA, shaped('area'))[0] ?? unlabelledArea(page);
   const end = tokens?.at(-1)?.end;
   if (!tokens || !end) return [];
   const inWords = amountInWords(page.folded.slice(end, end + 140));
@@ -114,10 +116,19 @@ function findArea(page: PageText): Finding[] {
   ];
 }
 
+function unlabelledArea(page: PageText): Token[] | null | undefined {
+  return page.tokens
+    .filter(({ start }) =>
+      /^\d[\d.,]* ?(?:m[^a-z ,.;]|mét vuông)/.test(page.text.slice(start, start + 24)),
+    )
+    .filter(token => !/xay dung|\bsan\b|\bnha\W*$/.test(textBefore(page, token, 25)))
+    .map(token => shaped('area')(flowFrom(token)))[0];
+}
+
 /** A plain "address" is the land's when the land, not a person, was the last thing spoken of. */
 function findAddress(page: PageText, people: Person[]): Token[] | undefined {
   const topics = findLabels(page, LAND_TOPIC);
-  const isAboutLand = (label: Label): boolean => {
+  const isAboutLand = (label: Span): boolean => {
     const topic = topics.findLast(({ start }) => start < label.start);
     if (!topic || /(?:tru|cap|lap|ky|chung) $/.test(textBefore(page, label, 8))) return false;
     return (
@@ -125,9 +136,21 @@ function findAddress(page: PageText, people: Person[]): Token[] | undefined {
       !people.some(({ start }) => start > topic.start && start < label.start)
     );
   };
-  return (
-    [...findLabels(page, LAND_ADDRESS), ...findLabels(page, ANY_ADDRESS).filter(isAboutLand)]
-      .map(label => valueAt(label, address))
-      .find(tokens => tokens !== null) ?? undefined
-  );
+  const labelled = [
+    ...findLabels(page, LAND_ADDRESS),
+    ...findLabels(page, ANY_ADDRESS).filter(isAboutLand),
+  ].map(label => valueAt(label, address));
+  // Where the label is misread, a whole address after a colon or in a cell still shows by its shape.
+  const unlabelled = page.tokens
+    .filter(
+      (token, at) =>
+        page.tokens[at - 1]?.text.endsWith(':') ||
+        page.tokens[at - 1]?.line.beside?.tokens[0] === token,
+    )
+    .filter(
+      token => isAboutLand(token) && !/\btru\b|\bcap\b|lien he/.test(textBefore(page, token, 24)),
+    )
+    .map(token => address(flowFrom(token)))
+    .filter(tokens => tokens && tokens.length > 6 && provinceOfAddress(textOf(tokens)));
+  return [...labelled, ...unlabelled].find(tokens => tokens !== null);
 }

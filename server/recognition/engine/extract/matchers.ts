@@ -1,15 +1,15 @@
 import { provinceOfAddress } from '@notary/core/formats/provinces';
+import { PLACE_UNITS } from '../values/lexicon';
 import { SHAPES, type ShapeName } from '../values/shapes';
+import { fold } from '../values/spelling';
 import type { Matcher } from './labels';
 import { textOf, type Token } from './page-text';
 
 const NEXT_LABEL =
   /^(?:sinh (?:nam|ngay)|nam sinh|ngay (?:sinh|cap|thang)|gioi tinh|quoc tich|can cuoc|chung minh|cccd|cmnd|cmt|so(?::| [a-z]+)|dia chi|ho khau|thuong tru|va (?:vo|chong|ba|ong)|ben [ab]\b)/;
-const PLACE_WORDS = new Set(
-  `so nha thon xa phuong quan huyen tinh thanh pho thi tran ap khom xom to dan khu vuc duong ngo
-  ngach hem kiet ban buon lang lo doi dac cum do chung cu can ho tang toa tp tt tx p q h thuoc quoc
-  khoi tieu`.split(/\s+/),
-);
+const HEADING =
+  /^\W*(?:ben|giay|hop dong|dieu \d|nguoi|cong (?:hoa|ty|an)|uy ban|quyen su|thua dat|viet nam)\b|van phong|dang ky/;
+const PLACE_WORDS = new Set([...PLACE_UNITS.map(fold), 'tp', 'tt', 'tx', 'p', 'q', 'h']);
 const LIST_MARK = /^(?:[-+•*]|[a-zđ][.)]|\d{1,2}(?:\.\d)?[.)]|[IVl]{1,3}\.)$/;
 
 /** The fewest tokens that spell a value of the shape, then those that carry on its digits. */
@@ -30,18 +30,19 @@ export function shaped(shape: ShapeName): Matcher {
 }
 
 /** Two to six capitalised words, up to punctuation or the next label. */
-export const personName: Matcher = flow => {
+export const personName: Matcher = words => {
+  const flow = /^(?:ong|ba|anh|chi)\W*$/.test(words[0]?.folded ?? '') ? words.slice(1) : words;
   const name: Token[] = [];
   for (const [index, token] of flow.slice(0, 6).entries()) {
     const rest = flow.slice(index, index + 3).map(({ folded }) => folded);
-    if (!/^\W?[\p{Lu}0][\p{L}01'’]{0,7}[.,;)]*$/u.test(token.text)) break;
+    if (!/^\W?(?:\p{Lu}|[01]\p{Lu})[\p{L}01'’]{0,7}[.,;)]*$/u.test(token.text)) break;
     if (NEXT_LABEL.test(rest.join(' ')) || /^\d+\W*$/.test(token.text)) break;
     if (name.length >= 2 && isShouted(name) !== isShouted([token])) break;
     if (name[0] && token.line !== name.at(-1)?.line && !carriesOnName(flow.slice(index))) break;
     name.push(token);
     if (/[.,;)]$/.test(token.text)) break;
   }
-  return name.length >= 2 ? name : null;
+  return name.length >= 2 && !HEADING.test(fold(textOf(name))) ? name : null;
 };
 
 /** Proper names, numbers and words such as `xã`, up to where the sentence goes on. */
@@ -54,7 +55,8 @@ export const address: Matcher = flow => {
       if (LIST_MARK.test(token.text) || token.line.text === token.line.text.toUpperCase()) break;
     }
     tokens.push(token);
-    if (/;$/.test(token.text) || /[\p{Ll}\d)]\.$/u.test(token.text.replace(/^tp\./i, ''))) break;
+    const closes = /;$|[\p{Ll}\d)]\.$/u.test(token.text.replace(/^tp\./i, ''));
+    if (closes && (endsInProvince(tokens) || !goesOnToProvince(flow, index))) break;
     if (tokens.length > 3 && endsInProvince(tokens) && !goesOnToProvince(flow, index)) break;
   }
   while (/^[\p{Ll}\p{P}]+$/u.test(tokens.at(-1)?.text ?? '')) tokens.pop();
@@ -62,7 +64,7 @@ export const address: Matcher = flow => {
   return tokens.length >= 3 && !isLabel ? tokens : null;
 };
 
-export function isPlaceUnit({ folded }: Token): boolean {
+function isPlaceUnit({ folded }: Token): boolean {
   return PLACE_WORDS.has(folded.replace(/\W/g, ''));
 }
 

@@ -1,12 +1,9 @@
 import { fold } from '../values/spelling';
 import { readingOrder, type PlacedLine } from './reading-order';
 
-/** A word as read, between two shares of its line's length. */
 export interface Word {
   text: string;
   confidence: number;
-  from: number;
-  to: number;
 }
 
 export interface Token extends Word {
@@ -46,7 +43,7 @@ export interface Span {
 export function layOut(placed: PlacedLine[]): PageText {
   const lineOf = new Map<PlacedLine, Line>();
   let text = '';
-  const rows = readingOrder(placed.filter(({ words }) => words.length > 0));
+  const rows = readingOrder(placed.filter(({ words }) => words.flatMap(splitGlued).length > 0));
   for (const row of rows) {
     for (const found of row) {
       const line = toLine(found.words, placed.indexOf(found), text.length);
@@ -103,15 +100,14 @@ function toLine(words: Word[], source: number, offset: number): Line {
   return line;
 }
 
-/** `số:123` and `AN,sinh` are two words each. */
+/** `số:123` and `AN,sinh` are two words each. Bars and brackets are what is left of a table. */
 function splitGlued(word: Word): Word[] {
-  const letterWidth = (word.to - word.from) / word.text.length;
-  let from = word.from;
-  return word.text.split(/(?<=[:;]|\p{L}[,.]{1,}(?=\p{L}{2}|\d{3})|\d,(?=\p{L}))/u).map(text => {
-    const part = { ...word, text, from, to: from + text.length * letterWidth };
-    from = part.to;
-    return part;
-  });
+  return word.text
+    .replace(/[[\]|_{}]/g, '')
+    .split(
+      /(?<=[:;])|(?<=\p{L}[,.])(?=\p{L}{2}|\d{3})|(?<=\d,)(?=\p{L})|(?<=\.\.)(?!\.)|(?<!\.)(?=\.\.)/u,
+    )
+    .flatMap(text => (text ? { ...word, text } : []));
 }
 
 function lineBelow(line: PlacedLine, rows: PlacedLine[][]): PlacedLine | undefined {

@@ -1,13 +1,16 @@
-import { isSurname } from '../values/settle-words';
+import { PROVINCE_NAMES } from '../values/lexicon';
+import { isGivenName, isSurname } from '../values/settle-words';
 import { fold } from '../values/spelling';
 import { found, type Finding } from './finding';
 import { findLabels, valueAt } from './labels';
-import { isPlaceUnit, personName, shaped } from './matchers';
+import { personName, shaped } from './matchers';
 import { flowFrom, textBefore, textOf, type PageText, type Span, type Token } from './page-text';
 
 export interface Person extends Span {
   name: Token[];
   idNumber: Token[] | null;
+  /** A second ID number follows the name, so either may be someone else's. */
+  hasRivalNumber: boolean;
 }
 
 const NAME_LABELS = [
@@ -21,8 +24,19 @@ const NAME_LABELS = [
   'full name',
   'owners full name',
 ];
-const TITLES = ['ong', 'ba', 'ong ba', 'anh', 'chi', 'vo', 'chong'];
-const ID_LABEL = /cccd|cc[cd]\b|cm[nt]|can cuoc|chung minh|dinh danh|tuy than|\bid\b/;
+const TITLES = [
+  'ong',
+  'ba',
+  'ong ba',
+  'anh',
+  'chi',
+  'vo',
+  'chong',
+  'chu so huu',
+  'nguoi su dung dat',
+  'chu su dung',
+];
+const ID_LABEL = /c[ce][ce][dp]\b|cm[nt]|can ?cu|chung ?minh|[dn]h ?danh|tuy than|\bid\b/;
 const OTHER_NUMBER = /(?:tai khoan|dien thoai|so thue|\bs?dt|\bstk|\bmst|doanh nghiep|vao so)\D*$/;
 const ID_REACH = 260;
 
@@ -30,19 +44,20 @@ const ID_REACH = 260;
 export function findPeople(page: PageText): Person[] {
   const labelled = findLabels(page, NAME_LABELS).map(label => valueAt(label, personName));
   const titled = findLabels(page, TITLES)
-    .filter(({ first }) => !isInsidePlaceName(page, first))
+    // Without its accents the family name Võ is the word for wife.
+    .filter(({ first }) => !/^V[ÕÔÖOõôo]$/.test(first.text) && !isInsidePlaceName(page, first))
     .map(label => valueAt(label, personName));
   const bare = page.tokens
-    .filter((token, at) => isSurname(token.text) && opensEntry(token, page.tokens[at - 1]))
-    .map(token => personName(flowFrom(token)));
+    .filter((token, at) => opensEntry(token, page.tokens[at - 1]))
+    .map(token => personName(flowFrom(token)))
+    .filter(name => name && soundsLikeName(name));
 
   const mentions = [...labelled, ...titled, ...bare]
-    .flatMap(tokens => {
-      const name = tokens && withoutTitle(tokens);
+    .flatMap(name => {
       const [first, last] = [name?.[0], name?.at(-1)];
-      if (!name || !first || !last || isPlace(page, last)) return [];
+      if (!name || !first || !last || isPlace(page, name)) return [];
       const isAnnounced =
-        labelled.includes(tokens) || (titled.includes(tokens) && isSurname(first.text));
+        labelled.includes(name) || (titled.includes(name) && soundsLikeName(name));
       return { name, start: first.start, end: last.end, isAnnounced };
     })
     .sort((a, b) => a.start - b.start)
@@ -50,35 +65,44 @@ export function findPeople(page: PageText): Person[] {
 
   const people = mentions.flatMap(({ isAnnounced, ...mention }, at) => {
     const end = Math.min(mentions[at + 1]?.start ?? Infinity, mention.end + ID_REACH);
-    const idNumber = idNumberWithin(page, { start: mention.end, end });
-    return isAnnounced || idNumber ? { ...mention, idNumber } : [];
+    const numbers = idNumbersWithin(page, { start: mention.end, end });
+    // Where the old nine-digit number is given too, the present one is wanted.
+    const present = numbers.filter(tokens => digitCount(tokens) > 10);
+    const [idNumber = null, rival] = present.length > 0 ? present : numbers;
+    return isAnnounced || idNumber
+      ? { ...mention, idNumber, hasRivalNumber: rival !== undefined }
+      : [];
   });
   return people.filter(person => person === people.find(other => isSamePerson(other, person)));
 }
 
 /** `owner.*` for the first, then `owner2.*` and so on. */
 export function peopleAs(role: string, people: Person[]): Finding[] {
-  return people.flatMap(({ name, idNumber }, at) => {
+  return people.flatMap(({ name, idNumber, hasRivalNumber }, at) => {
     const prefix = at === 0 ? role : `${role}${at + 1}`;
     return [
       ...found(`${prefix}.fullName`, 'name', name),
-      ...found(`${prefix}.idNumber`, 'idNumber', idNumber),
+      ...found(`${prefix}.idNumber`, 'idNumber', idNumber, hasRivalNumber),
     ];
   });
 }
 
-function idNumberWithin(page: PageText, { start, end }: Span): Token[] | null {
-  const numbers = page.tokens
-    .filter(token => token.start >= start && token.start < end && /\d{3}/.test(token.text))
-    .flatMap(token => {
-      const tokens = shaped('idNumber')(flowFrom(token));
-      const lead = textBefore(page, token, 45);
-      if (!tokens || OTHER_NUMBER.test(lead) || /\d\/\d\d\//.test(token.text)) return [];
-      const length = textOf(tokens).replace(/\D/g, '').length;
-      return (ID_LABEL.test(lead) && length >= 8) || length === 12 ? { tokens, length } : [];
-    });
-  // Where the old nine-digit number is given too, the present one is wanted.
-  return (numbers.find(({ length }) => length > 10) ?? numbers[0])?.tokens ?? null;
+function idNumbersWithin(page: PageText, { start, end }: Span): Token[][] {
+  const numbers: Token[][] = [];
+  for (const token of page.tokens) {
+    if (token.start < start || token.start >= end || !/\d{3}/.test(token.text)) continue;
+    const tokens = shaped('idNumber')(flowFrom(token));
+    const lead = textBefore(page, token, 45);
+    if (!tokens || numbers.at(-1)?.includes(token) || /\d\/\d\d\//.test(token.text)) continue;
+    const isLabelled = ID_LABEL.test(lead) && digitCount(tokens) >= 8;
+    const isClose = token.start - start < 40 && digitCount(tokens) === 12;
+    if ((isLabelled || isClose) && !OTHER_NUMBER.test(lead)) numbers.push(tokens);
+  }
+  return numbers;
+}
+
+function digitCount(tokens: Token[]): number {
+  return textOf(tokens).replace(/[^\dOo]/g, '').length;
 }
 
 function isSamePerson(first: Person, later: Person): boolean {
@@ -91,10 +115,10 @@ function isSamePerson(first: Person, later: Person): boolean {
   return letters(first) === letters(later) && !isNamesake;
 }
 
-function withoutTitle(name: Token[]): Token[] {
-  const [first, second] = name;
-  const hasTitle = first && second && TITLES.includes(first.folded) && name.length > 2;
-  return hasTitle && (isSurname(second.text) || name.length > 3) ? name.slice(1) : name;
+/** A known family name, or else given names that are all known. */
+function soundsLikeName([first, ...given]: Token[]): boolean {
+  const isKnown = ({ text }: Token): boolean => isGivenName(text.replace(/\P{L}/gu, ''));
+  return isSurname(first?.text ?? '') || ([2, 3].includes(given.length) && given.every(isKnown));
 }
 
 function opensEntry(token: Token, previous?: Token): boolean {
@@ -112,12 +136,12 @@ function isInsidePlaceName(page: PageText, token: Token): boolean {
   );
 }
 
-/** A street named after someone is followed by its ward. */
-function isPlace(page: PageText, last: Token): boolean {
-  const next = page.tokens[page.tokens.indexOf(last) + 1];
-  return (
-    next?.line === last.line &&
-    isPlaceUnit(next) &&
-    /^(?:phuong|xa|quan|huyen|tinh|tp)/.test(next.folded)
-  );
+/** A province, or a street named after someone, which is followed by its ward. */
+function isPlace(page: PageText, name: Token[]): boolean {
+  const letters = fold(textOf(name)).replace(/[^a-z ]/g, '');
+  const last = name.at(-1);
+  const next = last && page.tokens[page.tokens.indexOf(last) + 1];
+  const ward =
+    next?.line === last?.line && /^(?:phuong|xa|quan|huyen|tinh|tp\.?)$/.test(next?.folded ?? '');
+  return ward || PROVINCE_NAMES.some(province => fold(province) === letters);
 }

@@ -12,8 +12,10 @@ export interface PlacedLine {
 
 type Row = PlacedLine[];
 
-const MIN_COLUMN_ROWS = 3;
-const HEADING = /^\W*(?:(?:[ivl1]{1,3}|\d)[.)] |ben |dieu \d|nguoi (?:ban|mua)|thua dat,)/;
+const MIN_COLUMN_ROWS = 2;
+const OPENING_ROWS = 3;
+const HEADING =
+  /^\W*(?:(?:[ivl1]{1,3}|\d)[-.)] |ben ?[abcmn]|dieu \d|nguoi ?(?:ban|mua|nhan)|thua dat,)/;
 
 /**
  * Rows from the top, each from the left. Where the right side is a text of its own, as on a spread
@@ -35,27 +37,35 @@ function intoRows(lines: PlacedLine[]): Row[] {
   const rows: Row[] = [];
   for (const line of lines.toSorted((a, b) => a.y - b.y)) {
     const row = rows.at(-1);
-    const isLevel = (other: PlacedLine): boolean =>
-      line.y - other.y < 0.55 * Math.max(line.height, other.height);
-    if (row?.every(isLevel)) row.push(line);
+    if (row?.every(other => areLevel(other, line))) row.push(line);
     else rows.push([line]);
   }
   return rows.map(row => row.sort((a, b) => a.left - b.left));
 }
 
+/** On a curled page, cells drift further from one level the further apart they are. */
+function areLevel(a: PlacedLine, b: PlacedLine): boolean {
+  const height = Math.max(a.height, b.height);
+  const gap = Math.max(a.left - b.right, b.left - a.right, 0);
+  return Math.abs(a.y - b.y) < Math.min(0.5 * height + 0.02 * gap, 0.85 * height);
+}
+
 function columnsAtTop(rows: Row[]): { gutter: number; depth: number } | undefined {
   return rows
-    .slice(0, MIN_COLUMN_ROWS)
+    .slice(0, OPENING_ROWS)
     .flat()
     .map(line => {
       const gutter = line.left - line.height;
       const crossed = rows.findIndex(row => row.some(l => l.left < gutter && l.right > gutter));
       return { gutter, depth: crossed < 0 ? rows.length : crossed };
     })
+    .sort((a, b) => b.depth - a.depth)
     .find(({ gutter, depth }) => {
       const [left, right] = sides(rows.slice(0, depth), gutter);
       if (Math.min(left.length, right.length) < MIN_COLUMN_ROWS) return false;
-      return right.slice(0, 3).some(isHeading) || (isProse(left) && isProse(right));
+      return (
+        isHeading(right.find(({ words }) => words.length > 1)) || (isProse(left) && isProse(right))
+      );
     });
 }
 
@@ -64,8 +74,8 @@ function sides(rows: Row[], gutter: number): [PlacedLine[], PlacedLine[]] {
   return [lines.filter(({ left }) => left < gutter), lines.filter(({ left }) => left >= gutter)];
 }
 
-function isHeading({ words }: PlacedLine): boolean {
-  return HEADING.test(fold(words.map(({ text }) => text).join(' ')));
+function isHeading(line?: PlacedLine): boolean {
+  return HEADING.test(fold(line?.words.map(({ text }) => text).join(' ') ?? ''));
 }
 
 function isProse(lines: PlacedLine[]): boolean {

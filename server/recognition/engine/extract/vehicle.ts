@@ -12,6 +12,7 @@ const PLATE = [
   'bien kiem soat',
   'bks',
   'so dang ky',
+  'bien dang ky',
   'plate',
   'number plate',
 ];
@@ -26,7 +27,15 @@ const CHASSIS = [
   'chassis n',
 ];
 const ENGINE = ['so may', 'may so', 'so dong co', 'engine', 'engine no', 'engine n'];
-const BRAND = ['nhan hieu', 'nhan hieu xe', 'hang xe', 'hang san xuat', 'xe hieu', 'brand'];
+const BRAND = [
+  'nhan hieu',
+  'nhan hieu xe',
+  'hang xe',
+  'hang san xuat',
+  'xe hieu',
+  'hieu xe',
+  'brand',
+];
 const PRINTED_PLATE = /^\d\d ?-? ?[A-Z][A-Z\d]? ?[- ] ?(?:\d{3}\.\d\d|\d{4,5})\W*$/;
 
 export function extractVehicleRegistration(page: PageText): Finding[] {
@@ -60,5 +69,13 @@ function unlabelledBrand(page: PageText): Token[] | null | undefined {
     page,
     VEHICLE_BRANDS.map(brand => brand.toLowerCase()),
   );
-  return label && shaped('brand')(flowFrom(label.first));
+  // A make that is not listed still shows by its capitals: `một xe DETECH`.
+  const start =
+    label?.first ??
+    page.tokens.find(
+      token =>
+        /^[A-Z]{3,}\W?$/.test(token.text) &&
+        /\b(?:xe|máy|tô) $/.test(page.text.slice(0, token.start)),
+    );
+  return start && shaped('brand')(flowFrom(start));
 }

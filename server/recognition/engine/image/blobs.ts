@@ -52,7 +52,3 @@ export function fitLine(points: (Point & { weight?: number })[]): {
   const slope = (sumXY - (sumX * sumY) / total) / (sumXX - (sumX * sumX) / total + total);
   return { slope, at: x => sumY / total + slope * (x - sumX / total) };
 }
-
-export function median(values: number[]): number {
-  return values.toSorted((a, b) => a - b)[values.length >> 1] ?? 0;
-}

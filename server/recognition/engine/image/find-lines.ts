@@ -1,6 +1,6 @@
 import type { Paddle } from '../readers/paddle';
 import { boxAround, fitLine, takeBlobs } from './blobs';
-import { detectorSize, findTextArea } from './find-text-area';
+import { findTextArea } from './find-text-area';
 import { cutOut, pointIn, type Box, type Gray, type Point } from './gray';
 
 /** The letter height, in pixels, at which the detector still parts close lines. */
@@ -19,14 +19,16 @@ export interface FoundLines {
 
 /** Each run of print on a page as a box in the direction of reading, whatever the turn or skew. */
 export async function findLines(page: Gray, paddle: Paddle): Promise<FoundLines> {
-  const area = await findTextArea(page, paddle);
+  const area = findTextArea(page);
   if (!area) return { angle: 0, boxes: [] };
 
   const scale = Math.min(
     DETECTED_LETTER / area.letterHeight,
     Math.sqrt(MAX_DETECTED_PIXELS / (area.box.width * area.box.height)),
   );
-  const [width, height] = detectorSize(area.box, scale);
+  // The detector takes only multiples of 32.
+  const fit = (side: number): number => Math.ceil((side * scale) / 32 - 0.3) * 32 || 32;
+  const [width, height] = [fit(area.box.width), fit(area.box.height)];
   const frame = { ...area.box, width: width / scale, height: height / scale };
   const text = await paddle.detectText(cutOut(page, frame, width, height));
   const boxes = lineBoxes(takeBlobs(text.pixels, width))

@@ -1,6 +1,5 @@
-import type { Paddle } from '../readers/paddle';
-import { boxAround, median, takeBlobs } from './blobs';
-import { WHITE, cutOut, wholeOf, type Box, type Gray, type Point } from './gray';
+import { boxAround, takeBlobs } from './blobs';
+import type { Box, Gray, Point } from './gray';
 
 export interface TextArea {
   /** Its width runs along the lines, which may still be upside down. */
@@ -8,47 +7,62 @@ export interface TextArea {
   letterHeight: number;
 }
 
-const GLANCE_PIXELS = 170_000;
 const INK = 175;
+const PAPER = 222;
+const TILES_ACROSS = 24;
+const MIN_MARK_PIXELS = 12;
 const ANGLE_SAMPLES = 12_000;
 
 /**
- * A glance at a small copy finds some of the print, whose ink gives the direction and size of the
- * letters. The area is then wherever marks of that size stand together.
+ * Print is small marks that stand together on a clean ground. Knowing its place, direction and size,
+ * the costly line detector can be run once, on as few pixels as will do.
  */
-export async function findTextArea(page: Gray, paddle: Paddle): Promise<TextArea | null> {
-  const scale = Math.sqrt(GLANCE_PIXELS / (page.width * page.height));
-  const glance = cutOut(page, wholeOf(page), ...detectorSize(wholeOf(page), scale));
-  const darkened = glance.pixels.map(shade => Math.max(0, 2 * shade - WHITE));
-  const text = await paddle.detectText({ ...glance, pixels: darkened });
-  const mask = page.pixels.map(shade => Number(shade < INK));
-  const marks = takeBlobs(mask, page.width).filter(blob => blob.length >= 12);
-  const glimpsed = marks.filter(mark => isNearText(boxAround(mark, 0), page, text));
-  if (glimpsed.length < 8) return null;
+export function findTextArea(page: Gray): TextArea | null {
+  const longest = Math.max(page.width, page.height);
+  const marks = takeBlobs(inkOnCleanGround(page, Math.ceil(longest / TILES_ACROSS)), page.width)
+    .filter(pixels => pixels.length >= MIN_MARK_PIXELS)
+    .filter(pixels => {
+      const { width, height } = boxAround(pixels, 0);
+      return Math.max(width, height) < longest / TILES_ACROSS;
+    });
+  if (marks.length < 8) return null;
 
-  const angle = directionOfLines(glimpsed.flat(), Math.hypot(page.width, page.height));
-  const letterHeight = median(glimpsed.map(letter => boxAround(letter, angle).height));
-  const letters = lettersInWords(
-    marks.map(mark => boxAround(mark, angle)),
-    letterHeight,
-  );
-  const box = boxAround([...letters, ...glimpsed.map(mark => boxAround(mark, 0))], angle);
+  const angle = directionOfLines(marks, Math.hypot(page.width, page.height));
+  const boxes = marks.map(mark => boxAround(mark, angle));
+  const letterHeight = typicalHeight(boxes);
+  const letters = lettersInWords(boxes, letterHeight);
+  if (letters.length === 0) return null;
+  const box = boxAround(letters, angle);
   const margin = 8 * letterHeight;
   return { box: { ...box, width: box.width + margin, height: box.height + margin }, letterHeight };
 }
 
-/** The detector takes only multiples of 32. */
-export function detectorSize({ width, height }: Box, scale: number): [number, number] {
-  const fit = (side: number): number => Math.max(1, Math.round((side * scale) / 32)) * 32;
-  return [fit(width), fit(height)];
+/** Cloth, wood and stone have marks too, but little even white between them. */
+function inkOnCleanGround({ pixels, width, height }: Gray, tile: number): Uint8Array {
+  const ink = new Uint8Array(pixels.length);
+  for (let top = 0; top < height; top += tile) {
+    for (let left = 0; left < width; left += tile) {
+      const [right, bottom] = [Math.min(width, left + tile), Math.min(height, top + tile)];
+      let white = 0;
+      for (let y = top; y < bottom; y++) {
+        for (let at = y * width + left; at < y * width + right; at++) {
+          const shade = pixels[at] ?? PAPER;
+          if (shade >= PAPER) white++;
+          else if (shade < INK) ink[at] = 1;
+        }
+      }
+      if (white > 0.55 * (right - left) * (bottom - top)) continue;
+      for (let y = top; y < bottom; y++) ink.fill(0, y * width + left, y * width + right);
+    }
+  }
+  return ink;
 }
 
-function isNearText(mark: Box, page: Gray, text: Gray): boolean {
-  if (Math.max(mark.width, mark.height) > page.width / 12) return false;
-  const column = Math.floor((mark.x * text.width) / page.width);
-  const row = Math.floor((mark.y * text.height) / page.height);
-  const at = row * text.width + column;
-  return [0, -1, 1, -text.width, text.width].some(step => text.pixels[at + step] === 1);
+/** The median by height, so that dots, accents and dust count for little. */
+function typicalHeight(marks: Box[]): number {
+  const heights = marks.map(({ height }) => height).sort((a, b) => a - b);
+  let rest = heights.reduce((sum, height) => sum + height, 0) / 2;
+  return heights.find(height => (rest -= height) <= 0) ?? 0;
 }
 
 function lettersInWords(marks: Box[], letterHeight: number): Box[] {
@@ -64,9 +78,10 @@ function lettersInWords(marks: Box[], letterHeight: number): Box[] {
 }
 
 /** Seen along its lines, print falls into sharp bands. From any other side it is a smear. */
-function directionOfLines(ink: Point[], diagonal: number): number {
-  const stride = Math.ceil(ink.length / ANGLE_SAMPLES);
-  const samples = ink.filter((_, index) => index % stride === 0);
+function directionOfLines(marks: Point[][], diagonal: number): number {
+  const stride = Math.ceil(marks.reduce((sum, { length }) => sum + length, 0) / ANGLE_SAMPLES);
+  let seen = 0;
+  const samples = marks.flatMap(mark => mark.filter(() => seen++ % stride === 0));
   const band = diagonal / 500;
   let best = { angle: 0, sharpness: 0 };
   for (let degrees = -45; degrees < 135; degrees++) {

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { cleanLine } from '@notary/core/formats/text';
 import { OEM, PSM, createWorker } from 'tesseract.js';
 import type { Word } from '../extract/page-text';
 import type { Gray } from '../image/gray';
@@ -33,14 +34,10 @@ export async function loadTesseract(): Promise<Tesseract> {
       const pgm = Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
       const { data } = await worker.recognize(pgm, {}, { text: false, tsv: true });
       return (data.tsv ?? '').split('\n').flatMap(row => {
-        const [level, , , , , , left, , length, , confidence, text] = row.split('\t');
-        if (level !== WORD_LEVEL || !text?.trim()) return [];
-        return {
-          text: text.trim().normalize('NFC'),
-          confidence: Number(confidence) / 100,
-          from: Number(left) / width,
-          to: (Number(left) + Number(length)) / width,
-        };
+        const [level, ...cells] = row.split('\t');
+        const [confidence, text = ''] = cells.slice(-2);
+        if (level !== WORD_LEVEL || !text.trim()) return [];
+        return { text: cleanLine(text).replaceAll('⁄', '/'), confidence: Number(confidence) / 100 };
       });
     },
   };

@@ -12,7 +12,7 @@ export const COMMON_SURNAMES = list(`
 export const OTHER_SURNAMES = list(`
   an âu bạch bành bế biện cù cấn chung châu chế chử danh diệp doãn dư đàm đậu đồng đổng đường giang
   giáp hàn hồng hứa hạ kha khổng khuất khúc khương kiều kim la lạc lại lã lăng liêu lò lô lộc lục lữ
-  lường ma mã mạc mạch nghiêm ngụy nhữ ninh nông ông phí phó quách quàng sầm sơn tăng thạch thái
+  lường ma mã mạc mạch nghiêm ngụy nhữ ninh nông phí phó quách quàng sầm sơn tăng thạch thái
   thân thiều tiêu tôn tống trang triệu trình từ uông ung văn vi viên vòng vy`);
 
 /** Middle and given names. Many place names are made of the same syllables. */

@@ -14,7 +14,7 @@ interface Vote extends Reading {
 }
 
 /** Asked one at a time, and only until the two readers agree. */
-const SECOND_OPINIONS = [
+export const SECOND_OPINIONS = [
   ['paddle', 0],
   ['tesseract', 0],
   ['paddle', 1],
@@ -34,7 +34,8 @@ export async function settleFinding(finding: Finding, reread: Reread): Promise<S
       ? await settleText(finding, first, reread)
       : await settleShaped(finding, shape, first, reread);
   if (!settled?.value) return null;
-  return finding.contested ? capped(settled, TRUST.disputed) : settled;
+  const spelled = shape === 'serial' ? await withStrokes(settled, tokens, reread) : settled;
+  return finding.contested ? capped(spelled, TRUST.disputed) : spelled;
 }
 
 async function settleText(
@@ -81,15 +82,32 @@ async function settleShaped(
   return settled && isContradicted ? capped(settled, TRUST.doubtful) : settled;
 }
 
+/** A serial's D may be a Đ. Only Tesseract can tell, so all its readings must say the same. */
+async function withStrokes(serial: Settled, tokens: Token[], reread: Reread): Promise<Settled> {
+  if (!serial.value.includes('D')) return serial;
+  const again = [await reread(tokens, 'tesseract', 0), await reread(tokens, 'tesseract', 1)];
+  const series = [textOf(tokens), ...again.map(({ text }) => text)].map(
+    text => text.match(/\p{L}/gu) ?? [],
+  );
+  let { confidence } = serial;
+  const value = serial.value.replace(/D/g, (_, at: number) => {
+    const letters = series.map(read => (at === 0 ? read[0] : read.slice(1, 3).join('')) ?? '');
+    const stroked = letters.filter(letter => /[ĐÐđ]/.test(letter)).length;
+    const plain = letters.filter(letter => /^D[^ĐÐ]?$/.test(letter)).length;
+    if (Math.min(stroked, plain) > 0 || stroked + plain < 2)
+      confidence = Math.min(confidence, TRUST.disputed);
+    // A stroke is missed more often than it is imagined.
+    return stroked > 0 ? 'Đ' : 'D';
+  });
+  return { value, confidence };
+}
+
 /** Both readers give one value, and Paddle, the better at digits, has given no other. */
 function agreement(votes: Vote[]): Settled | null {
   const paddle = votes.filter(({ reader }) => reader === 'paddle');
-  // Paddle knows no Đ, so in a serial it can only vouch for a D of some kind.
   const backed = votes.find(
     ({ reader, value }) =>
-      reader === 'tesseract' &&
-      paddle.length > 0 &&
-      paddle.every(vote => vote.value === value.replaceAll('Đ', 'D')),
+      reader === 'tesseract' && paddle.length > 0 && paddle.every(vote => vote.value === value),
   );
   return backed ? { value: backed.value, confidence: TRUST.agreed } : null;
 }

@@ -1,5 +1,11 @@
 import { nameKey } from '@notary/core/formats/text';
-import { chooseSyllable, vocabulary, type Choice, type Vocabulary } from './choose-syllable';
+import {
+  VERY_COMMON,
+  chooseSyllable,
+  vocabulary,
+  type Choice,
+  type Vocabulary,
+} from './choose-syllable';
 import {
   COMMON_SURNAMES,
   NAME_SYLLABLES,
@@ -11,10 +17,20 @@ import {
 import { TRUST, type Reading, type Settled } from './reading';
 import { editDistance, fold } from './spelling';
 
-const SURNAMES = vocabulary([10, COMMON_SURNAMES], [0.3, OTHER_SURNAMES]);
-const GIVEN_NAMES = vocabulary([1, NAME_SYLLABLES], [0.2, COMMON_SURNAMES], [10, ['thị', 'văn']]);
-const UNITS = vocabulary([10, PLACE_UNITS]);
-const PLACES = vocabulary([0.5, NAME_SYLLABLES], [0.5, PLACE_SYLLABLES], [0.5, COMMON_SURNAMES]);
+const SURNAMES = vocabulary([VERY_COMMON, COMMON_SURNAMES], [0.3, OTHER_SURNAMES]);
+const GIVEN_NAMES = vocabulary(
+  [1, NAME_SYLLABLES],
+  [0.2, COMMON_SURNAMES],
+  [VERY_COMMON, ['thị', 'văn']],
+);
+const UNITS = vocabulary([VERY_COMMON, PLACE_UNITS]);
+const PLACES = vocabulary(
+  [0.5, NAME_SYLLABLES],
+  [0.5, PLACE_SYLLABLES],
+  [0.5, COMMON_SURNAMES],
+  [0.1, PLACE_UNITS],
+);
+const ABBREVIATION = /^(?:T[PTX]|[PQHXT]|KP)$/i;
 const SURE = 0.9;
 
 export function isSurname(word: string): boolean {
@@ -50,12 +66,16 @@ export function settleAddress(readings: Reading[]): Settled {
   const columns = align(readings.map(({ text }) => text.match(/[\p{L}\d/]+|[,.–-]/gu) ?? []));
   while (/^[,.–-]$/.test(commonest(columns.at(-1) ?? ['']))) columns.pop();
   const read = columns.map(commonest);
+  // A full stop that closes no abbreviation is a comma that lost its tail.
+  read.forEach((word, at) => {
+    if (word === '.' && !ABBREVIATION.test(read[at - 1] ?? '')) read[at] = ',';
+  });
   const choices = columns.map((column, at) => {
     const word = read[at] ?? '';
-    if (!/^\p{L}{2,}$/u.test(word) || /^T[PTX]$/i.test(word)) {
+    if (!/^\p{L}{2,}$/u.test(word) || ABBREVIATION.test(word)) {
       return {
         syllable: word,
-        chance: column.filter(other => other === word).length / column.length,
+        chance: word === ',' ? 1 : column.filter(other => other === word).length / column.length,
       };
     }
     const { syllable, chance } = chooseSyllable(column, vocabularyAt(read, at));

@@ -40,7 +40,7 @@ export const SHAPES = {
   },
   date: {
     looksLike:
-      /^(?:ng\S+ )?[\dOl]{1,2}(?: ?[-/.⁄1l7] ?| th\S+ )[\dOl]{1,2}(?: ?[-/.⁄1l7] ?| n\S+ )[12][\dO]{3}$/u,
+      /^(?:ng\S+ )?[\dOl]{1,2}(?: ?[-/.1lI7!] ?| th\S+ )[\dOl]{1,2}(?: ?[-/.1lI7!] ?| n\S+ )[12][\dO]{3}$/u,
     maxWords: 6,
     parse: parseDate,
   },
@@ -77,20 +77,20 @@ export const SHAPES = {
     },
   },
   serial: {
-    looksLike: /^(?:[\p{Lu}Ð]{2,3}|[A-Z][0l1]|[A-Z] [A-Z]) ?[\dOS][\d ]{4,8}[\dO]$/u,
+    looksLike: /^(?:\p{Lu}{2}\p{L}{0,2}|[A-ZĐ][0l1]|[A-ZĐ] [A-Z]) ?[\dOS](?: ?[\dO]){5,8}$/u,
     maxWords: 4,
     parse: text => {
-      const read = code(text.replace(/(?<=\p{L})(?:[DĐÐ][ĐÐ]|[ĐÐ]D)|[ĐÐ]/gu, 'Ω'));
-      const series = read.slice(0, 2).replace(/\d/g, digit => AS_LETTER[digit] ?? digit);
-      return matching(
-        series.replaceAll('Ω', 'Đ') + digits(read.slice(2)),
-        /^[A-ZĐ]{2}(?:\d{6}|\d{8})$/,
+      const read = code(text).replace(
+        /^(\D)DD|^D(D\D)/,
+        (_, first = '', rest = 'D') => `${first}${rest}`,
       );
+      const series = read.slice(0, 2).replace(/\d/g, digit => AS_LETTER[digit] ?? digit);
+      return matching(series + digits(read.slice(2)), /^[A-Z]{2}(?:\d{6}|\d{8})$/);
     },
   },
   plate: {
     looksLike:
-      /^[\dOSlI]{2} ?[-–]? ?[\p{Lu}\d][\p{L}\d]?[-– ]{0,3}[\dOS]{3}[., ]{0,2}[\dOS]{1,2}$/u,
+      /^[\dOSlI]{2} ?[-–]? ?[\p{Lu}\d][\p{L}\d]?[-– ]{0,3}[\dOS]{3,4}[., ]{0,2}[\dOS]{1,3}$/u,
     maxWords: 5,
     parse: text => {
       const read = code(text);
@@ -142,8 +142,8 @@ function code(text: string): string {
   return text
     .normalize('NFD')
     .toUpperCase()
-    .replaceAll('Đ', 'D')
-    .replace(/[^A-Z\dΩ]/g, '');
+    .replace(/[ĐÐ]/g, 'D')
+    .replace(/[^A-Z\d]/g, '');
 }
 
 function digits(read: string): string {

@@ -8,6 +8,8 @@ const CLOSED_RIME =
 const SYLLABLE = new RegExp(`^${ONSET}(?:${OPEN_RIME}|${CLOSED_RIME})$`);
 const TONES = /[\u0300\u0301\u0303\u0309\u0323]/g;
 export const SHARP = '\u0301';
+export const TILDE = '\u0303';
+export const HOOK = '\u0309';
 export const HEAVY = '\u0323';
 
 /** Lower case without accents, letter for letter, so that places in the text stay the same. */

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { readTyped } from '../testing/typed-page';
+
+const SALE = 'HỢP ĐỒNG CHUYỂN NHƯỢNG QUYỀN SỬ DỤNG ĐẤT';
+const CERTIFICATE = 'GIẤY CHỨNG NHẬN\nQUYỀN SỬ DỤNG ĐẤT';
+const valuesOf = async text => (await readTyped(text)).values;
+
+describe('parties', () => {
+  const parties = {
+    'seller.fullName': 'Trần Văn Nam',
+    'seller.idNumber': '000080000001',
+    'buyer.fullName': 'Võ Thị Lan',
+    'buyer.idNumber': '000185000002',
+  };
+
+  test.each(
+    Object.entries({
+      'under headings': `BÊN BÁN:\nÔng: Trần Văn Nam\nCCCD số: 000080000001\nBÊN MUA:\nBà: Võ Thị Lan\nCăn cước: 000185000002`,
+      'under misread headings': `BỀN CHUYỀN NHƯƠNG\nÔng Trần Văn Nam, CCCD 000080000001\nBệênB:\nBà Võ Thị Lan, CCCD 000185000002`,
+      'side by side': `BÊN BÁN | BÊN MUA\nÔng Trần Văn Nam | Bà Võ Thị Lan\nCCCD 000080000001 | CCCD 000185000002`,
+      'in a table': `Bên bán | Trần Văn Nam\nSố CCCD | 000080000001\nBên mua | Võ Thị Lan\nSố CCCD | 000185000002`,
+      'with the role after the person': `Ông Trần Văn Nam, CCCD 000080000001 (gọi là bên bán) và bà Võ Thị\nLan, số định danh 000 185 000 002 (gọi là bên mua).`,
+      'with A as the buyer': `Bên A (bên mua):\nBà Võ Thị Lan, CCCD 000185000002\nBên B (bên bán):\nÔng Trần Văn Nam, CCCD 000080000001`,
+      'among witnesses, streets, old numbers and accounts': `Bên A: Ông Trần Văn Nam, CMND 000111222, CCCD 000080000001
+      Trú tại: 12 Bà Triệu, quận Hai Bà Trưng, Hà Nội
+      Bên B: Bà Võ Thị Lan, tài khoản 000999888777, CCCD 000185000002
+      Người làm chứng: ông Lê Văn Tám, CCCD 000070000003`,
+    }),
+  )('are found %s', async (_, text) => {
+    expect(await valuesOf(`${SALE}\n${text}`)).toEqual(parties);
+  });
+
+  test('all come out when there are several, and once each', async () => {
+    const values = await valuesOf(`${SALE}
+      Bên A: ông Trần Văn Nam, CCCD 000080000001 và vợ là bà Lê Thị Hoa, CCCD 000182000004
+      Bên B: bà Võ Thị Lan, CCCD 000185000002
+      Ông Trần Văn Nam đã đọc lại hợp đồng.`);
+    expect(values).toEqual({
+      ...parties,
+      'seller2.fullName': 'Lê Thị Hoa',
+      'seller2.idNumber': '000182000004',
+    });
+  });
+
+  test('a number that could belong to either of two people is marked unsure', async () => {
+    const { trust } = await readTyped(
+      `${SALE}\nBên A: ông Trần Văn Nam và bà Lê Thị Hoa, CCCD 000080000001 và 000182000004`,
+    );
+    expect(trust['seller2.idNumber']).toBeLessThan(0.85);
+  });
+});
+
+describe('land', () => {
+  test("the parcel's address, serial and area are told from their look-alikes", async () => {
+    const values = await valuesOf(`${CERTIFICATE}
+      Ông: LÊ VĂN AN, CMND số 000111222
+      Địa chỉ: 5 Kim Mã, phường Ba Đình, Hà Nội
+      a) Thừa đất số: 128, tờ bán đồ số: 38
+      b) Địa chỉ: Thôn Hạ, xã Hòa Bình, tỉnh Phú
+      Thọ
+      Diện tích xây dựng: 60 m2
+      c) Diện tích: 1.280,5 m2
+      CHI NHÁNH VĂN PHÒNG ĐĂNG KÝ ĐẤT ĐAI
+      Số vào sổ cấp GCN: CH 004512 | CĐ 047261`);
+    expect(values).toEqual({
+      'owner.fullName': 'LÊ VĂN AN',
+      'owner.idNumber': '000111222',
+      'land.serial': 'CĐ047261',
+      'land.parcel': '128',
+      'land.sheet': '38',
+      'land.areaM2': '1280.5',
+      'land.address': 'Thôn Hạ, xã Hòa Bình, tỉnh Phú Thọ',
+    });
+  });
+
+  test('an owner is unsure when the changes name someone else', async () => {
+    const { values, trust } = await readTyped(`${CERTIFICATE}
+      Ông: LÊ VĂN AN, CMND số 000111222
+      Những thay đổi sau khi cấp giấy chứng nhận
+      Chuyển nhượng cho bà Võ Thị Lan, CCCD 000185000002`);
+    expect(Object.keys(values)).toEqual(['owner.fullName', 'owner.idNumber']);
+    expect(trust['owner.fullName']).toBeLessThan(0.85);
+  });
+
+  test('a paper about two parcels is marked unsure', async () => {
+    const { trust } = await readTyped(
+      `${CERTIFICATE}\nThửa đất số 12, diện tích 80 m2\nThửa đất số 13, diện tích 95 m2`,
+    );
+    expect(Math.max(trust['land.parcel'], trust['land.areaM2'])).toBeLessThan(0.85);
+  });
+});
+
+test('a vehicle contract gives the vehicle, and the price rather than the deposit', async () => {
+  const values = await valuesOf(`HỢP ĐỒNG MUA BÁN XE
+    Xe Toyota biển số 30A-123.45, số máy 2NR-1234567 và số khung
+    RL4BT9F30K1234567. Đặt cọc 20.000.000 đồng, giá bán 450 triệu đồng.`);
+  expect(values).toEqual({
+    'vehicle.plate': '30A12345',
+    'vehicle.engine': '2NR1234567',
+    'vehicle.chassis': 'RL4BT9F30K1234567',
+    'vehicle.brand': 'TOYOTA',
+    priceVnd: '450000000',
+  });
+});
+
+test('a card gives the values beside and under its labels', async () => {
+  const { kind, values } = await readTyped(`CĂN CƯỚC
+    Số / No.: 000185000002
+    Họ và tên / Full name:
+    VÕ THỊ LAN
+    Ngày sinh / Date of birth: | Giới tính / Sex:
+    02/04/1985 | Nữ`);
+  expect(kind).toBe('id_front');
+  expect(values).toEqual({
+    idNumber: '000185000002',
+    fullName: 'VÕ THỊ LAN',
+    dateOfBirth: '1985-04-02',
+    sex: 'female',
+  });
+});
+
+test.each(['GIẤY CHỨNG NHẬN KẾT HÔN', 'HỢP ĐỒNG LAO ĐỘNG', 'ĐƠN ĐĂNG KÝ BIẾN ĐỘNG', 'Ghi chú'])(
+  'a page headed %s gives no fields',
+  async title => {
+    const reading = await readTyped(
+      `${title}\nÔng Trần Văn Nam, CCCD 000080000001\nThửa đất số 12, giá 1.000.000.000 đồng`,
+    );
+    expect(reading).toMatchObject({ kind: 'other', values: {} });
+  },
+);
+
+test('no jumble of words makes extraction fail', async () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      ...'Ông Bà: Lê Văn An, số CCCD 000080000001 thửa đất địa chỉ: xã giá 1.000.000 | \n ( . Bên A'.split(
+        ' ',
+      ),
+    ),
+    fc.string({ unit: 'grapheme', maxLength: 4 }),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(SALE, CERTIFICATE, 'CĂN CƯỚC', 'ĐĂNG KÝ XE'),
+      fc.array(word, { maxLength: 40, size: 'max' }),
+      async (title, words) => {
+        const { trust } = await readTyped(`${title}\n${words.join(' ')}`);
+        expect(Object.values(trust).every(value => value > 0 && value < 1)).toBe(true);
+      },
+    ),
+    { seed: 3, numRuns: 60 },
+  );
+});
