@@ -2,7 +2,7 @@ export const TEXTS = {
   vi: {
     title: 'Tra cứu văn bản công chứng',
     otherLanguage: 'English',
-    code: 'Mã tra cứu',
+    code: 'Mã kiểm tra',
     codeHint: '26 chữ và số, in cạnh mã QR trên văn bản.',
     lookUp: 'Tra cứu',
     fileTitle: 'Đối chiếu tệp PDF',
@@ -22,7 +22,7 @@ export const TEXTS = {
       'Tệp này không phải văn bản đã công chứng',
       '{file} khác với văn bản dưới đây. Bản quét, bản in ra PDF hoặc bản lưu lại cũng sẽ khác: hãy yêu cầu tệp gốc.',
     ],
-    noCode: ['Tệp không chứa mã tra cứu', 'Hãy nhập mã in trên văn bản để đối chiếu với {file}.'],
+    noCode: ['Tệp không chứa mã kiểm tra', 'Hãy nhập mã in trên văn bản để đối chiếu với {file}.'],
     tooLarge: ['Tệp quá lớn', 'Không có văn bản công chứng nào lớn hơn 100 MB.'],
     unreadable: ['Không đọc được tệp', 'Hãy chọn lại tệp.'],
     unknown: ['Không xác thực được', '{message}'],

@@ -50,3 +50,10 @@ export const tombstones = pgTable('tombstones', {
   /** A keyed hash, so that writing to the database is not enough to excuse a removal. */
   proof: text().notNull(),
 });
+
+/** Tells the audit that a restore kept a case's numbers, but could not bring back its later steps. */
+export const lostCases = pgTable('lost_cases', {
+  caseId: uuid().primaryKey(),
+  /** A keyed hash, like a tombstone's. */
+  proof: text().notNull(),
+});

@@ -110,12 +110,15 @@ describe.concurrent('a sealed deed', () => {
 });
 
 describe.concurrent('tampered deeds', () => {
-  it.each(tampered.filter(deed => deed.pyhanko))('both verifiers refuse: $name', async deed => {
-    const name = `tampered-${tampered.indexOf(deed)}.pdf`;
-    await save(name, deed.file);
-    expect((await soundByPyhanko(name)).unsound).toBeGreaterThan(0);
-    expect((await verify(deed.file)).verdict).toBe('invalid');
-  });
+  it.each(tampered)(
+    'our verifier refuses, and pyHanko too if a signature is hurt: $name',
+    async deed => {
+      const name = `tampered-${tampered.indexOf(deed)}.pdf`;
+      await save(name, deed.file);
+      expect((await soundByPyhanko(name)).unsound > 0).toBe(deed.pyhanko);
+      expect((await verify(deed.file)).verdict).toBe('invalid');
+    },
+  );
 });
 
 describe("OpenSSL, on the authority's output", () => {

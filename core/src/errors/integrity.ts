@@ -3,7 +3,7 @@ import type { ErrorTable } from './define';
 export const integrityErrors = {
   check_code_invalid: {
     status: 400,
-    vi: 'Mã tra cứu gồm 26 chữ và số, in cạnh mã QR. Không tra cứu được bằng số công chứng.',
+    vi: 'Mã kiểm tra gồm 26 chữ và số, in cạnh mã QR. Không tra cứu được bằng số công chứng.',
     en: 'A check code has 26 letters and digits, printed beside the QR code. A registry number will not do.',
   },
   check_code_unknown: {
@@ -13,7 +13,7 @@ export const integrityErrors = {
   },
   check_code_absent: {
     status: 400,
-    vi: 'Tệp này không chứa mã tra cứu. Hãy quét mã QR hoặc nhập mã in trên văn bản.',
+    vi: 'Tệp này không chứa mã kiểm tra. Hãy quét mã QR hoặc nhập mã in trên văn bản.',
     en: 'This file holds no check code. Scan the QR code or type the code printed on the document.',
   },
   ledger_size_invalid: {
