@@ -1,16 +1,75 @@
 import { DEMO_PIN } from '@notary/core/contract/demo';
 import * as api from '@notary/core/contract/signing';
 import { DAY, MINUTE } from '@notary/core/time';
-import { describe, expect, it } from 'vitest';
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, it, vi } from 'vitest';
+import { markVerified } from '../accounts/create-account';
+import { readPerson } from '../accounts/people';
 import { users } from '../accounts/tables';
 import { advanceCase } from '../demo/case-steps';
 import { useTestServer } from '../testing/test-server';
+import { certificates } from './tables';
 import { reset, stateOf, tryPin } from './testing/pins';
 import { outcome, roundAt } from './testing/rounds';
 
 const server = useTestServer();
 
+async function signerWithExpiredCertificate() {
+  const person = await server.person();
+  await person.call(api.setPin, { body: { pin: DEMO_PIN } });
+  const own = eq(certificates.ownerId, person.id);
+  await server.ctx.db.update(certificates).set({ expiresAt: server.clock.now() }).where(own);
+  return { person, own };
+}
+
+const untilWaiting = count =>
+  vi.waitUntil(
+    async () => {
+      const waiting = sql`datname = current_database() and wait_event_type = 'Lock'`;
+      return (await server.ctx.db.$count(sql`pg_stat_activity`, waiting)) >= count;
+    },
+    { timeout: 20_000 },
+  );
+
+describe('a PIN that was reported as known to others', () => {
+  it('cannot renew an expired certificate', async () => {
+    const { person } = await signerWithExpiredCertificate();
+    await person.call(api.reportCompromise);
+    expect(await outcome(tryPin(person, DEMO_PIN))).toBe('certificate_revoked');
+  });
+
+  it('keeps no certificate from a renewal that was under way', async () => {
+    const { person, own } = await signerWithExpiredCertificate();
+    const calls = await server.ctx.db.transaction(async tx => {
+      await tx.select().from(certificates).where(own).for('no key update');
+      const renewal = tryPin(person, DEMO_PIN);
+      await untilWaiting(1);
+      const report = person.call(api.reportCompromise);
+      await untilWaiting(2);
+      return [renewal, report];
+    });
+    await Promise.all(calls);
+    expect((await stateOf(person)).certificate.state).toBe('revoked');
+  });
+});
+
 describe('a certificate', () => {
+  it('follows a change of name', async () => {
+    const { ctx } = server;
+    const person = await server.person({ fullName: 'LÊ VĂN CŨ' });
+    const parties = [person, await server.person()];
+    const { office } = await roundAt(server, 'witnessed', { parties });
+    const { identity } = await readPerson(ctx, ctx.db, person.id);
+    const fullName = 'LÊ VĂN MỚI';
+    await ctx.db.transaction(tx => markVerified(ctx, tx, person.id, { ...identity, fullName }));
+
+    const renamed = await roundAt(server, 'signed', { office, parties });
+    const [signature] = (await renamed.verify()).signatures;
+    await tryPin(person, DEMO_PIN);
+    const { serial } = (await stateOf(person)).certificate;
+    expect(signature).toMatchObject({ signer: fullName, certSerial: serial });
+  });
+
   it('once reported, is listed as revoked, voids its open round and cannot sign', async () => {
     const sealed = await roundAt(server, 'sealed');
     const { office, parties } = sealed;

@@ -1,5 +1,5 @@
 import type { Done } from '@notary/core/contract/shapes';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { lockCase } from '../cases/load-case';
 import { moveCase } from '../cases/move-case';
 import { documents } from '../drafting/tables';
@@ -7,7 +7,7 @@ import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
 import { loadSigner } from './load-signer';
 import { voidRound } from './round';
-import { certificates, signatures } from './tables';
+import { certificates, signatures, signers } from './tables';
 
 /** It asks for no PIN, because whoever learned the PIN may have changed it. */
 export function reportCompromise(ctx: Context, userId: string): Promise<Done> {
@@ -19,16 +19,17 @@ export function reportCompromise(ctx: Context, userId: string): Promise<Done> {
 }
 
 /**
- * Revokes every live certificate of a person or an office, and voids the open rounds that carry
- * their signature. Sealed deeds stand: their timestamps are older than the revocation.
+ * Revokes every certificate of a person or an office, and voids the open rounds that carry their
+ * signature. An expired one goes too, or the PIN would renew it. Sealed deeds stand: their
+ * timestamps are older than the revocation.
  */
 export async function revokeCertificates(ctx: Context, tx: Tx, ownerId: string): Promise<void> {
-  const now = ctx.clock.now();
-  const live = and(isNull(certificates.revokedAt), gt(certificates.expiresAt, now));
+  // A renewal under way ends first, so that its certificate is revoked with the others.
+  await tx.select().from(signers).where(eq(signers.userId, ownerId)).for('no key update');
   await tx
     .update(certificates)
-    .set({ revokedAt: now })
-    .where(and(eq(certificates.ownerId, ownerId), live));
+    .set({ revokedAt: ctx.clock.now() })
+    .where(and(eq(certificates.ownerId, ownerId), isNull(certificates.revokedAt)));
 
   for (const { caseId } of await signedOpenRounds(tx, ownerId)) {
     const theCase = await lockCase(ctx, tx, caseId);

@@ -1,6 +1,9 @@
 import type { Done } from '@notary/core/contract/shapes';
 import { Problem } from '@notary/core/problem';
+import { readPerson } from '../accounts/people';
+import { OID } from '../pades/oids';
 import type { SigningKey } from '../pades/signing-key';
+import { nameParts, parseCertificate } from '../pades/verify/parsed-certificate';
 import type { Context } from '../platform/context';
 import { checkPin } from './check-pin';
 import { toSigner } from './credential';
@@ -10,18 +13,19 @@ import type { LoadedSigner } from './load-signer';
 import { holdCertificates, issueSignerCredential, replaceCredential } from './signer-credential';
 import { certificates } from './tables';
 
-/** The person's key, for one signature. A certificate near its end is renewed on the way. */
+/** The person's key, for one signature. A certificate that is due is renewed on the way. */
 export function unlockSigner(ctx: Context, userId: string, pin: string): Promise<CertifiedSigner> {
-  return withKey(ctx, userId, pin, async (key, { row, credential, state }) => {
+  return withKey(ctx, userId, pin, async (key, signer) => {
+    const { row, credential, state } = signer;
     if (state === 'expired') throw new Problem('certificate_expired');
-    if (state === 'expiring') return renew(ctx, row, pin);
+    if (await isDue(ctx, signer)) return renew(ctx, row, pin);
     return { ...toSigner(key, credential), serial: row.certSerial };
   });
 }
 
 export function renewCertificate(ctx: Context, userId: string, pin: string): Promise<Done> {
-  return withKey(ctx, userId, pin, async (_, { row, state }) => {
-    if (state !== 'valid') await renew(ctx, row, pin);
+  return withKey(ctx, userId, pin, async (_, signer) => {
+    if (await isDue(ctx, signer)) await renew(ctx, signer.row, pin);
     return {};
   });
 }
@@ -44,6 +48,14 @@ function withKey<Result>(
   );
 }
 
+/** Near or past its end, or in a name that the person's card no longer shows. */
+async function isDue(ctx: Context, { row, credential, state }: LoadedSigner): Promise<boolean> {
+  if (state !== 'valid') return true;
+  const { identity } = await readPerson(ctx, ctx.db, row.userId);
+  const { fields } = parseCertificate(Buffer.from(credential.certificate, 'base64'));
+  return nameParts(fields.subject, OID.commonName)[0] !== identity?.fullName.normalize('NFC');
+}
+
 async function renew(
   ctx: Context,
   row: LoadedSigner['row'],
@@ -51,9 +63,10 @@ async function renew(
 ): Promise<CertifiedSigner> {
   const { signer, record, columns } = await issueSignerCredential(ctx, row.userId, pin);
   await ctx.db.transaction(async tx => {
-    await holdCertificates(tx, [row.certSerial]);
     await tx.insert(certificates).values(record);
+    // The signer's row before the certificate, which is the order that a revocation takes.
     await replaceCredential(tx, columns, row);
+    await holdCertificates(tx, [row.certSerial]);
   });
   return signer;
 }
