@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getMe } from '@notary/core/contract/accounts';
 import { addParty, createCase, submitCase } from '@notary/core/contract/cases';
-import { downloadDocument, signDocument } from '@notary/core/contract/signing';
+import { downloadDocument, setPin, signDocument } from '@notary/core/contract/signing';
 import { bytesOf, hex, launch, refusal, standInServer, storedText } from '@/testing/app';
 
 jest.mock('expo-router', () => ({}));
@@ -163,6 +163,15 @@ describe('a write', () => {
     expect(server.effects).toHaveLength(1);
     await app.api(createCase, newCase);
     expect(server.effects).toHaveLength(2);
+  });
+
+  test("with another PIN after a lost reply is not answered with the first one's success", async () => {
+    const choose = pin => app.api(setPin, { body: { pin } });
+    server.line = () => 'loses reply';
+    for (const pin of ['739204', '739204', '482915']) {
+      await expect(choose(pin)).rejects.toMatchObject({ code: 'offline' });
+    }
+    expect(server.effects.map(({ body }) => body.pin)).toEqual(['739204', '482915']);
   });
 
   test('with a PIN is never resent unasked', async () => {

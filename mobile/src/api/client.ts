@@ -87,12 +87,7 @@ function credentialsOf(accountId: string | undefined): Credentials {
   return credentials;
 }
 
-function fingerprintOf(
-  { method, path, secrets, upload: isUpload }: Endpoint,
-  input: unknown,
-): string {
-  if (isUpload) return randomUUID();
-  return JSON.stringify([method, path, input], (name, value: unknown) =>
-    secrets?.includes(name) ? undefined : value,
-  );
+/** A PIN counts too. The server ignores it on a repeat, and would call a second choice saved. */
+function fingerprintOf({ method, path, upload: isUpload }: Endpoint, input: unknown): string {
+  return isUpload ? randomUUID() : JSON.stringify([method, path, input]);
 }
