@@ -324,6 +324,7 @@ CREATE TABLE "installation" (
 CREATE TABLE "journal_outbox" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"turn" bigserial NOT NULL,
+	"is_next" boolean DEFAULT false NOT NULL,
 	"entry" "bytea" NOT NULL
 );
 --> statement-breakpoint
