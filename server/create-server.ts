@@ -10,14 +10,20 @@ import { Files } from './platform/files/files';
 import { createHttp, type HttpOptions } from './platform/http/create-http';
 import { Background } from './platform/jobs/background';
 import { Jobs } from './platform/jobs/jobs';
+import { Journal } from './platform/journal/journal';
 import { Keyring } from './platform/keys/keyring';
 import type { MasterKeys } from './platform/keys/master-keys';
 
 /** What differs between the demo, a real server and the tests. */
-export interface ServerParts extends Omit<Context, 'db' | 'keys' | 'files' | 'jobs' | 'commit'> {
+export interface ServerParts extends Omit<
+  Context,
+  'db' | 'keys' | 'files' | 'jobs' | 'journal' | 'commit'
+> {
   database: Database;
   blobs: BlobStore;
   masterKeys: MasterKeys;
+  /** Without one, no journal is kept. */
+  journalStore?: BlobStore;
   extraCapabilities?: Capability[];
   http?: HttpOptions;
 }
@@ -32,7 +38,15 @@ export interface Server {
 
 /** Puts the server together. The caller makes it listen, and starts its background work. */
 export async function createServer(parts: ServerParts): Promise<Server> {
-  const { database, blobs, masterKeys, extraCapabilities = [], http, ...services } = parts;
+  const {
+    database,
+    blobs,
+    masterKeys,
+    journalStore,
+    extraCapabilities = [],
+    http,
+    ...services
+  } = parts;
   const { db } = database;
   const capabilities = [...CAPABILITIES, ...extraCapabilities];
   const handlers = capabilities.flatMap(capability => capability.jobs ?? []);
@@ -41,8 +55,10 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   await claimDatabase(db, services.mode);
   const keys = await Keyring.load(db, masterKeys);
   const jobs = await Jobs.open(database, keys, services.log, handlers);
-  const files = new Files(blobs, keys, jobs);
-  const ctx: Context = { ...services, db, keys, files, jobs, commit: work => db.transaction(work) };
+  const files = new Files(blobs, db, services.clock, keys, jobs);
+  const journal = new Journal(db, keys, services.log, journalStore);
+  const commit: Context['commit'] = work => journal.commit(work);
+  const ctx: Context = { ...services, db, keys, files, jobs, journal, commit };
   for (const capability of capabilities) await capability.prepare?.(ctx);
 
   const app = await createHttp(ctx, authenticate, capabilities, http);

@@ -3,9 +3,15 @@ import { isProblem } from '@notary/core/problem';
 import { program } from 'commander';
 import { OperatorError } from '../platform/operator-error';
 import { auditCommand } from './audit';
+import { backupCommand } from './backup';
 import { demoCommand } from './demo';
+import { initCommand } from './init';
+import { keysCommand } from './keys';
+import { officeCommand } from './office';
 import { recognizeCommand } from './recognize';
+import { restoreCommand } from './restore';
 import { sampleCommand } from './sample';
+import { serveCommand } from './serve';
 import { verifyCommand } from './verify';
 
 program.name('notary').description('The server of the Digital Notarization Platform');
@@ -14,6 +20,12 @@ program.addCommand(sampleCommand);
 program.addCommand(recognizeCommand);
 program.addCommand(verifyCommand);
 program.addCommand(auditCommand);
+program.addCommand(initCommand);
+program.addCommand(serveCommand);
+program.addCommand(officeCommand);
+program.addCommand(backupCommand);
+program.addCommand(restoreCommand);
+program.addCommand(keysCommand);
 
 try {
   await program.parseAsync();

@@ -1,5 +1,6 @@
 import type { CaseFacts } from '@notary/core/cases/facts';
 import { CASE_TYPE_NAMES, TRANSACTIONS, isCertification } from '@notary/core/cases/transactions';
+import type { Office } from '@notary/core/contract/case-view';
 import { bookNumber, bookOf, type Book } from '@notary/core/law/books';
 import { describeAssets } from '@notary/core/law/describe-assets';
 import { feeOf } from '@notary/core/law/fee';
@@ -9,8 +10,10 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import { readPerson } from '../accounts/people';
 import type { LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
+import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
 import { only, type Db, type Tx } from '../platform/database/database';
+import { defineEntry } from '../platform/journal/entry';
 import { correctedDeed, loadArrangement } from './documents';
 import { bookEntries, type BookDetails } from './tables';
 
@@ -24,6 +27,16 @@ export interface BookPlace {
 export interface NextBookNumber extends BookPlace {
   number: string;
 }
+
+export interface JournalledLine {
+  office: Office;
+  place: BookPlace;
+  caseId: string;
+  at: string;
+  line: BookDetails;
+}
+
+export const bookLineEntry = defineEntry<JournalledLine>('book line');
 
 /** The row's identity, to which its ciphertext is bound. */
 export const entryId = ({ officeId, book, year, sequence }: BookPlace): string =>
@@ -131,7 +144,7 @@ async function nextPlace(db: Db, officeId: string, book: Book, at: Date): Promis
   return { officeId, book, year, sequence: (last ?? 0) + 1 };
 }
 
-async function enter(
+export async function enter(
   ctx: Context,
   tx: Tx,
   place: BookPlace,
@@ -142,4 +155,12 @@ async function enter(
   const key = await ctx.keys.open(tx, place.officeId);
   const details = key.encrypt(bookEntries.details, entryId(place), line);
   await tx.insert(bookEntries).values({ ...place, caseId, at, details });
+  const office = only(await tx.select().from(offices).where(eq(offices.id, place.officeId)));
+  await ctx.journal.record(tx, bookLineEntry, {
+    office,
+    place,
+    caseId,
+    at: at.toISOString(),
+    line,
+  });
 }

@@ -23,6 +23,7 @@ const PROFILES = {
   timestamp: { years: 35, extensions: [NOT_AN_AUTHORITY, SIGNS_DOCUMENTS, TIMESTAMPS] },
   signer: { years: 3, extensions: [NOT_AN_AUTHORITY, SIGNS_DOCUMENTS] },
   seal: { years: 3, extensions: [NOT_AN_AUTHORITY, SIGNS_DOCUMENTS] },
+  tls: { years: 1, extensions: [NOT_AN_AUTHORITY] },
 };
 
 export interface CertificateSubject {
@@ -37,6 +38,7 @@ export interface CertificateSubject {
 export interface CertificateRequest extends CertificateSubject {
   profile: Exclude<keyof typeof PROFILES, 'root'>;
   revocationListUrl?: string;
+  moreExtensions?: Buffer[];
 }
 
 export interface IssuedCertificate {
@@ -100,6 +102,7 @@ async function certify(
       3,
       der.sequence(
         ...extensions,
+        ...(request.moreExtensions ?? []),
         extension(OID.subjectKeyIdentifier, der.octets(identifierOf(request.publicKey))),
         ...(issuerCertificate ? issuerKeyExtensions(issuerCertificate) : []),
         ...(request.revocationListUrl ? [revocationListLocation(request.revocationListUrl)] : []),

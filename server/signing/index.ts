@@ -9,7 +9,7 @@ import { readPinState } from './load-signer';
 import { listWitnessings, readWitnessPhoto } from './read-witnessings';
 import { rejectDocument } from './reject-document';
 import { requestPinReset, resetPin } from './reset-pin';
-import { reportCompromise } from './revoke-certificates';
+import { replayRevocation, reportCompromise } from './revoke-certificates';
 import { changePin, setPin } from './set-pin';
 import { prepareAuthority } from './set-up-authority';
 import { startWitnessing } from './start-witnessing';
@@ -17,6 +17,7 @@ import { renewCertificate } from './unlock-signer';
 
 export const signingCapability: Capability = {
   prepare: prepareAuthority,
+  replays: [replayRevocation],
   routes: [
     route(api.getPinState, (ctx, { actor }) => readPinState(ctx, actor.id)),
     route(api.setPin, (ctx, { actor, body }) => setPin(ctx, actor.id, body.pin)),

@@ -41,6 +41,8 @@ async function claim({ db, clock }: Context, id: string): Promise<Job | undefine
 
 async function attempt(ctx: Context, { caseId }: Job): Promise<Outcome> {
   try {
+    // The authority must never hold a number that a restore would give out again.
+    await ctx.journal.copyOut();
     return await ctx.authority.submit(await prepareSubmission(ctx, caseId));
   } catch (err) {
     ctx.log.error({ err, caseId }, 'a deed could not be sent');

@@ -23,6 +23,7 @@ import { sealPdf } from '../signing/seal-pdf';
 import { endLease, withSealingLease, type SealingLease } from '../signing/sealing-lease';
 import { holdCertificates } from '../signing/signer-credential';
 import { queueSync } from '../sync/queue-sync';
+import { sealEntry } from './replay-seal';
 
 interface Numbers {
   registry: RegistryEntry;
@@ -131,14 +132,22 @@ async function enterDeed(
   const event = { kind: 'notarized', actorId: turn.own.signerId, at: sealedAt } as const;
   const numbers = { registryNumber, bookNumber: book.number, notarizedAt: sealedAt };
   const chainHead = await moveCase(ctx, tx, theCase, 'notarized', event, numbers);
-  await appendToLedger(ctx, tx, {
+  const entry = {
     officeId: theCase.officeId,
     caseId: theCase.id,
     documentId: turn.document.id,
     documentSha256: deed.sha256,
     registryNumber,
-    sealedAt,
-    chainHead,
+    chainHead: { hash: chainHead.hash },
+  };
+  await appendToLedger(ctx, tx, { ...entry, sealedAt });
+  await ctx.journal.record(tx, sealEntry, {
+    entry,
+    year: registry.year,
+    sequence: registry.sequence,
+    bookNumber: book.number,
+    sealSerial: deed.sealSerial,
+    sealedAt: sealedAt.toISOString(),
   });
   await queueSync(ctx, tx, theCase);
   return receipt;

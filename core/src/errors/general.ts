@@ -75,6 +75,16 @@ export const generalErrors = {
     vi: 'Máy chủ gặp sự cố. Vui lòng thử lại.',
     en: 'The server had a problem. Please try again.',
   },
+  not_ready: {
+    status: 503,
+    vi: 'Máy chủ chưa sẵn sàng. Vui lòng thử lại sau ít phút.',
+    en: 'The server is not ready. Please try again in a few minutes.',
+  },
+  tls_required: {
+    status: 403,
+    vi: 'Máy chủ chỉ nhận kết nối HTTPS.',
+    en: 'This server answers only over HTTPS.',
+  },
   bad_reply: {
     status: 502,
     vi: 'Không đọc được phản hồi của máy chủ. Hãy thử lại hoặc cập nhật ứng dụng.',

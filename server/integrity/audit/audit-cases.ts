@@ -10,7 +10,8 @@ import { readRound } from '../../signing/read-document';
 import { seals } from '../../signing/tables';
 import { checkingRoots } from '../checking-roots';
 import { erasureProof } from '../record-erasure';
-import { ledgerEntries, tombstones } from '../tables';
+import { lossProof } from '../record-loss';
+import { ledgerEntries, lostCases, tombstones } from '../tables';
 import { attempt } from './attempt';
 import { chainProblems, statusProblems } from './audit-chain';
 import { deedProblems, registryProblems } from './audit-deed';
@@ -44,9 +45,12 @@ async function auditCase(
   const { id, tombstone } = records;
   const of = (check: AuditFault['check'], problems: string[]): AuditFault[] =>
     problems.map(problem => ({ check, subject: `case ${id}`, problem }));
+  // A restore has named this case to the operator. Its numbers and ledger entry are still checked.
+  const isLost = records.loss?.proof === lossProof(ctx, id);
+  if (isLost && records.events.length === 0) return [];
   const lasting = [
     ...of('events', chainProblems(ctx, records)),
-    ...of('deeds', registryProblems(records)),
+    ...of('deeds', isLost ? [] : registryProblems(records)),
   ];
   if (tombstone) {
     const isForged = tombstone.proof !== erasureProof(ctx, tombstone);
@@ -68,6 +72,7 @@ async function auditCase(
     if (!pdf) faults.push(...of('files', [`document ${round.document.id} fails its hash`]));
     if (round.document.state === 'final') deed = { ...round, pdf };
   }
+  if (isLost) return faults;
   return [...faults, ...of('deeds', await deedProblems(ctx, theCase, records, deed, roots))];
 }
 
@@ -88,6 +93,7 @@ async function nextCaseIds(db: Db, last: string | undefined, limit: number): Pro
 async function loadRecords(db: Db, id: string): Promise<CaseRecords> {
   const [head] = await db.select().from(caseEventHeads).where(eq(caseEventHeads.caseId, id));
   const [tombstone] = await db.select().from(tombstones).where(eq(tombstones.caseId, id));
+  const [loss] = await db.select().from(lostCases).where(eq(lostCases.caseId, id));
   const [seal] = await db.select().from(seals).where(eq(seals.caseId, id));
   const [entry] = await db.select().from(ledgerEntries).where(eq(ledgerEntries.caseId, id));
   const bookLines = await db.select().from(bookEntries).where(eq(bookEntries.caseId, id));
@@ -96,5 +102,5 @@ async function loadRecords(db: Db, id: string): Promise<CaseRecords> {
     .from(caseEvents)
     .where(eq(caseEvents.caseId, id))
     .orderBy(caseEvents.sequence);
-  return { id, events, head, tombstone, seal, entry, bookLines };
+  return { id, events, head, tombstone, loss, seal, entry, bookLines };
 }

@@ -2,7 +2,7 @@ import { offices } from '../../offices/tables';
 import type { Context } from '../../platform/context';
 import { files } from '../../platform/tables';
 import { caseEvents, cases } from '../../cases/tables';
-import { ledgerEntries, tombstones } from '../tables';
+import { ledgerEntries, lostCases, tombstones } from '../tables';
 import { auditCases } from './audit-cases';
 import { auditFiles } from './audit-files';
 import { auditLedger } from './audit-ledger';
@@ -12,7 +12,7 @@ import type { AuditFault } from './fault';
 export interface AuditReport {
   /** Empty when all is well. */
   faults: AuditFault[];
-  counts: Record<'offices' | 'cases' | 'erasures' | 'events' | 'deeds' | 'files', number>;
+  counts: Record<'offices' | 'cases' | 'erasures' | 'lost' | 'events' | 'deeds' | 'files', number>;
 }
 
 /** Checks files, event chains, deeds, numbers and ledgers against each other, in one snapshot. */
@@ -35,6 +35,7 @@ export function runAudit(ctx: Context): Promise<AuditReport> {
         offices: allOffices.length,
         cases: await tx.$count(cases),
         erasures: await tx.$count(tombstones),
+        lost: await tx.$count(lostCases),
         events: await tx.$count(caseEvents),
         deeds: await tx.$count(ledgerEntries),
         files: await tx.$count(files),

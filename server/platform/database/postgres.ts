@@ -2,18 +2,42 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { MIGRATIONS, type Database } from './database';
+import { MIGRATIONS, type Database, type Db } from './database';
 
-export async function openPostgres(url: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 20, connectionTimeoutMillis: 20_000 });
+export async function openPostgres(
+  url: string,
+  log: Logger,
+  options: pg.PoolConfig = {},
+): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 20,
+    connectionTimeoutMillis: 20_000,
+    keepAlive: true,
+    ...options,
+  });
   // A connection that breaks reports it as an event, which would end the process if nobody listened.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', err => log.warn({ err }, 'connection lost')));
   await migrateAlone(pool);
   return {
-    db: drizzle({ client: pool, casing: 'snake_case' }),
+    db: Object.assign(drizzleOn(pool), { transaction: transactionsOn(pool) }),
     executeSql: (text, values) => pool.query(text, values),
     close: () => pool.end(),
+  };
+}
+
+const drizzleOn = (client: pg.Pool | pg.PoolClient): Db =>
+  drizzle({ client, casing: 'snake_case' });
+
+/** Drizzle never gives back a connection whose BEGIN fails, so restarts would drain the pool. */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const sessions = new WeakMap<pg.PoolClient, Db>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzleOn(client);
+    sessions.set(client, session);
+    return session.transaction(work, config).finally(() => client.release());
   };
 }
 

@@ -1,4 +1,4 @@
-/** Holds ciphertext under UUIDs. A blob is written once and never changed. */
+/** Holds ciphertext under plain names. A blob appears whole or not at all, and never changes. */
 export interface BlobStore {
   /** Resolves once the bytes would survive a power cut. */
   put(id: string, bytes: Buffer): Promise<void>;
@@ -6,5 +6,4 @@ export interface BlobStore {
   get(id: string): Promise<Buffer | null>;
   /** Succeeds too when there is no such blob. */
   delete(id: string): Promise<void>;
-  list(): AsyncIterable<{ id: string; writtenAt: Date }>;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '@notary/core/problem';
+import { DAY, later, type Clock } from '@notary/core/time';
 import { eq, inArray, type SQL } from 'drizzle-orm';
 import { found, type Db, type Tx } from '../database/database';
 import { defineJob } from '../jobs/job';
@@ -8,7 +9,7 @@ import { decryptBytes, encryptBytes, newKey } from '../keys/cipher';
 import type { DataKey } from '../keys/data-key';
 import type { Keyring } from '../keys/keyring';
 import { sha256 } from '../sha256';
-import { dataKeys, files } from '../tables';
+import { dataKeys, files, looseBlobs } from '../tables';
 import type { BlobStore } from './blob-store';
 
 /** Stored, but unreadable for ever unless `keep` commits its key. */
@@ -19,12 +20,17 @@ export interface StagedFile {
   size: number;
 }
 
-export const deleteBlobs = defineJob<{ ids: string[] }>('delete-blobs');
+export const deleteBlobs = defineJob<null>('delete-blobs');
+
+/** Far longer than any request takes between staging a file and keeping it. */
+const STAGED_FOR = DAY;
 
 /** Encrypted files. Each has its own key, kept under the data key of a person, case or office. */
 export class Files {
   constructor(
     readonly blobs: BlobStore,
+    private readonly db: Db,
+    private readonly clock: Clock,
     private readonly keys: Keyring,
     private readonly jobs: Jobs,
   ) {}
@@ -32,11 +38,15 @@ export class Files {
   /** Call this before the transaction that keeps the file. */
   async stage(content: Uint8Array): Promise<StagedFile> {
     const file = { id: randomUUID(), key: newKey(), sha256: sha256(content), size: content.length };
+    const deleteAt = later(this.clock.now(), STAGED_FOR);
+    await this.db.insert(looseBlobs).values({ id: file.id, deleteAt });
     await this.blobs.put(file.id, encryptBytes(file.key, file.id, content));
     return file;
   }
 
   async keep(tx: Tx, file: StagedFile, owner: DataKey): Promise<void> {
+    const claimed = await tx.delete(looseBlobs).where(eq(looseBlobs.id, file.id)).returning();
+    if (claimed.length === 0) throw new Problem('stale');
     const key = owner.encrypt(files.key, file.id, file.key.toString('base64'));
     await tx.insert(files).values({ ...file, key, ownerId: owner.ownerId });
   }
@@ -68,7 +78,9 @@ export class Files {
 
   private async destroyWhere(tx: Tx, condition: SQL): Promise<void> {
     const rows = await tx.delete(files).where(condition).returning({ id: files.id });
-    if (rows.length > 0) await this.jobs.enqueue(tx, deleteBlobs, { ids: rows.map(row => row.id) });
+    if (rows.length === 0) return;
+    await tx.insert(looseBlobs).values(rows.map(({ id }) => ({ id, deleteAt: this.clock.now() })));
+    await this.jobs.enqueue(tx, deleteBlobs, null);
   }
 
   private async open(db: Db, id: string): Promise<StagedFile | null> {

@@ -1,20 +1,28 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
+import { getHealth, getReadiness } from '@notary/core/contract/service';
 import { Problem } from '@notary/core/problem';
 import { MINUTE } from '@notary/core/time';
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, {
+  type FastifyInstance,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Capability } from '../capability';
 import type { Context } from '../context';
+import { sharedCallCounts } from './call-counts';
 import { mountRoute, type Authenticate } from './mount-route';
 import { publishOpenApi } from './openapi';
 import { answerWithProblems } from './problems';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
-export type HttpOptions = Pick<FastifyServerOptions, 'trustProxy' | 'serverFactory'>;
+export type HttpOptions = Pick<FastifyServerOptions, 'trustProxy'> & {
+  https?: { cert: string; key: string };
+};
 
 export async function createHttp(
   ctx: Context,
@@ -22,7 +30,8 @@ export async function createHttp(
   capabilities: Capability[],
   options: HttpOptions = {},
 ): Promise<FastifyInstance> {
-  const app = fastify({ ...options, bodyLimit: MAX_JSON_BYTES, requestTimeout: 5 * MINUTE });
+  const limits = { bodyLimit: MAX_JSON_BYTES, requestTimeout: 5 * MINUTE };
+  const app = fastify({ ...options, ...limits }) as FastifyInstance;
   app.decorateRequest('actor', null);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => input => {
     // A request without a body reads as an empty one, so all-optional bodies can be left out.
@@ -37,6 +46,7 @@ export async function createHttp(
   app.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  if (options.trustProxy) app.addHook('onRequest', requireTls);
   // The route's pattern is logged, never the address that was asked for.
   app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
     const ms = Math.round(elapsedTime);
@@ -45,11 +55,18 @@ export async function createHttp(
 
   await app.register(helmet);
   await app.register(multipart);
-  await app.register(rateLimit, { global: false });
+  const store = ctx.mode === 'serve' ? sharedCallCounts(ctx) : undefined;
+  await app.register(rateLimit, { global: false, store });
   await publishOpenApi(app);
   for (const capability of capabilities) {
     for (const route of capability.routes ?? []) mountRoute(app, ctx, authenticate, route);
     await capability.mountPages?.(app, ctx);
   }
   return app;
+}
+
+/** Only a declared proxy can say that a request came over TLS. Probes may call directly. */
+async function requireTls({ protocol, url }: FastifyRequest): Promise<void> {
+  const isProbe = url === getHealth.path || url === getReadiness.path;
+  if (protocol !== 'https' && !isProbe) throw new Problem('tls_required');
 }

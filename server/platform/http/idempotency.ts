@@ -34,7 +34,7 @@ export async function runOnce(
   };
 
   const commit: Context['commit'] = work =>
-    ctx.db.transaction(async tx => {
+    ctx.commit(async tx => {
       // A twin of this request waits here until this transaction ends, and then fails.
       await tx.insert(records).values({ userId, keyToken, createdAt: ctx.clock.now() });
       const userKey = await ctx.keys.open(tx, userId);

@@ -5,6 +5,7 @@ import { MINUTE, later } from '@notary/core/time';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { sha256 } from '../sha256';
+import { DEFAULT_PER_MINUTE } from './call-counts';
 import { runOnce } from './idempotency';
 import { describeRoute } from './openapi';
 import type { Route } from './route';
@@ -17,8 +18,6 @@ declare module 'fastify' {
 
 /** The holder of an access token, or null when the token is no good. */
 export type Authenticate = (ctx: Context, accessToken: string) => Promise<Actor | null>;
-
-const DEFAULT_PER_MINUTE = 600;
 
 export function mountRoute(
   app: FastifyInstance,

@@ -1,3 +1,4 @@
+import { SECOND } from '@notary/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -7,12 +8,16 @@ import { decryptBytes, encryptBytes } from '../keys/cipher';
 import type { Keyring } from '../keys/keyring';
 import type { Job, JobHandler } from './job';
 
-const QUEUE_POLICY = { retryLimit: 12, retryDelay: 2, retryBackoff: true, expireInSeconds: 120 };
+/** A running job renews its hold, so it may take any time. One whose server died is free again soon. */
+const RENEW_EVERY = 5 * SECOND;
+const QUEUE_POLICY = { retryLimit: 14, retryDelay: 2, retryBackoff: true, expireInSeconds: 20 };
+const RENEW = `update pgboss.job set started_on = now() where name = $1 and id = $2 and state = 'active'`;
 
 /** The durable queue. A job exists only if the transaction that enqueued it commits. */
 export class Jobs {
   private constructor(
     private readonly boss: PgBoss,
+    private readonly database: Database,
     private readonly key: Buffer,
   ) {}
 
@@ -25,13 +30,13 @@ export class Jobs {
     const boss = new PgBoss({
       db: database,
       schedule: false,
-      maintenanceIntervalSeconds: 30,
+      maintenanceIntervalSeconds: 5,
       deleteAfterDays: 1,
     });
     boss.on('error', err => log.warn({ err }, 'queue upkeep failed'));
     await boss.start();
     for (const { name } of handlers) await boss.createQueue(name, { name, ...QUEUE_POLICY });
-    return new Jobs(boss, keys.secret('job payloads'));
+    return new Jobs(boss, database, keys.secret('job payloads'));
   }
 
   async enqueue<Payload>(tx: Tx, { name }: Job<Payload>, payload: Payload): Promise<void> {
@@ -49,6 +54,11 @@ export class Jobs {
     const { name } = handler;
     const [job] = await this.boss.fetch<{ sealed: string }>(name);
     if (!job) return false;
+    const renewal = setInterval(() => {
+      this.database
+        .executeSql(RENEW, [name, job.id])
+        .catch((err: unknown) => ctx.log.warn({ err, job: name }, 'job not renewed'));
+    }, RENEW_EVERY);
     try {
       const payload = decryptBytes(this.key, name, Buffer.from(job.data.sealed, 'base64'));
       await handler.run(ctx, JSON.parse(payload.toString()));
@@ -56,8 +66,14 @@ export class Jobs {
     } catch (err) {
       ctx.log.error({ err, job: name }, 'job failed');
       await this.boss.fail(name, job.id);
+    } finally {
+      clearInterval(renewal);
     }
     return true;
+  }
+
+  async discardAll({ name }: Job<unknown>): Promise<void> {
+    await this.boss.purgeQueue(name);
   }
 
   async close(): Promise<void> {

@@ -1,5 +1,6 @@
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { OperatorError } from '../operator-error';
+import { writeDurably } from '../write-durably';
 import { MasterKeys } from './master-keys';
 
 /** The file holds keys of 64 hex digits, one a line. The first is current. */
@@ -23,6 +24,5 @@ export async function readMasterKeys(path: string): Promise<MasterKeys> {
 
 export async function writeMasterKeys(path: string, keys: Buffer[]): Promise<void> {
   const text = keys.map(key => `${key.toString('hex')}\n`).join('');
-  await writeFile(`${path}.new`, text, { mode: 0o600, flush: true });
-  await rename(`${path}.new`, path);
+  await writeDurably(path, text);
 }

@@ -24,6 +24,8 @@ export class Keyring {
   }
 
   static async load(db: Db, masters: MasterKeys): Promise<Keyring> {
+    const inUse = await db.selectDistinct({ id: dataKeys.masterId }).from(dataKeys);
+    for (const { id } of inUse) masters.require(id);
     await db.insert(dataKeys).values(masters.wrap(SERVER_ID, newKey())).onConflictDoNothing();
     const root = only(await db.select().from(dataKeys).where(eq(dataKeys.ownerId, SERVER_ID)));
     return new Keyring(masters, masters.unwrap(root));

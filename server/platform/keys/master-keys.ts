@@ -5,7 +5,7 @@ import { decryptBytes, encryptBytes } from './cipher';
 
 export type WrappedKey = typeof dataKeys.$inferSelect;
 
-const idOf = (key: Buffer): string => sha256(key).slice(0, 16);
+export const idOf = (key: Buffer): string => sha256(key).slice(0, 16);
 
 /** The keys held outside the database. Earlier ones matter only until a rotation has finished. */
 export class MasterKeys {
@@ -28,12 +28,16 @@ export class MasterKeys {
   }
 
   unwrap({ ownerId, masterId, wrapped }: WrappedKey): Buffer {
+    return decryptBytes(this.require(masterId), ownerId, wrapped);
+  }
+
+  require(masterId: string): Buffer {
     const master = this.#byId.get(masterId);
     if (!master) {
       throw new OperatorError(
         `This data is encrypted under master key ${masterId}, but the key given is ${this.currentId}. Put the right key file back.`,
       );
     }
-    return decryptBytes(master, ownerId, wrapped);
+    return master;
   }
 }

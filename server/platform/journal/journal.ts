@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+import { desc, eq, sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+import { only, type Db, type Tx } from '../database/database';
+import type { BlobStore } from '../files/blob-store';
+import { decryptBytes, encryptBytes } from '../keys/cipher';
+import type { Keyring } from '../keys/keyring';
+import { OperatorError } from '../operator-error';
+import { installation, journalOutbox as outbox } from '../tables';
+import type { Entry, EntryKind } from './entry';
+
+const BEGUN: EntryKind<null> = { name: 'begun' };
+
+/** How far past a missing entry a replay looks before it takes that for the end. */
+const GAP_SEARCH = 100;
+
+const nameOf = (position: number): string => String(position).padStart(12, '0');
+
+/**
+ * An encrypted, append-only record outside the database. An entry commits with its effect, in an
+ * outbox, and is then copied out under the next position. The database knows how many it has seen,
+ * so one that has gone back in time shows at once.
+ */
+export class Journal {
+  readonly #recordedIn = new WeakSet<Tx>();
+  #copying: Promise<unknown> = Promise.resolve();
+  #isReplaying = false;
+
+  /** Without a store, as in the demo, nothing is recorded. */
+  constructor(
+    private readonly db: Db,
+    private readonly keys: Keyring,
+    private readonly log: Logger,
+    private readonly store?: BlobStore,
+  ) {}
+
+  async record<Payload>(tx: Tx, { name }: EntryKind<Payload>, payload: Payload): Promise<void> {
+    if (!this.store || this.#isReplaying) return;
+    const id = randomUUID();
+    const entry = this.keys.server.encrypt(outbox.entry, id, { id, name, payload });
+    await tx.insert(outbox).values({ id, entry });
+    this.#recordedIn.add(tx);
+  }
+
+  /** A transaction whose entries are copied out before it returns, or else by a later try. */
+  async commit<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+    const { result, recorded } = await this.db.transaction(async tx => ({
+      result: await work(tx),
+      recorded: this.#recordedIn.has(tx),
+    }));
+    if (recorded) {
+      await this.copyOut().catch((err: unknown) => this.log.error({ err }, 'journal not written'));
+    }
+    return result;
+  }
+
+  /** Copies take turns, so that a store that hangs holds one connection only. */
+  copyOut(): Promise<void> {
+    const copy = async (): Promise<void> => {
+      while (this.store && (await this.db.$count(outbox)) > 0) await this.advance(this.copyNext);
+    };
+    return (this.#copying = this.#copying.then(copy, copy));
+  }
+
+  /** Refuses a journal that is not this database's, and a database that is behind its journal. */
+  async requireInStep(): Promise<void> {
+    if (!this.store) return;
+    await this.requireLastEntry();
+    await this.advance(async (tx, position) => {
+      const entry = await this.read(position);
+      if (entry && (await tx.$count(outbox, eq(outbox.id, entry.id))) === 0) throw behind();
+      if (position === 1) await this.record(tx, BEGUN, null);
+      return false;
+    });
+    await this.copyOut();
+  }
+
+  async requireLastEntry(): Promise<void> {
+    const { journalLength } = only(await this.db.select().from(installation));
+    if (journalLength === 0 || (await this.read(journalLength))) return;
+    throw new OperatorError(
+      `The journal lacks entry ${journalLength}, which this database wrote. Set NOTARY_JOURNAL to the journal that it has been using.`,
+    );
+  }
+
+  /** Hands over each entry that the database has not seen, in order. It resumes after a kill. */
+  async replay(apply: (entry: Entry) => Promise<void>): Promise<number> {
+    this.#isReplaying = true;
+    let { journalLength } = only(await this.db.select().from(installation));
+    let applied = 0;
+    for (let entry; (entry = await this.read(++journalLength));) {
+      const { id } = entry;
+      const hasHappened = (await this.db.$count(outbox, eq(outbox.id, id))) > 0;
+      if (!hasHappened && entry.name !== BEGUN.name) await apply(entry).then(() => applied++);
+      await this.advance(tx =>
+        tx
+          .delete(outbox)
+          .where(eq(outbox.id, id))
+          .then(() => true),
+      );
+    }
+    await this.requireEnd(journalLength);
+    this.#isReplaying = false;
+    await this.db.transaction(tx => this.record(tx, BEGUN, null));
+    await this.copyOut();
+    return applied;
+  }
+
+  private async requireEnd(missing: number): Promise<void> {
+    for (let position = missing + 1; position <= missing + GAP_SEARCH; position++) {
+      if (!(await this.store?.get(nameOf(position)))) continue;
+      throw new OperatorError(
+        `The journal lacks entry ${missing}, but has later ones. Put it back from a copy of the journal.`,
+      );
+    }
+  }
+
+  /** One step at a time across all servers. `step` tells whether it dealt with that position. */
+  private advance(step: (tx: Tx, position: number) => Promise<boolean>): Promise<void> {
+    return this.db.transaction(async tx => {
+      const { journalLength } = only(await tx.select().from(installation).for('no key update'));
+      if (!(await step(tx, journalLength + 1))) return;
+      await tx.update(installation).set({ journalLength: sql`${installation.journalLength} + 1` });
+    });
+  }
+
+  private readonly copyNext = async (tx: Tx, position: number): Promise<boolean> => {
+    const [row] = await tx.select().from(outbox).orderBy(desc(outbox.isNext), outbox.turn).limit(1);
+    if (!row?.isNext) {
+      if (row) await tx.update(outbox).set({ isNext: true }).where(eq(outbox.id, row.id));
+      return false;
+    }
+    // A server may have died after writing this position, and before saying so.
+    const written = await this.read(position);
+    const copied = await tx
+      .delete(outbox)
+      .where(eq(outbox.id, (written ?? row).id))
+      .returning({ id: outbox.id });
+    if (copied.length === 0) throw behind();
+    if (!written)
+      await this.write(position, this.keys.server.decrypt(outbox.entry, row.id, row.entry));
+    return true;
+  };
+
+  private async write(position: number, entry: Entry): Promise<void> {
+    const name = nameOf(position);
+    const plain = Buffer.from(JSON.stringify(entry));
+    await this.store?.put(name, encryptBytes(this.keys.secret('journal'), name, plain));
+  }
+
+  private async read(position: number): Promise<Entry | null> {
+    const name = nameOf(position);
+    const stored = await this.store?.get(name);
+    if (!stored) return null;
+    try {
+      return JSON.parse(
+        decryptBytes(this.keys.secret('journal'), name, stored).toString(),
+      ) as Entry;
+    } catch {
+      throw new OperatorError(
+        `Entry ${position} of the journal is damaged, or was written for another database. Check NOTARY_JOURNAL and NOTARY_DATABASE_URL.`,
+      );
+    }
+  }
+}
+
+function behind(): OperatorError {
+  return new OperatorError(
+    'The journal holds entries that this database has lost. Run "notary restore --replay-only", so that no number is used twice and erased data stays erased.',
+  );
+}
