@@ -17,6 +17,16 @@ export async function lockAccount(tx: Tx, userId: string): Promise<void> {
   await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
 }
 
+/**
+ * Keeps an erasure from ending before `tx` does, so that it sees whatever `tx` makes the person's.
+ * Take it before any case's lock.
+ */
+export async function holdAccount(tx: Tx, userId: string): Promise<void> {
+  const thisUser = eq(users.id, userId);
+  const held = await tx.select({ id: users.id }).from(users).where(thisUser).for('key share');
+  if (held.length === 0) throw new Problem('signed_out');
+}
+
 /** Locks the account and reads the caller again: a parallel request may have changed either. */
 export async function lockCaller(
   ctx: Context,

@@ -1,6 +1,7 @@
 import type { Done } from '@notary/core/contract/shapes';
 import type { Actor } from '@notary/core/policy';
 import { eq } from 'drizzle-orm';
+import { holdAccount } from '../accounts/lock-caller';
 import { readPerson } from '../accounts/people';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import type { Context } from '../platform/context';
@@ -15,6 +16,7 @@ export async function acceptInvitation(ctx: Context, actor: Actor, id: string): 
   await accessCase(ctx, ctx.db, actor, id, 'answerInvitation');
   const proof = await recentProof(ctx, actor.id);
   return ctx.commit(async tx => {
+    await holdAccount(tx, actor.id);
     const theCase = await lockCaseFor(ctx, tx, actor, id, 'answerInvitation');
     const { identity } = await readPerson(ctx, tx, actor.id);
     const party = { ...ownPartyOf(theCase), identity, userId: actor.id };

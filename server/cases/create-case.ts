@@ -4,6 +4,7 @@ import type { Capacity, CaseType, Transaction } from '@notary/core/model';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { eq } from 'drizzle-orm';
+import { holdAccount } from '../accounts/lock-caller';
 import { lockToken } from '../accounts/lock-token';
 import { idToken, phoneToken, readPerson } from '../accounts/people';
 import { offices } from '../offices/tables';
@@ -31,6 +32,7 @@ export async function startCase(
 ): Promise<LoadedCase> {
   const { type, officeId, correctsCaseId, transaction = impliedTransaction(type) } = request;
   await requireOfficeFor(tx, officeId, type);
+  await holdAccount(tx, actor.id);
   const { identity, phone } = await readPerson(ctx, tx, actor.id);
   if (!identity) throw new Problem('identity_unverified');
 

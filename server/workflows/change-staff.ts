@@ -12,12 +12,21 @@ import { cases, isOpen } from '../cases/tables';
 import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
 import { found, type Tx } from '../platform/database/database';
+import { defineEntry, replayEntry } from '../platform/journal/entry';
 import { recallFromNotary } from './reassign-case';
 
 interface Member {
   id: string;
   role: Role;
 }
+
+/** Who makes a change. The id is null for the server's own steps. */
+interface Author {
+  id: string | null;
+  officeId: string;
+}
+
+const deactivationEntry = defineEntry<{ userId: string; officeId: string }>('staff-deactivated');
 
 export function changeStaff(
   ctx: Context,
@@ -47,13 +56,27 @@ export function deactivateStaff(ctx: Context, actor: StaffActor, id: string): Pr
       throw new Problem('last_manager');
     }
     if (id === actor.id) throw new Problem('own_role');
-    await tx
-      .update(users)
-      .set({ role: 'citizen', officeId: null, unit: null })
-      .where(eq(users.id, id));
-    await freeCases(ctx, tx, actor, { id, role: 'citizen' });
+    await removeFromOffice(ctx, tx, actor, id);
+    await ctx.journal.record(tx, deactivationEntry, { userId: id, officeId: actor.officeId });
     return {};
   });
+}
+
+export const replayDeactivation = replayEntry(deactivationEntry, (ctx, { userId, officeId }) =>
+  ctx.db.transaction(tx => removeFromOffice(ctx, tx, { id: null, officeId }, userId)),
+);
+
+export async function removeFromOffice(
+  ctx: Context,
+  tx: Tx,
+  author: Author,
+  id: string,
+): Promise<void> {
+  await tx
+    .update(users)
+    .set({ role: 'citizen', officeId: null, unit: null })
+    .where(and(eq(users.id, id), eq(users.officeId, author.officeId)));
+  await freeCases(ctx, tx, author, { id, role: 'citizen' });
 }
 
 /** One change at a time in an office, by someone who is still its manager once their turn comes. */
@@ -70,7 +93,7 @@ async function lockRoster(tx: Tx, { id, officeId }: StaffActor): Promise<Member[
 }
 
 /** Takes from a person the open cases that their new role may not hold. */
-async function freeCases(ctx: Context, tx: Tx, actor: StaffActor, member: Member): Promise<void> {
+async function freeCases(ctx: Context, tx: Tx, actor: Author, member: Member): Promise<void> {
   if (member.role === 'notary') return;
   const held = await tx
     .select({ id: cases.id })

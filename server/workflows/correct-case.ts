@@ -4,6 +4,7 @@ import { isSealed } from '@notary/core/cases/status';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq, ne } from 'drizzle-orm';
+import { holdAccount } from '../accounts/lock-caller';
 import { startCase } from '../cases/create-case';
 import { insertParty } from '../cases/edit-parties';
 import { accessCase, lockCaseFor, type AccessedCase, type LoadedCase } from '../cases/load-case';
@@ -29,6 +30,7 @@ export async function correctCase(
   const photos = started ? [] : await copyPhotos(ctx, caseId);
 
   return ctx.commit(async tx => {
+    await holdAccount(tx, actor.id);
     const original = await lockCaseFor(ctx, tx, actor, caseId, 'correct');
     const existing = await ownDraftCorrection(tx, actor, caseId);
     if (existing) return { id: await restateReason(ctx, tx, actor, existing, reason) };

@@ -42,7 +42,7 @@ export async function recallFromNotary(
   ctx: Context,
   tx: Tx,
   theCase: LoadedCase,
-  actorId: string,
+  actorId: string | null,
 ): Promise<void> {
   await voidRound(ctx, tx, theCase);
   const event = { kind: 'round_voided', actorId } as const;
