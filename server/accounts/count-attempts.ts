@@ -1,7 +1,7 @@
 import { ATTEMPTS_PER_DAY, UNKNOWN_DEVICES_ATTEMPTS_PER_DAY } from '@notary/core/identity/attempts';
 import type { Actor } from '@notary/core/policy';
 import { startOfDay, vietnamDay } from '@notary/core/time';
-import { and, eq, gt, gte, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import { identityChecks as checks } from '../identity/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
@@ -16,6 +16,14 @@ export interface Attempts {
   unreserved: number;
 }
 
+/** Today's mismatches, and the checks under way that may become one. */
+export function countsToday(now: Date): SQL | undefined {
+  return and(
+    gte(checks.createdAt, startOfDay(vietnamDay(now))),
+    or(eq(checks.result, 'mismatch'), and(isNull(checks.result), gt(checks.expiresAt, now))),
+  );
+}
+
 /** An unknown device has a count of its own, so a stranger cannot use up the owner's attempts. */
 export async function countAttempts(ctx: Context, db: Db, caller: Caller): Promise<Attempts> {
   const now = ctx.clock.now();
@@ -27,8 +35,7 @@ export async function countAttempts(ctx: Context, db: Db, caller: Caller): Promi
         eq(checks.userId, caller.id),
         isNull(checks.notaryId),
         caller.deviceKnown ? isNull(checks.unknownDeviceId) : isNotNull(checks.unknownDeviceId),
-        gte(checks.createdAt, startOfDay(vietnamDay(now))),
-        or(eq(checks.result, 'mismatch'), and(isNull(checks.result), gt(checks.expiresAt, now))),
+        countsToday(now),
       ),
     );
   const own = (counted: typeof rows): number =>

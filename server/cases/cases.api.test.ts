@@ -609,9 +609,7 @@ describe('privacy', () => {
       params: { id: sale.id, partId: pages[0].id },
       query: {},
     });
-    expect(await looks()).toMatchObject([
-      { kind: 'pages', viewerRole: 'manager' },
-      { kind: 'case' },
-    ]);
+    const seen = (await looks()).map(({ viewerRole, kind }) => `${viewerRole} ${kind}`);
+    expect(seen.sort()).toEqual(['clerk case', 'manager case', 'manager pages']);
   });
 });

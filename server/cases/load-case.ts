@@ -14,6 +14,7 @@ import type { Context } from '../platform/context';
 import { found, type Db, type Tx } from '../platform/database/database';
 import type { DataKey } from '../platform/keys/data-key';
 import { dataKeys } from '../platform/tables';
+import { logCaseView } from './log-view';
 import { cases, parties, type CaseNotes, type PartyDetails } from './tables';
 
 export type LoadedParty = Omit<typeof parties.$inferSelect, 'details'> & PartyDetails;
@@ -68,7 +69,8 @@ export async function lockCase(ctx: Context, tx: Tx, id: string): Promise<Loaded
 
 /**
  * The case for someone who may read its content or, if `action` is given, take that action now.
- * A foreign case and an unknown one get the same refusal.
+ * A foreign case and an unknown one get the same refusal. Staff who are let in are logged here, so
+ * that no route can forget to.
  */
 export async function accessCase(
   ctx: Context,
@@ -77,7 +79,9 @@ export async function accessCase(
   id: string,
   action?: CaseAction,
 ): Promise<AccessedCase> {
-  return permit(await admit(db, actor, await loadCase(ctx, db, id)), action);
+  const theCase = permit(await admit(db, actor, await loadCase(ctx, db, id)), action);
+  await logCaseView(ctx, db, actor, theCase, 'case');
+  return theCase;
 }
 
 /** Locks the case for an action that the actor may take now. */
@@ -88,7 +92,9 @@ export async function lockCaseFor(
   id: string,
   action: CaseAction,
 ): Promise<AccessedCase> {
-  return permit(await admit(tx, actor, await lockCase(ctx, tx, id)), action);
+  const theCase = permit(await admit(tx, actor, await lockCase(ctx, tx, id)), action);
+  await logCaseView(ctx, tx, actor, theCase, 'case');
+  return theCase;
 }
 
 /** For an action that only a party or an invitee may take. */

@@ -13,6 +13,7 @@ import type { Db, Tx } from '../platform/database/database';
 import type { PopulationQuery } from '../providers/population';
 import { claimUpload } from '../uploads/claim-upload';
 import { askPopulation } from './ask-population';
+import { chargeClaim } from './claims';
 import { refuseIfWithdrawn } from './consents';
 import { identityChecks as checks } from './tables';
 
@@ -38,7 +39,7 @@ export async function makeAttempt(
   selfieRef: string,
 ): Promise<Attempt> {
   const { id, selfie, ownIdNumber } = await ctx.db.transaction(tx =>
-    reserve(ctx, tx, caller, selfieRef),
+    reserve(ctx, tx, caller, details.idNumber, selfieRef),
   );
   const answer = await askPopulation(ctx, details, selfie);
   const isOwner = answer.result === 'match' && details.idNumber === ownIdNumber;
@@ -69,11 +70,13 @@ async function reserve(
   ctx: Context,
   tx: Tx,
   caller: Caller,
+  idNumber: string,
   selfieRef: string,
 ): Promise<{ id: string; selfie: Buffer; ownIdNumber?: string }> {
   const { person } = await lockCaller(ctx, tx, caller);
   await refuseIfNoAttemptLeft(ctx, tx, caller);
   await refuseIfWithdrawn(tx, caller);
+  const claimToken = person.identity ? null : await chargeClaim(ctx, tx, idNumber);
   const now = ctx.clock.now();
   const userId = caller.id;
   const upload = await claimUpload(ctx, tx, { userId, fileRef: selfieRef, purpose: 'selfie' });
@@ -84,6 +87,7 @@ async function reserve(
     id,
     userId,
     unknownDeviceId: caller.deviceKnown ? null : caller.deviceId,
+    claimToken,
     selfieRef,
     createdAt: now,
     expiresAt: later(now, RESERVED_FOR),

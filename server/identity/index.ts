@@ -6,6 +6,7 @@ import type { Capability } from '../platform/capability';
 import { route } from '../platform/http/route';
 import { sweepAbandonedAttempts } from './attempts';
 import { checkSelfie } from './check-selfie';
+import { forgetOldClaims } from './claims';
 import { hasConsented, recordConsent } from './consents';
 import { finishScan, openCardPhoto, scanCard } from './scan-card';
 import { requestCounterCheck, sweepCounterCodes, verifyAtCounter } from './verify-at-counter';
@@ -35,5 +36,5 @@ export const identityCapability: Capability = {
     route(api.requestCounterCheck, (ctx, { actor }) => requestCounterCheck(ctx, actor)),
     route(api.verifyAtCounter, (ctx, { actor, body }) => verifyAtCounter(ctx, actor, body)),
   ],
-  sweeps: [sweepAbandonedAttempts, sweepCounterCodes],
+  sweeps: [sweepAbandonedAttempts, sweepCounterCodes, forgetOldClaims],
 };

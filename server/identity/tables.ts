@@ -37,6 +37,8 @@ export const identityChecks = pgTable(
       .references(...ofUser),
     /** Set when the selfie came from a device that was not yet known. */
     unknownDeviceId: uuid(),
+    /** The ID number that a new account claimed, while it counts against that number's day. */
+    claimToken: text(),
     /** The notary who compared face and card at the counter, in place of a selfie. */
     notaryId: uuid(),
     /** The selfie, until the check ends. */
@@ -45,7 +47,11 @@ export const identityChecks = pgTable(
     createdAt: instant().notNull(),
     expiresAt: instant(),
   },
-  table => [index().on(table.userId, table.createdAt), index().on(table.expiresAt)],
+  table => [
+    index().on(table.userId, table.createdAt),
+    index().on(table.expiresAt),
+    index().on(table.claimToken),
+  ],
 );
 
 export type IdentityPhotoKind = CardSide | 'selfie';

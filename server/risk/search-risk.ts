@@ -49,7 +49,8 @@ export function searchForCase(
   caseId: string,
   terms: SearchTerms,
 ): Promise<RiskWarning[]> {
-  return ctx.commit(async tx => {
+  // Not `commit`: a rerun is harmless, and no copy of the warnings should outlive the case.
+  return ctx.db.transaction(async tx => {
     const theCase = await lockCaseFor(ctx, tx, actor, caseId, 'checkRisk');
     await checkRisk(ctx, tx, theCase, terms);
     await recordEvent(ctx, tx, theCase, { kind: 'risk_checked', actorId: actor.id });

@@ -2,6 +2,7 @@ import { MAX_PAGES, type PhotoPurpose } from '@notary/core/photos';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq } from 'drizzle-orm';
+import { holdAccount } from '../accounts/lock-caller';
 import type { Context } from '../platform/context';
 import { cleanPhoto } from './clean-photo';
 import { uploads } from './tables';
@@ -21,9 +22,12 @@ export async function storePhoto(
     uploads,
     and(eq(uploads.userId, actor.id), eq(uploads.purpose, purpose)),
   );
-  if (unused >= MAX_UNUSED) throw new Problem('too_many_uploads');
+  // A stranger on the same number must leave room for the owner's selfies.
+  const allowed = actor.deviceKnown ? MAX_UNUSED : MAX_UNUSED / 2;
+  if (unused >= allowed) throw new Problem('too_many_uploads');
   const file = await ctx.files.stage(await cleanPhoto(untrusted, purpose));
   return ctx.commit(async tx => {
+    await holdAccount(tx, actor.id);
     await ctx.files.keep(tx, file, await ctx.keys.open(tx, actor.id));
     const createdAt = ctx.clock.now();
     await tx.insert(uploads).values({ fileRef: file.id, userId: actor.id, purpose, createdAt });

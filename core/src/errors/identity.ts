@@ -81,6 +81,11 @@ export const identityErrors = {
     vi: 'Bạn đã dùng hết số lần xác thực của hôm nay. Vui lòng thử lại vào ngày mai.',
     en: "You have used today's attempts. Please retry tomorrow.",
   },
+  ekyc_claims_used: {
+    status: 429,
+    vi: 'Số định danh này đã hết lượt xác thực trong hôm nay. Vui lòng thử lại vào ngày mai hoặc xác thực trực tiếp với công chứng viên.',
+    en: 'This ID number has had too many attempts today. Please retry tomorrow, or have a notary verify you in person.',
+  },
   ekyc_in_progress: {
     status: 429,
     vi: 'Một lần xác thực khác đang được xử lý. Vui lòng chờ kết quả.',
