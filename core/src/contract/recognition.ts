@@ -59,3 +59,12 @@ export const getFieldStrip = endpoint({
   params: ById.extend({ partId: Id }),
   reply: { file: 'image/jpeg' },
 });
+
+export const getCardPortrait = endpoint({
+  method: 'GET',
+  path: '/cases/:id/parties/:partId/portrait',
+  summary: "Download the portrait on a party's ID card",
+  access: 'notary',
+  params: ById.extend({ partId: Id }),
+  reply: { file: 'image/jpeg' },
+});

@@ -1,12 +1,14 @@
-import { PartyPhoto, type CaseView, type Party } from '@notary/core/contract/case-view';
+import type { CaseView, Party, PartyPhoto } from '@notary/core/contract/case-view';
 import { getPartyPhoto, verifyPartyAtCounter } from '@notary/core/contract/cases';
+import { getCardPortrait } from '@notary/core/contract/recognition';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCommand } from '@/api';
 import {
   Button,
   Checkbox,
   Fact,
+  MaskedId,
   ProblemNotice,
   RemoteImage,
   Row,
@@ -16,7 +18,7 @@ import {
 } from '@/components';
 import { useBlockScreenshots } from '@/device/screen-capture';
 import { useT } from '@/lang';
-import { radius, space } from '@/theme';
+import { space } from '@/theme';
 import { OutcomeNotice } from '../identity/OutcomeNotice';
 import { offerOf } from './offers';
 
@@ -26,7 +28,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** The notary's look at a party: their card beside their selfie, or the check at the counter. */
+/** The notary's look at a party: their card's portrait beside their selfie, or the check at the counter. */
 export function FacesSheet({ view, party, onClose }: Props): ReactNode {
   const t = useT();
   useBlockScreenshots();
@@ -43,7 +45,9 @@ export function FacesSheet({ view, party, onClose }: Props): ReactNode {
 
   return (
     <Sheet visible title={party.fullName ?? t('cases.party.unnamed')} onClose={onClose}>
-      <Fact label={t('common.idNumber')} value={party.idNumber} mono />
+      <Fact label={t('common.idNumber')}>
+        <MaskedId value={party.idNumber} />
+      </Fact>
       {party.verification === 'verified' && <Faces party={party} />}
       {party.verification !== 'verified' && offerOf(view, 'verifyAtCounter') && (
         <>
@@ -65,40 +69,63 @@ export function FacesSheet({ view, party, onClose }: Props): ReactNode {
 
 function Faces({ party }: { party: Party }): ReactNode {
   const t = useT();
-  const [large, setLarge] = useState(false);
-  const photos = PartyPhoto.options.map(photo => (
-    <View key={photo} style={[styles.side, !large && { flex: photo === 'card' ? 2 : 1 }]}>
-      <Text variant="label" muted>
-        {t(`cases.party.${photo}`)}
-      </Text>
-      {party.photos.includes(photo) ? (
-        <RemoteImage
-          endpoint={getPartyPhoto}
-          input={{ params: { id: party.caseId, partId: party.id, photo } }}
-          label={t(`cases.party.${photo}`)}
-          fit="contain"
-          style={large ? styles.large : styles.small}
-        />
-      ) : (
-        <Text muted>{t('cases.party.noPhoto')}</Text>
-      )}
-    </View>
-  ));
+  const [showsCard, setShowsCard] = useState(false);
+  const params = { id: party.caseId, partId: party.id };
+  const hasCard = party.photos.includes('card');
+  const photo = (kind: PartyPhoto, style: ViewStyle): ReactNode => (
+    <RemoteImage
+      endpoint={getPartyPhoto}
+      input={{ params: { ...params, photo: kind } }}
+      label={t(`cases.party.${kind}`)}
+      fit="contain"
+      style={style}
+    />
+  );
   return (
     <>
-      {large ? photos : <Row align="flex-start">{photos}</Row>}
-      <Button
-        small
-        variant="plain"
-        label={t(large ? 'cases.page.zoomOut' : 'cases.page.zoomIn')}
-        onPress={() => setLarge(!large)}
-      />
+      <Row align="flex-start">
+        <Face label={t('cases.party.portrait')}>
+          {hasCard && (
+            <RemoteImage
+              endpoint={getCardPortrait}
+              input={{ params }}
+              label={t('cases.party.portrait')}
+              fit="contain"
+              style={styles.face}
+            />
+          )}
+        </Face>
+        <Face label={t('cases.party.selfie')}>
+          {party.photos.includes('selfie') && photo('selfie', styles.face)}
+        </Face>
+      </Row>
+      {showsCard && photo('card', styles.card)}
+      {hasCard && !showsCard && (
+        <Button
+          small
+          variant="plain"
+          label={t('cases.party.showCard')}
+          onPress={() => setShowsCard(true)}
+        />
+      )}
     </>
   );
 }
 
+function Face({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const t = useT();
+  return (
+    <View style={styles.side}>
+      <Text variant="label" muted>
+        {label}
+      </Text>
+      {children || <Text muted>{t('cases.party.noPhoto')}</Text>}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  side: { gap: space.xs },
-  small: { width: '100%', height: 160, borderRadius: radius.row },
-  large: { width: '100%', height: 270, borderRadius: radius.row },
+  side: { flex: 1, gap: space.xs },
+  face: { width: '100%', aspectRatio: 3 / 4 },
+  card: { width: '100%', aspectRatio: 4 / 3 },
 });
