@@ -158,6 +158,7 @@ describe('an outside timestamp service, played by OpenSSL', () => {
         `ts -reply -config ts.conf -section ${section} -queryfile query.der -out reply.der`,
       );
     }
+    response.setHeader('content-type', 'application/timestamp-reply');
     response.end(await load('reply.der'));
   });
 
@@ -176,6 +177,16 @@ describe('an outside timestamp service, played by OpenSSL', () => {
     mode = 'answer';
     const signed = await signDeed(draft, { ...authority, timestamps: service });
     expect((await verify(signed.pdf)).findings).toEqual([]);
+  });
+
+  it('renews, through pyHanko, the timestamp of a deed that then still verifies', async () => {
+    mode = 'answer';
+    await save('renewed.pdf', pdf);
+    const url = `http://127.0.0.1:${server.address().port}`;
+    const words = `sign ltaupdate --timestamp-url ${url} --trust root.pem --trust-replace renewed.pdf`;
+    expect(await run('pyhanko', words)).toMatchObject({ ok: true });
+    const { findings, timestamps } = await verify(await load('renewed.pdf'));
+    expect([findings, timestamps.length]).toEqual([[], 2]);
   });
 
   it.each([

@@ -25,6 +25,30 @@ export function rewrite(pdf: Buffer, object: number, edit: (source: string) => s
 const stream = (entries: string, content: string) =>
   `<< ${entries} /Length ${content.length} >>\nstream\n${content}\nendstream`;
 const referenced = (source: string, key: string) => Number(source.match(`/${key} (\\d+) 0 R`)[1]);
+
+/**
+ * Adds a further document timestamp in a field with these `entries`. `edit` adds to its revision,
+ * and `patch` alters that revision's text before it is stamped.
+ */
+export async function renewTimestamp(
+  pdf: Buffer,
+  { layout }: Draft,
+  { timestamps }: Authority,
+  { entries = '/Subtype /Widget', edit = (_: Revision) => {}, patch = (text: string) => text } = {},
+) {
+  const revision = new Revision(pdf);
+  const value = revision.addSignature('/Type /DocTimeStamp /SubFilter /ETSI.RFC3161', 4096);
+  const field = revision.add(`<< /FT /Sig /T (renewal) ${entries} /Rect [0 0 0 0] /V ${value} >>`);
+  const form = referenced(pdf.toString('latin1'), 'AcroForm');
+  const [{ page }] = layout.slots;
+  revision.replace(form, sourceOf(pdf, form).replace(/\/Fields \[[^\]]+/, `$& ${field}`));
+  revision.replace(page, sourceOf(pdf, page).replace('/Annots [', `$&${field} `));
+  edit(revision);
+  const written = Buffer.from(patch(revision.write().toString('latin1')), 'latin1');
+  revision.write = () => written;
+  return Buffer.concat([pdf, await revision.sign(timestamps.stamp)]);
+}
+
 const COVER = '1 g 0 0 600 900 re f';
 
 /**

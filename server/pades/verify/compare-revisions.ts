@@ -116,6 +116,10 @@ class Comparison {
     if (!field?.isSignature || this.before.fields.some(({ name }) => name === field.name)) {
       return false;
     }
+    // Other kinds of annotation draw outside their rectangle, and a script can change any field.
+    if ((this.after.text(item, 'Subtype') ?? 'Widget') !== 'Widget') return false;
+    if (this.after.get(item, 'A') || this.after.get(item, 'AA')) return false;
+
     const [left, bottom, right, top] = this.after.numbers(item, 'Rect');
     const isUnseen = left === right || bottom === top;
     if (this.before.isDeed) return this.#mayFill(field) && this.#isTimestamp(field) && isUnseen;

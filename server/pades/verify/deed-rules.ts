@@ -35,7 +35,10 @@ export function deedFindings(view: PdfView, claims: CheckedClaim[], length: numb
   }
 
   const last = claims.at(-1);
-  if (last?.covered && (last.covered.end < length || !isPaddedWithZeros(last.value))) {
+  // Tools that renew a timestamp add its validation data after it, where nothing can sign it.
+  const isRenewed = last?.isTimestamp && last.slot !== TIMESTAMP_SLOT;
+  const hasTail = !isRenewed && (last?.covered?.end ?? length) < length;
+  if (hasTail || (last?.covered && !isPaddedWithZeros(last.value))) {
     findings.push({ code: 'unsigned_addition', slot: null });
   }
   return findings;

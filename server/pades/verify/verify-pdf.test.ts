@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CertificateNotValid, appendSignature } from '../append-signature';
 import { partySlot } from '../layout';
-import { Revision } from '../revision';
 import { libpdfSigner, libpdfTimestamps } from '../testing/other-producer';
 import {
   BUYER,
@@ -15,7 +14,7 @@ import {
   draftDeed,
   signDeed,
 } from '../testing/specimen-deed';
-import { sourceOf, tamperedDeeds } from '../testing/tampering';
+import { renewTimestamp, rewrite, sourceOf, tamperedDeeds } from '../testing/tampering';
 import { builtInTimestampService } from '../timestamp-service';
 import { verifyPdf } from './verify-pdf';
 
@@ -64,20 +63,44 @@ describe('a sealed deed', () => {
   });
 
   it('stays valid when its timestamp is renewed', async () => {
-    const revision = new Revision(pdf);
-    const value = revision.addSignature('/Type /DocTimeStamp /SubFilter /ETSI.RFC3161', 4096);
-    const field = revision.add(
-      `<< /FT /Sig /T (renewal) /Subtype /Widget /Rect [0 0 0 0] /V ${value} >>`,
-    );
-    const [, form] = /\/AcroForm (\d+)/.exec(pdf.toString('latin1'));
-    revision.replace(
-      Number(form),
-      sourceOf(pdf, form).replace(/(\/Fields \[[^\]]+)/, `$1 ${field}`),
-    );
-    const report = await verify(
-      Buffer.concat([pdf, await revision.sign(authority.timestamps.stamp)]),
-    );
+    const report = await verify(await renewTimestamp(pdf, draft, authority));
     expect([report.verdict, report.timestamps.length]).toEqual(['valid', 2]);
+  });
+});
+
+describe('a renewed timestamp', () => {
+  const renewed = async changes => verify(await renewTimestamp(pdf, draft, authority, changes));
+
+  it.each([
+    ['a black bar', '/Subtype /Highlight /C [0 0 0] /QuadPoints [50 790 500 790 50 760 500 760]'],
+    ['a script', '/Subtype /Widget /AA << /PO << /S /JavaScript /JS (0) >> >>'],
+  ])('cannot bring %s with it', async (_, entries) => {
+    const report = await renewed({ entries });
+    expect([report.verdict, codesOf(report)]).toEqual(['invalid', ['changed_after_signing']]);
+  });
+
+  it('may be followed by validation data, and by no change', async () => {
+    const file = await renewTimestamp(pdf, draft, authority);
+    const { validationData, slots } = draft.layout;
+    const withEntry = (object, entry) =>
+      verify(rewrite(file, object, source => source.replace('<<', `<< ${entry}`)));
+    expect((await withEntry(validationData, '/VRI << >>')).verdict).toBe('valid');
+    expect((await withEntry(slots[0].page, '/Rotate 90')).verdict).toBe('invalid');
+  });
+
+  const [, text] = /\/Contents (\d+)/.exec(sourceOf(pdf, draft.layout.slots[0].page));
+  const edit = revision => revision.replace(Number(text), '<< /Length 0 >>\nstream\n\nendstream');
+  const row = new RegExp(`\\n${text} 1\\n\\d{10} 00000 n `);
+  const signedAt = String(pdf.indexOf(`\n${text} 0 obj`) + 1).padStart(10, '0');
+  const signedRow = `\n${text} 1\n${signedAt} 00000 n `;
+
+  it.each([
+    ['other text that is listed before the signed text', edit, row, `$&${signedRow}`],
+    ['other text that only a repair would find', edit, row, ''],
+    ['a count of objects that leaves the text out', undefined, /\/Size \d+/, '/Size 5'],
+  ])('leaves the deed in doubt with %s', async (_, edit, old, replacement) => {
+    const report = await renewed({ edit, patch: added => added.replace(old, replacement) });
+    expect([report.verdict, codesOf(report)]).toEqual(['indeterminate', ['structure_ambiguous']]);
   });
 });
 
@@ -251,13 +274,16 @@ describe("another producer's PDF", () => {
     expect([report.verdict, codesOf(report)]).toEqual(['invalid', ['changed_after_signing']]);
   });
 
-  it('is in doubt when an addition mixes two kinds of cross-reference', async () => {
+  it.each([
+    ['mixes two kinds of cross-reference', '0 0', '/XRefStm 0'],
+    ['lists an object twice', '98 1\n0000000000 00001 f \n98 1\n0000000000 00001 f ', ''],
+  ])('is in doubt when an addition %s', async (_, rows, entry) => {
     const file = Buffer.from(await signed(await blank(), authority.seller));
     const [, root, previous] = /\/Root (\d+ 0 R)(?![^]*\/Root)[^]*startxref\s+(\d+)/.exec(
       file.toString('latin1'),
     );
-    const trailer = `<< /Size 99 /Root ${root} /Prev ${previous} /XRefStm 0 >>`;
-    const addition = `\nxref\n0 0\ntrailer\n${trailer}\nstartxref\n${file.length + 1}\n%%EOF\n`;
+    const trailer = `<< /Size 99 /Root ${root} /Prev ${previous} ${entry} >>`;
+    const addition = `\nxref\n${rows}\ntrailer\n${trailer}\nstartxref\n${file.length + 1}\n%%EOF\n`;
     const report = await verify(Buffer.concat([file, Buffer.from(addition)]));
     expect([report.verdict, codesOf(report)]).toEqual(['indeterminate', ['structure_ambiguous']]);
   });

@@ -3,6 +3,7 @@ import { Problem } from '@notary/core/problem';
 import { verdictOf, type FindingCode } from '@notary/core/proofs/findings';
 import { serialOf } from '../certificate-facts';
 import { OID } from '../oids';
+import { isAmbiguous } from './ambiguity';
 import { checkClaim, type CheckedClaim } from './check-claim';
 import { onlyAddsSignatures } from './compare-revisions';
 import { deedFindings } from './deed-rules';
@@ -45,7 +46,10 @@ export async function verifyPdf(pdf: Buffer, options: VerifyOptions): Promise<Ve
     return { claim, report: describe(claim, fault, ownDoubts) };
   });
   if (checked.every(claim => claim.isTimestamp)) findings.push({ code: 'unsigned', slot: null });
-  if (isAmbiguous(pdf, view, claims)) findings.push({ code: 'structure_ambiguous', slot: null });
+  const signedEnd = claims.find(claim => claim.covered)?.covered?.end ?? pdf.length;
+  if (isAmbiguous(pdf, view, { signedEnd, isDeed })) {
+    findings.push({ code: 'structure_ambiguous', slot: null });
+  }
   if (isDeed) findings.push(...deedFindings(view, checked, pdf.length));
 
   return {
@@ -81,18 +85,6 @@ async function followRevisions(
     previous = { view, end };
   }
   return { changedAfter, isDeed };
-}
-
-/**
- * Readers differ in how they repair a file, and in how they merge a table with a stream of
- * cross-references. So what was added to such a file may show them what this parser does not see.
- */
-function isAmbiguous(pdf: Buffer, view: PdfView, claims: ClaimedSignature[]): boolean {
-  const firstEnd = claims.find(claim => claim.covered)?.covered?.end ?? pdf.length;
-  const added = pdf
-    .toString('latin1', firstEnd)
-    .replace(/#([\da-f]{2})/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
-  return added !== '' && (view.wasRepaired || added.includes('/XRefStm'));
 }
 
 function describe(
