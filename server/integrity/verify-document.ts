@@ -4,9 +4,9 @@ import { Problem } from '@notary/core/problem';
 import { verifyPdf } from '../pades/verify/verify-pdf';
 import type { Context } from '../platform/context';
 import { accessDocument } from '../signing/access-document';
+import { checkingRoots } from '../signing/authority';
 import type { Round } from '../signing/load-round';
 import { readRound } from '../signing/read-document';
-import { checkingRoots } from './checking-roots';
 import { receiptOf } from './prove-entry';
 
 /** The same check as `notary verify`, on the stored deed and with this platform's roots. */

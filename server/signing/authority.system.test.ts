@@ -1,19 +1,27 @@
 import { execFile } from 'node:child_process';
-import { X509Certificate } from 'node:crypto';
+import { X509Certificate, createPrivateKey } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { getRevocationList, getRootCertificate } from '@notary/core/contract/signing';
-import { MINUTE } from '@notary/core/time';
-import { beforeAll, expect, it } from 'vitest';
+import { DAY, HOUR, MINUTE, later } from '@notary/core/time';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { fromPem } from '../pades/certificates';
+import { issueRevocationList } from '../pades/revocation-list';
+import { softwareKey } from '../pades/signing-key';
+import { createAuthority } from '../pades/testing/specimen-deed';
+import { builtInTimestampService } from '../pades/timestamp-service';
+import { httpRevocationLists } from '../providers/http-revocation-lists';
 import { program } from '../testing/programs';
 import { useTestServer } from '../testing/test-server';
+import { timestampService } from './authority';
 import { importAuthority, prepareAuthority } from './set-up-authority';
 import { authorities } from './tables';
-import { roundAt } from './testing/rounds';
+import { outcome, roundAt } from './testing/rounds';
 
-const server = useTestServer();
+let outsideLists = async () => [];
+const server = useTestServer({ outsideLists: () => outsideLists() });
 const run = (name, line) =>
   promisify(execFile)(program(name), line.split(' '), { cwd: server.folder });
 const read = name => readFile(join(server.folder, name), 'utf8');
@@ -29,6 +37,12 @@ beforeAll(async () => {
     );
   await request('top', '-newkey ec -pkeyopt ec_paramgen_curve:P-256');
   await request('issuing', '-newkey rsa:2048 -CA top.pem -CAkey top.key');
+  const below = '-newkey ec -pkeyopt ec_paramgen_curve:P-256 -CA top.pem -CAkey top.key';
+  await request('constrained', `${below} -addext nameConstraints=critical,permitted;DNS:a.test`);
+  await run(
+    'openssl',
+    `req -x509 -nodes -subj /CN=listless -keyout listless.key -out listless.pem ${below} -addext keyUsage=keyCertSign`,
+  );
   server.clock.advance(MINUTE);
 });
 
@@ -49,6 +63,8 @@ it.each([
   [['top.key', 'issuing.pem', 'top.pem'], 'does not belong'],
   [['issuing.key', 'issuing.pem'], 'whole chain'],
   [['issuing.pem', 'issuing.pem', 'top.pem'], 'no PEM private key'],
+  [['listless.key', 'listless.pem', 'top.pem'], 'cRLSign'],
+  [['constrained.key', 'constrained.pem', 'top.pem'], 'would not verify'],
   [['issuing.key', 'issuing.key'], 'no PEM certificate'],
 ])("refuses the operator's files %j, and says why", async (files, message) => {
   await expect(importAuthority(server.ctx, await operatorFiles(...files))).rejects.toThrow(message);
@@ -68,4 +84,62 @@ it("seals under the operator's CA a round begun under the earlier one", async ()
   );
   expect(checked.stderr).toContain('verify OK');
   expect(fromPem((await rootsServed()).toString())).toHaveLength(2);
+});
+
+it("embeds the list of the issuer above the operator's CA, and leaves a CA that it revokes", async () => {
+  const pkcs8 = createPrivateKey(await read('top.key')).export({ type: 'pkcs8', format: 'der' });
+  const top = { key: softwareKey(pkcs8), certificate: fromPem(await read('top.pem'))[0] };
+  const listAt = (now, revoked = []) => issueRevocationList(top, { revoked, now });
+  let list = await listAt(later(server.clock.now(), -8 * DAY));
+  const host = createServer((_, response) => response.end(list));
+  await new Promise(resolve => host.listen(0, '127.0.0.1', resolve));
+  onTestFinished(() => void host.close());
+  await importAuthority(server.ctx, await operatorFiles('issuing.key', 'issuing.pem', 'top.pem'));
+  const round = await roundAt(server, 'signed');
+  const next = await roundAt(server, 'signed', { office: round.office, parties: round.parties });
+  outsideLists = httpRevocationLists([`http://127.0.0.1:${host.address().port}`], server.clock);
+
+  expect(await outcome(round.sign(round.notary))).toBe('revocation_lists_failed');
+  list = await listAt(server.clock.now());
+  await round.sign(round.notary);
+  expect((await round.download()).includes(list)).toBe(true);
+  expect((await round.verify()).verdict).toBe('valid');
+
+  const { serialNumber: serial } = new X509Certificate(await read('issuing.pem'));
+  server.clock.advance(MINUTE);
+  list = await listAt(server.clock.now(), [{ serial, revokedAt: server.clock.now() }]);
+  server.clock.advance(HOUR);
+  expect(await outcome(next.sign(next.notary))).toBe('authority_expired');
+
+  await importAuthority(server.ctx, await operatorFiles('top.key', 'top.pem'));
+  await next.sign(next.notary);
+  const { verdict, signatures } = await next.verify();
+  expect([verdict, ...signatures.map(({ issuer }) => issuer)].join(' ')).toBe(
+    'valid issuing issuing top top',
+  );
+});
+
+describe('a timestamp', () => {
+  const stamp = async changes => {
+    const ctx = { ...server.ctx, outsideLists: undefined, ...changes };
+    return (await timestampService(ctx, ctx.db)).stamp(Buffer.alloc(32));
+  };
+
+  it("from outside is refused unless its root is the operator's and its time is right", async () => {
+    const { timestamper, root } = await createAuthority(server.clock.now());
+    const from = (ahead, roots) => {
+      const clock = { now: () => later(server.clock.now(), ahead) };
+      return outcome(
+        stamp({ timestamps: { ...builtInTimestampService(timestamper, clock), roots } }),
+      );
+    };
+    expect(await from(MINUTE, [root.certificate])).toBe('ok');
+    expect(await from(HOUR, [root.certificate])).toBe('timestamp_failed');
+    expect(await from(0, [])).toBe('timestamp_failed');
+  });
+
+  it('is not given by the built-in service once its authority has expired', async () => {
+    const clock = { now: () => later(server.clock.now(), 41 * 366 * DAY) };
+    expect(await outcome(stamp({ clock }))).toBe('authority_expired');
+  });
 });

@@ -5,6 +5,7 @@ import type { Signer } from '../pades/signing-key';
 import { builtInTimestampService, type TimestampService } from '../pades/timestamp-service';
 import type { Context } from '../platform/context';
 import { found, only, type Db } from '../platform/database/database';
+import { checkOutsideToken, isSoundNow, outsideLists } from './check-trust';
 import { openCredential, pathOf } from './credential';
 import { authorities, certificates } from './tables';
 
@@ -29,9 +30,16 @@ export async function trustedRoots(ctx: Context, db: Db): Promise<Buffer[]> {
   return [...new Set(roots)].map(root => Buffer.from(root, 'base64'));
 }
 
+/** The platform's own roots, and those of the operator's timestamp service. */
+export async function checkingRoots(ctx: Context, db: Db): Promise<Buffer[]> {
+  return [...(await trustedRoots(ctx, db)), ...(ctx.timestamps?.roots ?? [])];
+}
+
 /** The operator's service or the built-in one. Any failure is told as `timestamp_failed`. */
 export async function timestampService(ctx: Context, db: Db): Promise<TimestampService> {
-  const service = ctx.timestamps ?? (await builtInService(ctx, await newestRow(db)));
+  const service = ctx.timestamps
+    ? checkedService(ctx, ctx.timestamps, await checkingRoots(ctx, db))
+    : await builtInService(ctx, await newestRow(db));
   return {
     stamp: digest =>
       service.stamp(digest).catch((cause: unknown) => {
@@ -52,9 +60,13 @@ export async function validationData(
 ): Promise<{ certificates: Buffer[]; revocationLists: Buffer[] }> {
   const [rows, revoked] = await Promise.all([db.select().from(authorities), loadRevoked(db)]);
   const all = await Promise.all(rows.map(row => openAuthority(ctx, row)));
+  const own = await Promise.all(all.map(authority => signList(ctx, authority, revoked)));
   return {
-    certificates: all.flatMap(({ issuer }) => pathOf(issuer)),
-    revocationLists: await Promise.all(all.map(authority => signList(ctx, authority, revoked))),
+    certificates: [
+      ...all.flatMap(({ issuer }) => pathOf(issuer)),
+      ...(ctx.timestamps?.roots ?? []),
+    ],
+    revocationLists: [...own, ...(await outsideLists(ctx)).map(list => list.der)],
   };
 }
 
@@ -91,5 +103,21 @@ async function openAuthority(ctx: Context, row: AuthorityRow): Promise<Authority
 async function builtInService(ctx: Context, row: AuthorityRow): Promise<TimestampService> {
   const column = authorities.timestampCredential;
   const stored = ctx.keys.server.decrypt(column, `${row.generation}`, row.timestampCredential);
-  return builtInTimestampService(await openCredential(ctx, stored), ctx.clock);
+  const stamper = await openCredential(ctx, stored);
+  if (!(await isSoundNow(ctx, stamper, 'timestamp'))) throw new Problem('authority_expired');
+  return builtInTimestampService(stamper, ctx.clock);
+}
+
+function checkedService(
+  ctx: Context,
+  service: TimestampService,
+  roots: Buffer[],
+): TimestampService {
+  return {
+    async stamp(digest) {
+      const token = await service.stamp(digest);
+      await checkOutsideToken(ctx, token, roots);
+      return token;
+    },
+  };
 }

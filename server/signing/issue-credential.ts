@@ -1,9 +1,9 @@
-import { X509Certificate } from 'node:crypto';
 import { Problem } from '@notary/core/problem';
 import { issueCertificate } from '../pades/certificates';
 import type { Signer } from '../pades/signing-key';
 import type { Context } from '../platform/context';
 import { currentAuthority, revocationListUrl } from './authority';
+import { isSoundNow } from './check-trust';
 import { pathOf, toCredential } from './credential';
 import { keyHolder } from './key-holder';
 import type { certificates, StoredCredential } from './tables';
@@ -31,8 +31,6 @@ export async function issueCredential(ctx: Context, subject: Subject): Promise<N
     keyHolder(ctx).create(pin),
   ]);
   const now = ctx.clock.now();
-  const issuerEnd = new Date(new X509Certificate(issuer.certificate).validTo);
-  if (now >= issuerEnd) throw new Problem('authority_expired');
   const { certificate, serial, notAfter } = await issueCertificate(issuer, {
     profile,
     commonName,
@@ -42,10 +40,10 @@ export async function issueCredential(ctx: Context, subject: Subject): Promise<N
     revocationListUrl: revocationListUrl(ctx, generation),
   });
   const signer = { key, certificate, chain: pathOf(issuer), serial };
-  const expiresAt = notAfter < issuerEnd ? notAfter : issuerEnd;
+  if (!(await isSoundNow(ctx, signer))) throw new Problem('authority_expired');
   return {
     signer,
     stored: toCredential(handle, signer),
-    record: { serial, generation, ownerId, issuedAt: now, expiresAt },
+    record: { serial, generation, ownerId, issuedAt: now, expiresAt: notAfter },
   };
 }

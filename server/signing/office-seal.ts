@@ -3,6 +3,7 @@ import { certificateState } from '@notary/core/signing/certificates';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { dataKeys } from '../platform/tables';
+import { isSoundNow } from './check-trust';
 import { openCredential } from './credential';
 import { issueCredential, type CertifiedSigner } from './issue-credential';
 import type { SealingLease } from './sealing-lease';
@@ -25,7 +26,8 @@ export async function openOfficeSeal(
   }
   const key = ctx.keys.unwrap(row.wrapped);
   const stored = key.decrypt(officeSeals.credential, lease.officeId, row.seal.credential);
-  return { ...(await openCredential(ctx, stored)), serial: row.seal.certSerial };
+  const seal = { ...(await openCredential(ctx, stored)), serial: row.seal.certSerial };
+  return (await isSoundNow(ctx, seal)) ? seal : issueOfficeSeal(ctx, office);
 }
 
 async function issueOfficeSeal(ctx: Context, { id, name }: Office): Promise<CertifiedSigner> {

@@ -1,15 +1,20 @@
 import { X509Certificate, createPrivateKey, type KeyObject } from 'node:crypto';
+import { BitString } from 'asn1js';
 import { and, eq, lt, max, notExists } from 'drizzle-orm';
 import { createRootCertificate, fromPem, issueCertificate } from '../pades/certificates';
+import { OID } from '../pades/oids';
 import type { Signer } from '../pades/signing-key';
+import { extensionOf, parseCertificate } from '../pades/verify/parsed-certificate';
 import type { Context } from '../platform/context';
 import { only } from '../platform/database/database';
 import { OperatorError } from '../platform/operator-error';
 import { revocationListUrl } from './authority';
+import { chainFindings } from './check-trust';
 import { pathOf, toCredential } from './credential';
 import { keyHolder } from './key-holder';
 import { authorities, certificates } from './tables';
 
+const CRL_SIGN = 0b0000_0010;
 const ROOT_NAME = 'Digital Notarization Platform Root CA';
 const TIMESTAMP_NAME = 'Digital Notarization Platform Timestamps';
 
@@ -80,9 +85,17 @@ function faultOf(key: KeyObject, certificate: Buffer, chain: Buffer[], now: Date
   if (path.some(link => now < new Date(link.validFrom) || now > new Date(link.validTo))) {
     return 'A certificate in the file has expired or is not yet valid.';
   }
+  if (!signsLists(certificate)) {
+    return 'The issuing certificate must be allowed to sign revocation lists (cRLSign).';
+  }
   return path.every((link, index) => link.verify((path[index + 1] ?? link).publicKey))
     ? null
     : 'Give the whole chain in order: the issuing certificate first, the root last.';
+}
+
+function signsLists(certificate: Buffer): boolean {
+  const usage: unknown = extensionOf(parseCertificate(certificate), OID.keyUsage)?.parsedValue;
+  return !(usage instanceof BitString) || ((usage.valueBlock.valueHexView[0] ?? 0) & CRL_SIGN) > 0;
 }
 
 async function authorityRow(
@@ -101,6 +114,10 @@ async function authorityRow(
     revocationListUrl: revocationListUrl(ctx, generation),
   });
   const stamper = { key: stamping.key, certificate, chain: pathOf(issuer) };
+  const findings = chainFindings(stamper, 'timestamp', ctx.clock.now());
+  if (findings.length > 0) {
+    throw new OperatorError(`Deeds under this CA would not verify: ${findings.join(', ')}.`);
+  }
   const { server } = ctx.keys;
   const rowId = `${generation}`;
   return {

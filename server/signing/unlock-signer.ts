@@ -6,6 +6,7 @@ import type { SigningKey } from '../pades/signing-key';
 import { nameParts, parseCertificate } from '../pades/verify/parsed-certificate';
 import type { Context } from '../platform/context';
 import { checkPin } from './check-pin';
+import { isSoundNow } from './check-trust';
 import { toSigner } from './credential';
 import type { CertifiedSigner } from './issue-credential';
 import { keyHolder } from './key-holder';
@@ -18,14 +19,14 @@ export function unlockSigner(ctx: Context, userId: string, pin: string): Promise
   return withKey(ctx, userId, pin, async (key, signer) => {
     const { row, credential, state } = signer;
     if (state === 'expired') throw new Problem('certificate_expired');
-    if (await isDue(ctx, signer)) return renew(ctx, row, pin);
+    if (await isDue(ctx, key, signer)) return renew(ctx, row, pin);
     return { ...toSigner(key, credential), serial: row.certSerial };
   });
 }
 
 export function renewCertificate(ctx: Context, userId: string, pin: string): Promise<Done> {
-  return withKey(ctx, userId, pin, async (_, signer) => {
-    if (await isDue(ctx, signer)) await renew(ctx, signer.row, pin);
+  return withKey(ctx, userId, pin, async (key, signer) => {
+    if (await isDue(ctx, key, signer)) await renew(ctx, signer.row, pin);
     return {};
   });
 }
@@ -48,11 +49,16 @@ function withKey<Result>(
   );
 }
 
-/** Near or past its end, or in a name that the person's card no longer shows. */
-async function isDue(ctx: Context, { row, credential, state }: LoadedSigner): Promise<boolean> {
-  if (state !== 'valid') return true;
+/** Near or past its end, from a revoked authority, or in a name that the person no longer has. */
+async function isDue(
+  ctx: Context,
+  key: SigningKey,
+  { row, credential, state }: LoadedSigner,
+): Promise<boolean> {
+  const signer = toSigner(key, credential);
+  if (state !== 'valid' || !(await isSoundNow(ctx, signer))) return true;
   const { identity } = await readPerson(ctx, ctx.db, row.userId);
-  const { fields } = parseCertificate(Buffer.from(credential.certificate, 'base64'));
+  const { fields } = parseCertificate(signer.certificate);
   return nameParts(fields.subject, OID.commonName)[0] !== identity?.fullName.normalize('NFC');
 }
 

@@ -64,8 +64,13 @@ export const signingErrors = {
   },
   authority_expired: {
     status: 503,
-    vi: 'Chứng thư của tổ chức cấp phát đã hết hạn. Hãy báo cho đơn vị vận hành.',
-    en: "The issuing authority's certificate has expired. Tell the operator.",
+    vi: 'Chứng thư của tổ chức cấp đã hết hạn hoặc bị thu hồi. Hãy báo cho đơn vị vận hành.',
+    en: "The issuing authority's certificate has expired or is revoked. Tell the operator.",
+  },
+  revocation_lists_failed: {
+    status: 503,
+    vi: 'Không tải được danh sách chứng thư bị thu hồi nên văn bản chưa được ký. Vui lòng thử lại.',
+    en: 'A revocation list could not be fetched, so nothing was signed. Please try again.',
   },
   not_witnessed: {
     status: 409,
