@@ -108,7 +108,10 @@ const landNumber = (text: string): string =>
   text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/^SỐ|\s/g, '')
+    .replace(/^(?:THỬA(?: ĐẤT)?|TỜ(?: BẢN ĐỒ)?)? ?(?:SỐ)?[ :]*|[.,;]$/g, '')
+    .replace(/ VÀ |[;&]/g, ',')
+    // A space between digits stays, and is refused: `12 13` may be one parcel or two.
+    .replace(/(?<!\d) | (?!\d)/g, '')
     .replace(/^0+(?=\d)/, '');
 
 /** Older titles name their owner by the former card's nine digits. */

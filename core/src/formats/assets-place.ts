@@ -19,7 +19,7 @@ export function locate(address: string): Place {
   const parts = foldAccents(address.normalize('NFKC'))
     .split(/[,;()]| \p{Pd} /u)
     .map(part => (part.match(/[a-z]+|\d+/g) ?? []).join(' ').replace(/^nay (?:la|thuoc) /, ''))
-    .filter(part => part !== '' && !/^(?:cu|moi|viet nam)$/.test(part));
+    .filter(part => part !== '' && !/^(?:cu|moi|viet ?nam|vn|\d{5,6})$/.test(part));
   if (provinceCode) parts.push(withoutProvince(parts.pop() ?? ''));
 
   const marked = parts.filter(part => LEADING_MARKS.test(part));

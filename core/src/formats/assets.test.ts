@@ -28,6 +28,11 @@ describe('land', () => {
     expect(sameAsset(original, parcelAt(address))).toBe(true);
   });
 
+  test('a parcel is found among several on one certificate', () => {
+    const found = parcel => sameAsset(original, parcelAt('xã Đông Ngạc', parcel));
+    expect(['11,12', '012+13', '11,13', '12-1'].map(found)).toEqual([true, true, false, false]);
+  });
+
   test.each([
     ['another commune', parcelAt('Thôn Hạ, xã Phú Mỹ, huyện Yên Lạc, tỉnh Vĩnh Phúc')],
     ['a commune of that name in another province', parcelAt('xã Đông Ngạc, Hà Nội')],

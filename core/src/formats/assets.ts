@@ -66,22 +66,24 @@ const agree = (one: string | null, other: string | null): boolean =>
 const compact = (code = ''): string =>
   foldAccents(code.normalize('NFKC')).replace(/[^a-z0-9]/g, '');
 
-const numberOf = (typed = ''): string =>
+const numberOf = (typed: string): string =>
   (foldAccents(typed.normalize('NFKC')).match(/\d+|[a-z]+/g) ?? [])
     .filter(part => !['so', 'thua', 'dat', 'to', 'ban', 'do'].includes(part))
     .map(part => part.replace(/^0+(?=\d)/, ''))
     .join('-');
 
+/** One certificate may list several: `12, 13`. */
+const numbersOf = (typed: string): string[] => typed.split(/[,+]/).map(numberOf).filter(Boolean);
+
 /** A reissued certificate has a new serial, so the parcel is a key too. */
-function land({ serial, parcel, sheet, address = '' }: Parts): Asset {
+function land({ serial, parcel = '', sheet = '', address = '' }: Parts): Asset {
   const { communes, provinceCode } = locate(address);
-  const place = `${numberOf(sheet)}/${numberOf(parcel)}`;
-  const placed = numberOf(sheet) !== '' && numberOf(parcel) !== '';
+  const places = numbersOf(sheet).flatMap(map => numbersOf(parcel).map(plot => `${map}/${plot}`));
   const keys = [
     ...(compact(serial) ? [`serial:${compact(serial)}`] : []),
-    ...(placed ? communes.map(commune => `parcel:${commune}/${place}`) : []),
+    ...communes.flatMap(commune => places.map(place => `parcel:${commune}/${place}`)),
   ];
-  const label = [serial, placed && `thửa ${parcel}, tờ ${sheet}, ${address}`];
+  const label = [serial, places.length > 0 && `thửa ${parcel}, tờ ${sheet}, ${address}`];
   return {
     kind: 'land',
     label: label.filter(Boolean).join(' · '),

@@ -1,4 +1,4 @@
-import { foldAccents } from './text';
+import { cleanLine, foldAccents } from './text';
 
 export interface Province {
   code: string;
@@ -74,13 +74,22 @@ export function provinceTitle({ name, city }: Province): string {
   return `${city ? 'thành phố' : 'tỉnh'} ${name}`;
 }
 
-const words = (text: string): string =>
-  foldAccents(text)
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
+const WORD = /[\p{L}\p{N}]+/gu;
+const COUNTRY_OR_POSTCODE = /(?:[\s,;.-]+(?:vi[eệ]t ?nam|vn|\d{5,6})){1,2}[\s.]*$/;
 
-/** Streets, communes and districts often bear a province's name. */
-const SMALLER_PLACE = / (?:duong|(?<!thanh )pho|xa|phuong|quan|huyen|thi tran|thon|ap)$/;
+const SPELLINGS = PROVINCES.flatMap(province =>
+  [province.name, ...province.formerNames, ...(OTHER_SPELLINGS[province.code] ?? [])].map(name => ({
+    province,
+    words: foldAccents(name).match(WORD) ?? [],
+  })),
+);
+
+/**
+ * Streets, communes and districts often bear a province's name. Accents and commas count here: in
+ * `Đan Phượng, Hà Nội` no phường is meant.
+ */
+const SMALLER_PLACE =
+  /(?<!\p{L})(?:đường|duong|(?<!th[aà]nh )ph[oố]|x[aã]|phường|phuong|qu[aậ]n|huy[eệ]n|th[iị] tr[aấ]n|th[oô]n|[aấ]p) $/u;
 
 /**
  * Today's province of an address, which names it last by its present or former name. A closing
@@ -91,10 +100,15 @@ export function provinceOfAddress(address: string): Province | null {
 }
 
 function lastProvince(address: string): Province | null {
-  const text = ` ${words(address)}`.replace(/ (?:viet nam|vietnam|vn)$/, '');
-  const endsWith = (name: string): boolean =>
-    text.endsWith(` ${name}`) && !SMALLER_PLACE.test(text.slice(0, -name.length - 1));
-  const isNamed = ({ code, name, formerNames }: Province): boolean =>
-    [name, ...formerNames, ...(OTHER_SPELLINGS[code] ?? [])].map(words).some(endsWith);
-  return PROVINCES.find(isNamed) ?? null;
+  const text = cleanLine(address).toLowerCase().replace(COUNTRY_OR_POSTCODE, '');
+  const typed = [...text.matchAll(WORD)].map(({ 0: word, index }) => ({
+    word: foldAccents(word),
+    index,
+  }));
+  const endsWith = ({ words }: { words: readonly string[] }): boolean => {
+    const tail = typed.slice(-words.length);
+    const named = words.every((word, place) => word === tail[place]?.word);
+    return named && !SMALLER_PLACE.test(text.slice(0, tail[0]?.index));
+  };
+  return SPELLINGS.find(endsWith)?.province ?? null;
 }
