@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { CorrectedTerms } from '@notary/core/cases/facts';
 import { TRANSACTIONS, impliedTransaction, takesType } from '@notary/core/cases/transactions';
 import type { Capacity, CaseType, Transaction } from '@notary/core/model';
 import type { Actor } from '@notary/core/policy';
@@ -20,7 +21,7 @@ export interface NewCase {
   type: CaseType;
   officeId: string;
   transaction?: Transaction | null;
-  correctsCaseId?: string;
+  corrects?: { caseId: string; terms: CorrectedTerms };
 }
 
 /** Opens a draft whose first party is the actor. */
@@ -30,7 +31,7 @@ export async function startCase(
   actor: Actor,
   request: NewCase,
 ): Promise<LoadedCase> {
-  const { type, officeId, correctsCaseId, transaction = impliedTransaction(type) } = request;
+  const { type, officeId, corrects, transaction = impliedTransaction(type) } = request;
   await requireOfficeFor(tx, officeId, type);
   await holdAccount(tx, actor.id);
   const { identity, phone } = await readPerson(ctx, tx, actor.id);
@@ -43,10 +44,14 @@ export async function startCase(
     officeId,
     type,
     transaction,
-    correctsCaseId,
+    correctsCaseId: corrects?.caseId,
     status: 'draft',
     createdBy: actor.id,
-    notes: key.encrypt(cases.notes, id, { creatorName: identity.fullName, returnNote: null }),
+    notes: key.encrypt(cases.notes, id, {
+      creatorName: identity.fullName,
+      returnNote: null,
+      corrects: corrects?.terms,
+    }),
     createdAt: ctx.clock.now(),
   });
   const partyId = randomUUID();

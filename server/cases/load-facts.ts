@@ -1,6 +1,7 @@
 import { CONFIDENT, type CaseFacts } from '@notary/core/cases/facts';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { LoadedCase } from './load-case';
 import { extractedFields, pages } from './tables';
 
@@ -8,11 +9,7 @@ export type LoadedField = Omit<typeof extractedFields.$inferSelect, 'value'> & {
 
 /** With the removed ones, whose value is empty. */
 export async function loadFields(db: Db, { id, key }: LoadedCase): Promise<LoadedField[]> {
-  const rows = await db
-    .select()
-    .from(extractedFields)
-    .where(eq(extractedFields.caseId, id))
-    .orderBy(extractedFields.key);
+  const rows = await selectFields(db, { id });
   return rows.map(row => ({
     ...row,
     value: key.decrypt(extractedFields.value, row.id, row.value),
@@ -20,16 +17,16 @@ export async function loadFields(db: Db, { id, key }: LoadedCase): Promise<Loade
 }
 
 export function loadPages(db: Db, caseId: string): Promise<(typeof pages.$inferSelect)[]> {
-  return db.select().from(pages).where(eq(pages.caseId, caseId)).orderBy(pages.order);
+  return selectPages(db, { caseId });
 }
 
 export async function loadFacts(db: Db, theCase: LoadedCase): Promise<CaseFacts> {
-  const pageCount = await db.$count(pages, eq(pages.caseId, theCase.id));
+  const pageCount = (await loadPages(db, theCase.id)).length;
   return toFacts(theCase, await loadFields(db, theCase), pageCount);
 }
 
 export function toFacts(theCase: LoadedCase, fields: LoadedField[], pageCount: number): CaseFacts {
-  const { id, type, transaction, correctsCaseId, office, parties } = theCase;
+  const { id, type, transaction, corrects, office, parties } = theCase;
   const present = fields
     .filter(field => field.value !== '')
     .map(({ key, value, confidence, editedBy }) => ({
@@ -38,5 +35,17 @@ export function toFacts(theCase: LoadedCase, fields: LoadedField[], pageCount: n
       confidence,
       confirmed: editedBy !== null || confidence >= CONFIDENT,
     }));
-  return { id, type, transaction, correctsCaseId, office, parties, fields: present, pageCount };
+  return { id, type, transaction, corrects, office, parties, fields: present, pageCount };
 }
+
+const selectFields = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select()
+    .from(extractedFields)
+    .where(eq(extractedFields.caseId, id))
+    .orderBy(extractedFields.key),
+);
+
+const selectPages = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db.select().from(pages).where(eq(pages.caseId, caseId)).orderBy(pages.order),
+);

@@ -20,8 +20,8 @@ export async function reviseCase(tx: Tx, caseId: string, changes: CaseChanges = 
 }
 
 export function withReturnNote(theCase: LoadedCase, returnNote: string | null): CaseChanges {
-  const { id, key, creatorName } = theCase;
-  return { notes: key.encrypt(cases.notes, id, { creatorName, returnNote }) };
+  const { id, key, creatorName, corrects } = theCase;
+  return { notes: key.encrypt(cases.notes, id, { creatorName, returnNote, corrects }) };
 }
 
 /** The only way that a status changes. It records the step and tells those concerned. */

@@ -1,4 +1,5 @@
 import type { EventKind } from '@notary/core/cases/events';
+import type { CorrectedTerms } from '@notary/core/cases/facts';
 import { OPEN_STATUSES } from '@notary/core/cases/status';
 import type { Region } from '@notary/core/contract/case-view';
 import type { Identity } from '@notary/core/contract/user';
@@ -34,6 +35,8 @@ import { encrypted, instant } from '../platform/database/columns';
 export interface CaseNotes {
   creatorName: string;
   returnNote: string | null;
+  /** Set on a correction, from the deed that it corrects. */
+  corrects?: CorrectedTerms;
 }
 
 /** Written with literals, so that the planner can match a query to the partial index. */

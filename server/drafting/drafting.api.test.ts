@@ -1,6 +1,12 @@
 import * as booksApi from '@notary/core/contract/books';
 import { getCase } from '@notary/core/contract/case-view';
-import { acceptInvitation, addParty, refuseCase, submitCase } from '@notary/core/contract/cases';
+import {
+  acceptInvitation,
+  addParty,
+  refuseCase,
+  setParticulars,
+  submitCase,
+} from '@notary/core/contract/cases';
 import * as api from '@notary/core/contract/drafting';
 import { editFields, recognizePages } from '@notary/core/contract/recognition';
 import { getRiskReport } from '@notary/core/contract/risk';
@@ -8,8 +14,9 @@ import { addBlockedEntry, releaseBlockedEntry } from '@notary/core/contract/risk
 import { TRANSACTIONS } from '@notary/core/cases/transactions';
 import { addDays, vietnamYear } from '@notary/core/time';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { advanceCase, signAs } from '../demo/case-steps';
+import { plantCase } from '../search/testing/plant-case';
 import { caseAt } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
 import { bookEntries } from './tables';
@@ -112,6 +119,22 @@ describe('forwarding', () => {
     );
     await advanceCase(sale, sale.id, 'drafted', 'forwarded');
     expect((await viewOf(sale)).status).toBe('awaiting_signatures');
+  });
+
+  test('is stopped by a warning that appears while the document is rendered, and keeps it', async () => {
+    const sale = await caseAt(server, 'checked');
+    const { ctx } = server;
+    const stage = ctx.files.stage.bind(ctx.files);
+    vi.spyOn(ctx.files, 'stage').mockImplementationOnce(async bytes => {
+      const mortgage = { transaction: 'mortgage', fields: sale.fields };
+      await ctx.db.transaction(tx => plantCase(ctx, tx, sale.office, mortgage));
+      return stage(bytes);
+    });
+    await refusedAs(forward(sale), 'warnings_unjustified');
+    expect(await sale.office.clerk.call(getRiskReport, { params: sale.params })).toMatchObject({
+      warnings: [{ rule: 'earlier_mortgage', justification: null }],
+    });
+    expect(await viewOf(sale)).toMatchObject({ status: 'in_review', document: { state: 'draft' } });
   });
 
   test('is barred by an official block until it is released, and so is sealing', async () => {
@@ -228,9 +251,18 @@ test('a correction is a new linked case and version, and the original stays as i
 
   await edit(correction, 'correction', 'Sửa diện tích thành 88,5 m².');
   await edit(correction, 'land.areaM2', '88,5');
+  const setSides = (...sides) => {
+    const capacities = parties.map(({ id }, index) => ({ partyId: id, capacity: sides[index] }));
+    const body = { transaction: 'land_sale', capacities };
+    return office.clerk.call(setParticulars, { params, body });
+  };
+  await setSides('seller', 'buyer');
+  await refusedAs(forward(correction), 'forward_barred');
+  await setSides('buyer', 'seller');
+  await edit(correction, 'priceVnd', '2,5 tỷ');
   await advanceCase(correction, params.id, 'completed', 'sealed');
   const corrected = await viewOf(correction);
-  expect(corrected).toMatchObject({ correctsCaseId: sale.id, feeVnd: 40_000 });
+  expect(corrected).toMatchObject({ correctsCaseId: sale.id, feeVnd: 500_000 });
   expect(corrected.document.version).toBeGreaterThan(original.document.version);
   expect((await viewOf(sale)).corrections).toMatchObject([
     { registryNumber: corrected.registryNumber },

@@ -2,6 +2,7 @@ import type { CaseFacts } from '@notary/core/cases/facts';
 import { TRANSACTIONS } from '@notary/core/cases/transactions';
 import { assetsIn } from '@notary/core/fields';
 import { feeOf, valueOf } from '@notary/core/law/fee';
+import { cardDetails } from '@notary/core/law/people';
 import type { LoadedCase } from '../cases/load-case';
 import { documents } from '../drafting/tables';
 import { toSignature } from '../signing/describe-signing';
@@ -41,13 +42,13 @@ export function deedRecord(theCase: LoadedCase, facts: CaseFacts, round: Round):
     office: { unitCode: office.unitCode, name: office.name, provinceCode: office.provinceCode },
     notary: { fullName: notaryName },
     feeVnd: feeOf(facts),
-    parties: facts.parties.map(({ idNumber, capacity, identity }) => ({
-      side: ['A', 'B'][sides.findIndex(side => side === capacity)] ?? null,
-      capacity,
-      idNumber,
-      fullName: identity?.fullName,
-      dateOfBirth: identity?.dateOfBirth,
-      address: identity?.address,
+    parties: facts.parties.map(party => ({
+      side: ['A', 'B'][sides.findIndex(side => side === party.capacity)] ?? null,
+      capacity: party.capacity,
+      idNumber: party.idNumber,
+      fullName: party.identity?.fullName,
+      dateOfBirth: party.identity?.dateOfBirth,
+      address: cardDetails(facts, party).address,
     })),
     assets: assetsIn(transaction, keys).map(({ name, prefix }) => ({
       type: name,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { CONFIDENT } from '@notary/core/cases/facts';
+import { CONFIDENT, type CorrectedTerms } from '@notary/core/cases/facts';
 import { isSealed } from '@notary/core/cases/status';
+import { valueOf } from '@notary/core/law/fee';
+import { isAssistant } from '@notary/core/law/people';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq, ne } from 'drizzle-orm';
@@ -8,7 +10,7 @@ import { holdAccount } from '../accounts/lock-caller';
 import { startCase } from '../cases/create-case';
 import { insertParty } from '../cases/edit-parties';
 import { accessCase, lockCaseFor, type AccessedCase, type LoadedCase } from '../cases/load-case';
-import { loadFields, loadPages } from '../cases/load-facts';
+import { loadFacts, loadFields, loadPages } from '../cases/load-facts';
 import { cases, pages, parties } from '../cases/tables';
 import type { Context } from '../platform/context';
 import type { Db, Tx } from '../platform/database/database';
@@ -41,7 +43,7 @@ export async function correctCase(
       type,
       officeId,
       transaction,
-      correctsCaseId: caseId,
+      corrects: { caseId, terms: await termsOf(tx, original) },
     });
     await copyParties(ctx, tx, original, draft);
     for (const [index, photo] of photos.entries()) {
@@ -67,6 +69,16 @@ async function ownDraftCorrection(db: Db, actor: Actor, caseId: string): Promise
     throw new Problem('correction_superseded');
   if (corrections.some(({ status }) => status !== 'draft')) throw new Problem('correction_open');
   return corrections.find(({ createdBy }) => createdBy === actor.id)?.id ?? null;
+}
+
+async function termsOf(tx: Tx, original: LoadedCase): Promise<CorrectedTerms> {
+  return {
+    transaction: original.transaction,
+    sides: original.parties
+      .filter(party => !isAssistant(party))
+      .map(({ idNumber, capacity }) => ({ idNumber, capacity })),
+    valueVnd: valueOf(await loadFacts(tx, original)),
+  };
 }
 
 async function copyPhotos(ctx: Context, caseId: string): Promise<StagedFile[]> {

@@ -21,6 +21,14 @@ export interface FieldFacts {
   confirmed: boolean;
 }
 
+/** What a correction is measured against. */
+export interface CorrectedTerms {
+  transaction: Transaction | null;
+  /** Without witnesses and interpreters. */
+  sides: Pick<PartyFacts, 'idNumber' | 'capacity'>[];
+  valueVnd: number | null;
+}
+
 /**
  * What the rules know of a case. Its assets, price and terms are all fields, under keys such as
  * `land.serial`, `land2.serial`, `vehicle.plate` and `priceVnd`.
@@ -30,7 +38,7 @@ export interface CaseFacts {
   type: CaseType;
   transaction: Transaction | null;
   /** Set when the case corrects an earlier deed. */
-  correctsCaseId?: string | null;
+  corrects?: CorrectedTerms;
   office: { id: string; name: string; type: OfficeType; provinceCode: string; address: string };
   parties: PartyFacts[];
   fields: FieldFacts[];

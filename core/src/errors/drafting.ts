@@ -62,6 +62,10 @@ export const draftingErrors = {
   ),
   draft_side_missing: blocked('Hồ sơ chưa có: {side}.', 'The case has nobody as: {side}.'),
   draft_values_missing: blocked('Còn thiếu: {fields}.', 'Still missing: {fields}.'),
+  draft_card_incomplete: blocked(
+    'Còn thiếu của người thứ {party}: {fields}. Hãy thêm vào các trường thẻ căn cước, cùng số định danh của người đó.',
+    'Still missing for party {party}: {fields}. Add ID card fields for this, with their ID number.',
+  ),
   draft_values_unconfirmed: blocked('Cần xác nhận: {fields}.', 'Still to confirm: {fields}.'),
   draft_values_invalid: blocked('Cần sửa lại: {fields}.', 'Still to correct: {fields}.'),
   draft_too_long: blocked(

@@ -26,8 +26,49 @@ const withWitness = { parties: [seller, party('buyer', 2), party('witness', 3)] 
 const cardUntil = expiresOn => ({ parties: [party('requester', 1, { expiresOn })] });
 const inYenBai = { 'land.address': 'xã Mẫu, tỉnh Yên Bái' };
 const block = { blocks: [{ issuer: 'Tòa án Mẫu', reference: '01/QĐ' }] };
+const correcting = (...parties) => ({
+  parties,
+  corrects: { transaction: 'land_sale', sides: sale().parties, valueVnd: 1000 },
+});
+const bothSides = correcting(seller, party('buyer', 2));
 
 describe.each([
+  [
+    'a correction that replaces the buyer, but not one that adds a spouse',
+    'correction',
+    sale({}, correcting(seller, party('buyer', 3))),
+    sale({}, correcting(seller, party('buyer', 2), party('buyer', 3))),
+  ],
+  [
+    'a correction that swaps the sides',
+    'correction',
+    sale({}, correcting(party('buyer', 1), party('seller', 2))),
+    sale({}, bothSides),
+  ],
+  [
+    'a correction that changes the transaction',
+    'correction',
+    factsOf('vehicle_sale', {}, bothSides),
+    sale({}, bothSides),
+  ],
+  [
+    'an expired card, until the case holds its successor',
+    'valid-card',
+    signature(
+      { 'card.idNumber': '000080000009', 'card.expiresOn': '2040-01-05' },
+      cardUntil('2027-01-05'),
+    ),
+    signature(
+      { 'card.idNumber': '000080000001', 'card.expiresOn': '2040-01-05' },
+      cardUntil('2027-01-05'),
+    ),
+  ],
+  [
+    'a sale to someone whose card expired yesterday',
+    'valid-card',
+    sale({}, { parties: [seller, party('buyer', 2, { expiresOn: '2027-01-05' })] }),
+    sale({}, { parties: [seller, party('buyer', 2, { expiresOn: '2027-01-06' })] }),
+  ],
   ['an official block', 'seized', sale({}, block), sale()],
   [
     'the notary as a party',
@@ -130,11 +171,13 @@ test('a certification has its own rules, which a block on the person is not amon
   ]);
 });
 
-test("a residence that registration lacks is pointed out, and the person's own card supplies it", () => {
-  const parties = [party('seller', 1, { address: null }), party('buyer', 2)];
+test("a residence that registration lacks stops the draft, until the person's own card supplies it", () => {
+  const parties = [party('seller', 1), party('buyer', 2, { address: null })];
   const card = idNumber => ({ 'card2.idNumber': idNumber, 'card2.address': 'Hà Nội' });
-  expect(stateOf(sale(card('000080000002'), { parties }), 'identity')).toBe('open');
-  expect(stateOf(sale(card('000080000001'), { parties }), 'identity')).toBe('met');
+  expect(draftRefusal(sale(card('000080000001'), { parties })).wording.en).toContain(
+    'Still missing for party 2: Residence.',
+  );
+  expect(draftRefusal(sale(card('000080000002'), { parties }))).toBeNull();
 });
 
 describe('a draft is refused', () => {

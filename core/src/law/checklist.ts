@@ -8,26 +8,38 @@ import {
   originalCompared,
   requesterIdentity,
   sameDay,
+  signerCard,
   soundOriginal,
-  validCard,
 } from './checks/certification-checks';
 import type { Check, LawFacts } from './checks/check';
-import { age, conflict, identity, spouse, witness } from './checks/people-checks';
+import { sameTransaction } from './checks/correction-check';
+import { age, conflict, identity, spouse, validCard, witness } from './checks/people-checks';
 import { competence, deadline, originals, place, presence } from './checks/procedure-checks';
 
 export type { LawFacts } from './checks/check';
 
 const NOTARIZATION = [
-  ...[competence, identity, age, conflict, territory, seized, spouse, witness],
+  ...[
+    competence,
+    sameTransaction,
+    identity,
+    validCard,
+    age,
+    conflict,
+    territory,
+    seized,
+    spouse,
+    witness,
+  ],
   ...[place, originals, presence, deadline],
 ];
-const CERTIFICATION = [competence, requesterIdentity, age, conflict];
+const CERTIFICATION = [competence, sameTransaction, requesterIdentity, age, conflict];
 
 const CHECKS: Record<CaseType, readonly Check[]> = {
   contract: NOTARIZATION,
   declaration: NOTARIZATION,
   copy_certification: [...CERTIFICATION, soundOriginal, originalCompared, sameDay],
-  signature_certification: [...CERTIFICATION, noTransaction, validCard, inPerson, sameDay],
+  signature_certification: [...CERTIFICATION, noTransaction, signerCard, inPerson, sameDay],
 };
 
 /** Each rule that concerns the case, as met, open or barred. */

@@ -6,10 +6,11 @@ import {
   isCertification,
 } from '../cases/transactions';
 import { fieldsFor, parseFieldValue, type CaseContents, type WantedField } from '../fields';
+import { FIELD_GROUPS } from '../fields/catalogue';
 import type { Transaction } from '../model';
 import { Problem } from '../problem';
 import type { Wording } from '../wording';
-import { isReady } from './people';
+import { cardDetails, isReady } from './people';
 
 /** The facts of a case whose kind of transaction is known. */
 export interface DeedFacts extends CaseFacts {
@@ -26,11 +27,11 @@ export function isDeed(facts: CaseFacts): facts is DeedFacts {
   return facts.transaction !== null;
 }
 
-export function contentsOf({ fields, parties, correctsCaseId }: CaseFacts): Required<CaseContents> {
+export function contentsOf({ fields, parties, corrects }: CaseFacts): Required<CaseContents> {
   return {
     keys: fields.map(field => field.key),
     capacities: parties.map(party => party.capacity),
-    isCorrection: Boolean(correctsCaseId),
+    isCorrection: corrects !== undefined,
   };
 }
 
@@ -39,7 +40,9 @@ export function draftRefusal(facts: CaseFacts): Problem | null {
   if (!isDeed(facts)) return new Problem('draft_no_transaction');
   if (isCertification(facts.type) && facts.pageCount === 0)
     return new Problem('draft_pages_missing');
-  return partiesRefusal(facts) ?? valuesRefusal(facts) ?? lengthRefusal(facts);
+  return (
+    partiesRefusal(facts) ?? valuesRefusal(facts) ?? cardRefusal(facts) ?? lengthRefusal(facts)
+  );
 }
 
 function partiesRefusal({ type, transaction, parties }: DeedFacts): Problem | null {
@@ -72,7 +75,23 @@ function valuesRefusal(facts: DeedFacts): Problem | null {
     ['draft_values_unconfirmed', wanted.filter(({ key }) => stored.get(key)?.confirmed === false)],
   ] as const;
   const [code, fields] = faults.find(([, found]) => found.length > 0) ?? [];
-  return code && fields ? new Problem(code, { values: { fields: namesOf(fields) } }) : null;
+  if (!code || !fields) return null;
+  return new Problem(code, { values: { fields: namesOf(fields.map(field => field.fullLabel)) } });
+}
+
+/** Form TP-CC-31 gives each person's residence and the issue date of their card. */
+function cardRefusal(facts: DeedFacts): Problem | null {
+  if (isCertification(facts.type)) return null;
+  for (const [index, party] of facts.parties.entries()) {
+    const details = cardDetails(facts, party);
+    const missing = (['address', 'issuedOn'] as const)
+      .filter(member => details[member] === null)
+      .map(member => FIELD_GROUPS.card.fields[member].label);
+    if (missing.length === 0) continue;
+    const values = { fields: namesOf(missing), party: index + 1 };
+    return new Problem('draft_card_incomplete', { values });
+  }
+  return null;
 }
 
 function lengthRefusal(facts: DeedFacts): Problem | null {
@@ -85,8 +104,8 @@ function lengthRefusal(facts: DeedFacts): Problem | null {
   return new Problem('draft_too_long', { values: { count, limit: MAX_CHARACTERS } });
 }
 
-function namesOf(fields: WantedField[]): Wording {
-  const labels = fields.slice(0, NAMED_FIELDS).map(field => field.fullLabel);
+function namesOf(fields: Wording[]): Wording {
+  const labels = fields.slice(0, NAMED_FIELDS);
   const more = fields.length > NAMED_FIELDS ? ` (+${fields.length - NAMED_FIELDS})` : '';
   return {
     vi: labels.map(label => label.vi).join(', ') + more,

@@ -3,13 +3,20 @@ import { isCertification } from '../cases/transactions';
 import type { TermKey } from '../fields/catalogue';
 import { COPY_FEE, FLAT_FEES, RENT_SCALE, VALUE_SCALE, type FeeScale } from './figures';
 
-type FeeFacts = Pick<CaseFacts, 'type' | 'transaction' | 'fields' | 'pageCount' | 'correctsCaseId'>;
+type FeeFacts = Pick<CaseFacts, 'type' | 'transaction' | 'fields' | 'pageCount' | 'corrects'>;
 
 /** The fee in đồng, or null while a value that it depends on is missing or unconfirmed. */
 export function feeOf(facts: FeeFacts): number | null {
-  // The value was charged on the original deed.
-  if (facts.correctsCaseId && !isCertification(facts.type)) return FLAT_FEES.other;
   const value = valueOf(facts);
+  const { corrects } = facts;
+  if (!corrects || isCertification(facts.type)) return feeOn(facts, value);
+  if (corrects.valueVnd === null) return FLAT_FEES.other;
+  if (value === null) return null;
+  // The original's value has been charged, so the scale applies to an increase alone.
+  return value > corrects.valueVnd ? feeOn(facts, value - corrects.valueVnd) : FLAT_FEES.other;
+}
+
+function feeOn(facts: FeeFacts, value: number | null): number | null {
   switch (facts.transaction) {
     case null:
       return null;

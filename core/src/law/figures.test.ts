@@ -50,6 +50,14 @@ describe('the fee', () => {
     expect([1, 2, 3, 50, 500].map(copy)).toEqual([2000, 4000, 5000, 52_000, 200_000]);
   });
 
+  test('of a correction is flat, or on the increase if it raises the value', () => {
+    const corrects = { transaction: 'land_sale', sides: [], valueVnd: 100e6 };
+    const raisedTo = priceVnd => feeOf(factsOf('land_sale', { priceVnd }, { corrects }));
+    expect(['90000000', '100000000', '2100000000'].map(raisedTo)).toEqual([
+      40_000, 40_000, 1_600_000,
+    ]);
+  });
+
   test('is not shown from a price that nobody has confirmed', () => {
     const fields = [{ key: 'priceVnd', value: '2000000000', confidence: 0.6, confirmed: false }];
     expect(feeOf(factsOf('land_sale', {}, { fields }))).toBeNull();

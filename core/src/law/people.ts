@@ -1,5 +1,6 @@
 import type { CaseFacts, PartyFacts } from '../cases/facts';
 import type { Identity } from '../contract/user';
+import type { Day } from '../time';
 
 /** A witness or an interpreter: one who signs, but is on neither side (Law, article 49). */
 export function isAssistant({ capacity }: Pick<PartyFacts, 'capacity'>): boolean {
@@ -12,7 +13,7 @@ export function isReady({ identity, verification }: PartyFacts): boolean {
 
 /**
  * What the testimony prints from a party's card. Where registration did not record it, a confirmed
- * `card` field of the same ID number does.
+ * `card` field of the same ID number does. A card that expires later has replaced the recorded one.
  */
 export function cardDetails(
   { fields }: Pick<CaseFacts, 'fields'>,
@@ -22,13 +23,20 @@ export function cardDetails(
   const prefixes = confirmed
     .filter(({ key, value }) => /^card\d*\.idNumber$/.test(key) && value === idNumber)
     .map(({ key }) => key.split('.')[0]);
-  const detail = (member: 'address' | 'issuedOn' | 'expiresOn'): string | null =>
-    identity?.[member] ??
-    confirmed.find(({ key }) => prefixes.some(prefix => key === `${prefix}.${member}`))?.value ??
-    null;
+  const onCard = (member: 'address' | 'issuedOn' | 'expiresOn'): string[] =>
+    confirmed
+      .filter(({ key }) => prefixes.some(prefix => key === `${prefix}.${member}`))
+      .map(field => field.value);
+  const latest = (member: 'issuedOn' | 'expiresOn'): Day | null =>
+    onCard(member).sort().at(-1) ?? null;
+  const [address = null] = onCard('address');
+  const [issuedOn, expiresOn] = [latest('issuedOn'), latest('expiresOn')];
+  if (identity?.expiresOn && expiresOn && expiresOn > identity.expiresOn) {
+    return { address: address ?? identity.address, issuedOn, expiresOn };
+  }
   return {
-    address: detail('address'),
-    issuedOn: detail('issuedOn'),
-    expiresOn: detail('expiresOn'),
+    address: identity?.address ?? address,
+    issuedOn: identity?.issuedOn ?? issuedOn,
+    expiresOn: identity?.expiresOn ?? expiresOn,
   };
 }

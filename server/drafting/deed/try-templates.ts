@@ -39,7 +39,7 @@ function trialFacts(transaction: Transaction, full: boolean): DeedFacts {
     id: '1',
     type,
     transaction,
-    correctsCaseId: full ? '1' : null,
+    corrects: full ? { transaction, sides: [], valueVnd: null } : undefined,
     office: { id: '1', name: '1', type: 'notary_office', provinceCode: '01', address: '1' },
     parties: capacities.map(party),
     fields: fieldsFor(transaction, { keys, capacities, isCorrection: full })

@@ -1,17 +1,7 @@
 import { formatFieldValue } from '../../fields';
 import { CERTIFICATION_CUTOFF } from '../figures';
-import { cardDetails, isAssistant } from '../people';
-import {
-  barred,
-  confirmedValue,
-  decree23,
-  met,
-  namesOf,
-  open,
-  unsettled,
-  type Check,
-} from './check';
-import { identity } from './people-checks';
+import { barred, confirmedValue, decree23, met, open, unsettled, type Check } from './check';
+import { identity, validCard } from './people-checks';
 import { deadline, originals } from './procedure-checks';
 
 const CUTOFF = CERTIFICATION_CUTOFF.slice(0, 5);
@@ -67,25 +57,7 @@ export const noTransaction: Check = {
   },
 };
 
-export const validCard: Check = {
-  rule: 'valid-card',
-  title: {
-    vi: 'Thẻ căn cước của người ký phải còn hạn',
-    en: "The signer's ID card must not have expired",
-  },
-  article: decree23('25'),
-  judge(facts) {
-    const expired = namesOf(
-      facts.parties.filter(party => {
-        const { expiresOn } = cardDetails(facts, party);
-        return !isAssistant(party) && expiresOn !== null && expiresOn < facts.today;
-      }),
-    );
-    return expired
-      ? barred(`Thẻ đã hết hạn: ${expired}.`, `The card has expired: ${expired}.`)
-      : met('Không có thẻ nào ghi nhận là hết hạn.', 'No card is recorded as expired.');
-  },
-};
+export const signerCard: Check = { ...validCard, article: decree23('25') };
 
 export const inPerson: Check = {
   rule: 'in-person',

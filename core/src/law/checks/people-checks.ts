@@ -17,22 +17,33 @@ export const identity: Check = {
         `Not joined or not verified: ${waiting}.`,
       );
     }
-    const incomplete = namesOf(
-      facts.parties.filter(party => {
-        const { address, issuedOn } = cardDetails(facts, party);
-        return !address || !issuedOn;
-      }),
-    );
-    if (incomplete) {
-      return open(
-        `Lời chứng sẽ thiếu nơi cư trú hoặc ngày cấp thẻ của: ${incomplete}. Hãy nhập vào các trường thẻ căn cước, cùng số định danh.`,
-        `The testimony will lack the residence or card issue date of: ${incomplete}. Enter them as ID card fields, with the ID number.`,
-      );
-    }
     return met(
       'Đã đối chiếu với cơ sở dữ liệu dân cư.',
       'All were checked against the population database.',
     );
+  },
+};
+
+export const validCard: Check = {
+  rule: 'valid-card',
+  title: {
+    vi: 'Thẻ căn cước của người ký phải còn hạn',
+    en: "The signer's ID card must not have expired",
+  },
+  article: law('42'),
+  judge(facts) {
+    const expired = namesOf(
+      facts.parties.filter(party => {
+        const { expiresOn } = cardDetails(facts, party);
+        return !isAssistant(party) && expiresOn !== null && expiresOn < facts.today;
+      }),
+    );
+    return expired
+      ? barred(
+          `Thẻ đã hết hạn: ${expired}. Nếu đã có thẻ mới, hãy thêm ảnh thẻ vào hồ sơ và nhận dạng lại.`,
+          `The card has expired: ${expired}. If there is a new one, add its photo as a page and run recognition.`,
+        )
+      : met('Không có thẻ nào ghi nhận là hết hạn.', 'No card is recorded as expired.');
   },
 };
 
