@@ -18,16 +18,6 @@ export const identity = defineTexts({
       terms: 'Terms',
       privacy: 'Privacy',
     },
-    demo: {
-      sms: 'Demo text message',
-      useCode: 'Use this code',
-      register: 'Register a specimen person',
-      registerHint: 'They go through eKYC with specimen photos. No camera is needed.',
-      seller: 'Seller',
-      buyer: 'Buyer',
-      accounts: 'Demo accounts',
-      accountsHint: 'These sign in without a code. Their signing PIN is {{pin}}.',
-    },
     consent: {
       title: 'Your consent',
       agree: 'I agree to this use of my ID card and selfie',
@@ -136,16 +126,6 @@ export const identity = defineTexts({
       verifyDocument: 'Kiểm tra văn bản',
       terms: 'Điều khoản',
       privacy: 'Quyền riêng tư',
-    },
-    demo: {
-      sms: 'Tin nhắn dùng thử',
-      useCode: 'Dùng mã này',
-      register: 'Đăng ký bằng nhân vật mẫu',
-      registerHint: 'Xác thực danh tính bằng ảnh mẫu, không cần máy ảnh.',
-      seller: 'Bên bán',
-      buyer: 'Bên mua',
-      accounts: 'Tài khoản dùng thử',
-      accountsHint: 'Đăng nhập không cần mã. Mã PIN ký là {{pin}}.',
     },
     consent: {
       title: 'Sự đồng ý của bạn',

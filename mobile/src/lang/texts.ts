@@ -2,6 +2,7 @@ import type { Language } from '@notary/core/wording';
 import { alerts } from './alerts';
 import { cases } from './cases';
 import { common } from './common';
+import { demo } from './demo';
 import { drafting } from './drafting';
 import { identity } from './identity';
 import { model } from './model';
@@ -20,6 +21,7 @@ const AREAS = {
   alerts,
   cases,
   common,
+  demo,
   drafting,
   identity,
   model,

@@ -14,6 +14,7 @@ import {
 import { useT } from '@/lang';
 import { useUser } from '@/stores/session';
 import { useReadAlerts } from '../alerts/use-read-alerts';
+import { DemoGuide } from '../demo/DemoGuide';
 import { TYPE_ICONS, caseTitle } from './case-title';
 import { CaseNotices } from './CaseNotices';
 import { FieldsSection } from './FieldsSection';
@@ -62,6 +63,7 @@ function CaseDetail({ view }: { view: CaseView }): ReactNode {
         </Text>
       )}
       <CaseNotices view={view} />
+      <DemoGuide view={view} />
       <OutboxList caseId={view.id} />
       <PillTabs
         options={(['details', 'progress'] as const).map(value => ({

@@ -15,7 +15,7 @@ interface Props {
   onChange: Dispatch<SetStateAction<NewPage[]>>;
 }
 
-const toPage = (photo: Photo): NewPage => ({ id: randomUUID(), photo });
+export const toPage = (photo: Photo): NewPage => ({ id: randomUUID(), photo });
 
 /** The pages of a request that has not been sent. */
 export function NewPages({ pages, onChange }: Props): ReactNode {

@@ -8,7 +8,8 @@ import { useAction } from '@/api';
 import { Button, Notice, SettingsScreen, toast } from '@/components';
 import { useT, useWording } from '@/lang';
 import { goBack } from '@/navigation/go';
-import { NewPages, type NewPage } from './NewPages';
+import { SpecimenSale, type FilledRequest } from '../demo/SpecimenSale';
+import { NewPages, toPage, type NewPage } from './NewPages';
 import { NewParties } from './NewParties';
 import { OfficeField } from './OfficeField';
 import { queueRequest } from './queue-request';
@@ -51,6 +52,12 @@ export function NewRequestScreen(): ReactNode {
       return toast(say(wordingOf('pages_missing')), 'bad');
     send.mutate({ submit: what === 'submit', to: officeId });
   };
+  const fill = (request: FilledRequest): void => {
+    setType('contract');
+    setOffice(request.office);
+    setParties([request.party]);
+    setPages(request.photos.map(toPage));
+  };
   const sending = send.isPending || send.isSuccess;
 
   return (
@@ -65,6 +72,7 @@ export function NewRequestScreen(): ReactNode {
         />
       }
     >
+      {parties.length + pages.length === 0 && <SpecimenSale onFill={fill} />}
       <TypeField value={type} onChange={setType} />
       <OfficeField
         type={type}

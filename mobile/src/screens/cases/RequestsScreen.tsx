@@ -3,11 +3,12 @@ import { listCases } from '@notary/core/contract/cases';
 import { SECOND, formatInstant } from '@notary/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useOutbox, usePagedEndpoint } from '@/api';
+import { useIsDemo, useOutbox, usePagedEndpoint } from '@/api';
 import {
   CaseStatusChip,
   ListRow,
   ListScreen,
+  Notice,
   OutboxList,
   RoundButton,
   StatusPill,
@@ -26,6 +27,7 @@ export function RequestsScreen(): ReactNode {
     { refetchInterval: 15 * SECOND },
   );
   const sending = useOutbox().length > 0;
+  const guided = useIsDemo() && list.items.length === 1;
   return (
     <ListScreen
       title={t('cases.home.title')}
@@ -35,7 +37,12 @@ export function RequestsScreen(): ReactNode {
           <RoundButton primary icon="add" label={t('cases.request.title')} onPress={startRequest} />
         </>
       }
-      header={<OutboxList />}
+      header={
+        <>
+          <OutboxList />
+          {guided && <Notice tone="neutral" icon="flask-outline" message={t('demo.openRequest')} />}
+        </>
+      }
       list={list}
       keyOf={(item: CaseSummary) => item.id}
       renderItem={(item, index) => <RequestRow item={item} index={index} />}

@@ -1,6 +1,8 @@
+import { DEMO_PIN } from '@notary/core/contract/demo';
 import { wordingOf } from '@notary/core/problem';
 import { pinWeakness } from '@notary/core/signing/pin';
 import { useState, type ReactNode } from 'react';
+import { useIsDemo } from '@/api';
 import { useProblemText, useT, useWording } from '@/lang';
 import { useUser } from '@/stores/session';
 import { PinPad } from './PinPad';
@@ -18,6 +20,7 @@ export function ChoosePin({ busy, error, onChosen }: Props): ReactNode {
   const say = useWording();
   const explain = useProblemText();
   const dateOfBirth = useUser()?.dateOfBirth ?? null;
+  const demoHint = useIsDemo() ? `\n${t('signing.pin.demoHint', { pin: DEMO_PIN })}` : '';
   const [first, setFirst] = useState<string | null>(null);
   const [fault, setFault] = useState<string | null>(null);
 
@@ -38,7 +41,7 @@ export function ChoosePin({ busy, error, onChosen }: Props): ReactNode {
   ) : (
     <PinPad
       prompt={t('signing.pin.choose')}
-      hint={t('signing.pin.chooseHint')}
+      hint={t('signing.pin.chooseHint') + demoHint}
       error={fault ?? (error ? explain(error) : null)}
       onPin={takeFirst}
     />

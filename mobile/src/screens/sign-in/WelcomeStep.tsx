@@ -15,7 +15,8 @@ import {
 import { useForm } from '@/hooks/use-form';
 import { useLanguage, useT } from '@/lang';
 import { usePreferences } from '@/stores/preferences';
-import { DemoAccounts } from './DemoAccounts';
+import { DemoAccounts } from '../demo/DemoAccounts';
+import { SpecimenPeople } from '../demo/SpecimenPeople';
 
 /** Each language goes by its own name, so that it is found by someone who cannot read the other. */
 const LANGUAGES = [
@@ -48,6 +49,7 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
         value={useLanguage()}
         onChange={language => usePreferences.setState({ language })}
       />
+      <SpecimenPeople onRegister={onSend} />
       <TextField
         label={t('common.phone')}
         kind="phone"
@@ -69,7 +71,7 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
         variant="secondary"
         onPress={() => router.push('/verify')}
       />
-      {isDemo && <DemoAccounts onRegister={onSend} />}
+      {isDemo && <DemoAccounts />}
       <Row spread>
         <Button
           small
@@ -84,6 +86,12 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
           onPress={() => router.push('/profile/privacy')}
         />
       </Row>
+      <Button
+        small
+        variant="plain"
+        label={t('privacy.receipt.title')}
+        onPress={() => router.push('/deletion-receipt')}
+      />
     </Screen>
   );
 }

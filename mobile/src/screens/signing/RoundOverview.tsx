@@ -5,6 +5,7 @@ import { useT } from '@/lang';
 import { caseTitle, TYPE_ICONS } from '../cases/case-title';
 import { offerOf } from '../cases/offers';
 import { SignaturesSection } from '../cases/SignaturesSection';
+import { DemoGuide } from '../demo/DemoGuide';
 import { Particulars } from '../documents/Particulars';
 import { CaseWarnings } from '../risk/CaseWarnings';
 import { hasSigned } from './has-signed';
@@ -38,6 +39,7 @@ export function RoundOverview({
         </Hero>
       )}
       <SpecimenPill />
+      <DemoGuide view={view} />
       {document.final && <Particulars view={view} document={document} />}
       <SignaturesSection view={view} />
       {!document.final && <Particulars view={view} document={document} />}

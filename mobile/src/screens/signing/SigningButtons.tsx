@@ -1,5 +1,6 @@
 import type { CaseView, Document } from '@notary/core/contract/case-view';
 import { RejectionInput, rejectDocument } from '@notary/core/contract/signing';
+import { unsignedParties } from '@notary/core/signing/round';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/api';
@@ -25,7 +26,10 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
   const signed = hasSigned(view);
   const rejectLabel = t(signed ? 'signing.withdraw' : 'signing.reject');
   const seal = offerOf(view, 'seal');
-  const witness = offerOf(view, 'witness');
+  const mayWitness = offerOf(view, 'witness')?.closed === null;
+  const witnessFirst =
+    mayWitness && view.nextActor === 'notary' && unsignedParties(view.signatures).length > 0;
+  const startWitnessing = (): void => router.push(`/cases/${view.id}/witness`);
 
   async function confirmRejection(reason: string): Promise<void> {
     await reject.mutateAsync({ params: { id: document.id }, body: { reason } });
@@ -45,7 +49,14 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
           onPress={onSign}
         />
       )}
-      {seal && (
+      {witnessFirst && (
+        <Button
+          label={t('signing.witness.start')}
+          icon="people-outline"
+          onPress={startWitnessing}
+        />
+      )}
+      {seal && !witnessFirst && (
         <Button
           label={t('signing.seal')}
           icon="ribbon-outline"
@@ -55,13 +66,13 @@ export function SigningButtons({ view, document, read, onSign }: Props): ReactNo
         />
       )}
       <Row align="flex-start">
-        {witness && !witness.closed && (
+        {mayWitness && !witnessFirst && (
           <Column grow>
             <Button
               small
               variant="secondary"
               label={t('signing.witness.start')}
-              onPress={() => router.push(`/cases/${view.id}/witness`)}
+              onPress={startWitnessing}
             />
           </Column>
         )}

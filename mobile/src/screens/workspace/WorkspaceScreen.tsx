@@ -18,6 +18,7 @@ import { offerOf } from '@/screens/cases/offers';
 import { PagesSection } from '@/screens/cases/PagesSection';
 import { ParticularsEditor } from '@/screens/cases/ParticularsEditor';
 import { useCaseView } from '@/screens/cases/use-case-view';
+import { DemoGuide } from '@/screens/demo/DemoGuide';
 import { space } from '@/theme';
 import { FieldsForm } from './FieldsForm';
 import { NextSteps } from './NextSteps';
@@ -75,6 +76,7 @@ function Work({ view, onPage, onViewCase }: WorkProps): ReactNode {
       <Hero icon="briefcase-outline" title={t(caseTitle(view))} subtitle={view.creatorName}>
         <CaseStatusChip status={view.status} large />
       </Hero>
+      <DemoGuide view={view} />
       <OutboxList caseId={view.id} />
       {offerOf(view, 'editFields') ? (
         <>
