@@ -228,6 +228,18 @@ describe('the audit', () => {
       () => `delete from parties where ${ofCase(first)} and user_id = '${first.parties[1].id}'`,
     ],
     [
+      "a stranger put in a party's place",
+      'deeds',
+      () =>
+        `update parties set user_id = '${office.manager.id}' where ${ofCase(first)} and user_id = '${first.parties[1].id}'`,
+    ],
+    [
+      'an edited time of signing',
+      'deeds',
+      () => `update signatures set signed_at = signed_at - interval '1 day' where slot = 'party-1'`,
+    ],
+    ['a removed witnessing', 'deeds', () => 'delete from witnessings'],
+    [
       'an edited registry number',
       'deeds',
       () => `update cases set registry_number = 'X/2027/000001' where id = '${first.id}'`,

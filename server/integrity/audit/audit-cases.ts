@@ -15,6 +15,7 @@ import { ledgerEntries, lostCases, tombstones } from '../tables';
 import { attempt } from './attempt';
 import { chainProblems, statusProblems } from './audit-chain';
 import { deedProblems, registryProblems } from './audit-deed';
+import { signingProblems } from './audit-signing';
 import type { CaseRecords } from './case-records';
 import { inPages, those, type AuditFault, type Faults } from './fault';
 
@@ -67,12 +68,14 @@ async function auditCase(
   }
   const faults = [...lasting, ...of('events', statusProblems(theCase, records))];
   let deed = null;
-  for (const round of await findRounds(db, eq(documents.caseId, id))) {
+  const rounds = await findRounds(db, eq(documents.caseId, id));
+  for (const round of rounds) {
     const pdf = await attempt(() => readRound(ctx, db, round));
     if (!pdf) faults.push(...of('files', [`document ${round.document.id} fails its hash`]));
     if (round.document.state === 'final') deed = { ...round, pdf };
   }
   if (isLost) return faults;
+  faults.push(...of('deeds', await signingProblems(db, theCase, records, rounds)));
   return [...faults, ...of('deeds', await deedProblems(ctx, theCase, records, deed, roots))];
 }
 

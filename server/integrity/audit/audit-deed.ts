@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import type { Round } from '../../signing/load-round';
 import { attempt } from './attempt';
 import type { CaseRecords } from './case-records';
-import { those } from './fault';
+import { sameItems, those } from './fault';
 
 const sameTime = (a?: Date | null, b?: Date | null): boolean => a?.getTime() === b?.getTime();
 
@@ -68,8 +68,6 @@ export async function deedProblems(
   const inRows = [...signatures, { slot: SEAL_SLOT, certSerial: seal?.certSerial }].map(
     ({ slot, certSerial }) => `${slot} ${certSerial}`,
   );
-  const signerIds = signatures.flatMap(({ role, signerId }) => (role === 'party' ? signerId : []));
-  const partyIds = theCase.parties.map(party => party.userId);
   const isAsSealed =
     theCase.officeId === entry.officeId &&
     theCase.registryNumber === entry.registryNumber &&
@@ -83,10 +81,5 @@ export async function deedProblems(
     [!isAsSealed, 'has an office, a number or a date other than those sealed'],
     [pdf !== null && report?.verdict !== 'valid', 'has a deed whose signatures do not verify'],
     [inFile !== undefined && !sameItems(inFile, inRows), "has signature rows unlike its deed's"],
-    [signerIds.length !== partyIds.length, 'has parties other than those who signed'],
   ]);
-}
-
-function sameItems(a: string[], b: string[]): boolean {
-  return a.toSorted().join() === b.toSorted().join();
 }

@@ -24,3 +24,7 @@ export async function* inPages<Row>(
 export function those(checks: [applies: boolean, problem: string][]): string[] {
   return checks.filter(([applies]) => applies).map(([, problem]) => problem);
 }
+
+export function sameItems(a: string[], b: string[]): boolean {
+  return a.toSorted().join() === b.toSorted().join();
+}
