@@ -7,6 +7,11 @@ const CAMERA_REASON = {
   en: 'The camera photographs your ID card, your face and your papers, and scans the code on a deed.',
 };
 
+const PHOTOS_REASON = {
+  vi: 'Bạn có thể chọn ảnh giấy tờ đã chụp sẵn trong thư viện.',
+  en: 'You can pick photos of your papers from your library.',
+};
+
 /** The settings are described in docs/phone-app.md. The pinning plugin checks them at prebuild. */
 const server = {
   apiUrl: (process.env.NOTARY_API_URL ?? 'http://127.0.0.1:8080').trim().replace(/\/+$/, ''),
@@ -24,7 +29,11 @@ export default {
   icon: './assets/icon.png',
   locales: {
     en: {
-      ios: { CFBundleDisplayName: 'Digital Notary', NSCameraUsageDescription: CAMERA_REASON.en },
+      ios: {
+        CFBundleDisplayName: 'Digital Notary',
+        NSCameraUsageDescription: CAMERA_REASON.en,
+        NSPhotoLibraryUsageDescription: PHOTOS_REASON.en,
+      },
       android: { app_name: 'Digital Notary' },
     },
   },
@@ -67,7 +76,14 @@ export default {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-image-picker', { cameraPermission: CAMERA_REASON.vi, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_REASON.vi,
+        cameraPermission: CAMERA_REASON.vi,
+        microphonePermission: false,
+      },
+    ],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE }],
     // The inspector sends requests through a session of its own, which pins do not cover.
     [

@@ -42,7 +42,8 @@ export function Select<Value extends string>({
 
   const picker = (
     <Picker<string>
-      aria-label={label}
+      // The native pickers read only this older name of aria-label.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={chosen?.value ?? ''}
       onValueChange={picked => {
@@ -66,12 +67,7 @@ export function Select<Value extends string>({
   ];
   const face = (
     <View aria-hidden style={[styles.face, compact ? pill : fieldBox]}>
-      <Text
-        variant={compact ? 'small' : 'body'}
-        bold={compact}
-        muted={!chosen}
-        numberOfLines={compact ? 1 : 2}
-      >
+      <Text variant={compact ? 'small' : 'body'} bold={compact} muted={!chosen}>
         {chosen?.label ?? placeholder}
       </Text>
       <Icon name="chevron-down" size={16} color={colors.secondaryText} />
@@ -116,5 +112,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   // It takes the tap and the screen reader's focus. Android skips a view that is fully clear.
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.011 },
+  unseen: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.011 : 0,
+  },
 });

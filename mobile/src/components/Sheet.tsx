@@ -18,6 +18,7 @@ import { Ground } from './surface';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
+import { Unrecorded } from './Unrecorded';
 
 const RISE = 48;
 
@@ -27,13 +28,15 @@ interface Props {
   onClose: () => void;
   /** It holds typed text, so a stray tap outside it does not close it. */
   unsaved?: boolean;
+  /** It is kept out of screenshots and recordings. */
+  secret?: boolean;
   children?: ReactNode;
 }
 
 /** A bottom sheet on a phone, and a dialog in the middle of a wide screen. */
-export function Sheet({ visible, ...props }: Props): ReactNode {
+export function Sheet({ visible, secret, ...props }: Props): ReactNode {
   if (!visible) return null;
-  return (
+  const modal = (
     <Modal
       transparent
       statusBarTranslucent
@@ -45,6 +48,7 @@ export function Sheet({ visible, ...props }: Props): ReactNode {
       <ToastHost />
     </Modal>
   );
+  return secret ? <Unrecorded>{modal}</Unrecorded> : modal;
 }
 
 function Panel({ title, onClose, unsaved, children }: Omit<Props, 'visible'>): ReactNode {

@@ -9,7 +9,7 @@ export function HtmlFrame({ ref, title, html, onMessage }: HtmlFrameProps): Reac
   return (
     <WebView
       ref={view}
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ html }}
       // An address outside this list would be handed to the system's browser without our say.
       originWhitelist={['*']}

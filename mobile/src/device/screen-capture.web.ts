@@ -1,3 +1,4 @@
-export function useBlockScreenshots(): void {
-  // A browser cannot block screenshots.
+/** A page cannot stop a screenshot, so there is nothing to wait for. */
+export function useBlockScreenshots(): boolean {
+  return true;
 }

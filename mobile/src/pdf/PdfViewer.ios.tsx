@@ -21,7 +21,7 @@ export function PdfViewer({ bytes, pageCount, onLastPage }: PdfViewerProps): Rea
     <View style={styles.viewer}>
       <View style={styles.paper}>
         <WebView
-          aria-label={t('shell.pdf.title')}
+          accessibilityLabel={t('shell.pdf.title')}
           source={{ uri }}
           // A link in the PDF is neither followed nor handed to the system's browser.
           originWhitelist={['*']}

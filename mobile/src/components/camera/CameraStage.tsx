@@ -21,6 +21,7 @@ interface Props extends Pick<ViewfinderProps, 'facing' | 'onCode'> {
   title: string;
   hint: string;
   shape: FrameShape | null;
+  hasSpecimens?: boolean;
   onClose: () => void;
   /** The buttons under the hint. They are drawn also when there is no camera. */
   controls?: (cameraReady: boolean) => ReactNode;
@@ -34,6 +35,7 @@ export function CameraStage({
   shape,
   facing,
   onCode,
+  hasSpecimens,
   onClose,
   controls,
 }: Props): ReactNode {
@@ -92,7 +94,11 @@ export function CameraStage({
         </View>
 
         {failed ? (
-          <NoCamera cause={state} onRetry={() => setAttempt(attempt + 1)} />
+          <NoCamera
+            cause={state}
+            hasSpecimens={hasSpecimens}
+            onRetry={() => setAttempt(attempt + 1)}
+          />
         ) : (
           <GestureDetector gesture={pinch}>
             <View collapsable={false} style={styles.picture}>

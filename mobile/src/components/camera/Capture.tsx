@@ -13,6 +13,7 @@ import { Button } from '../Button';
 import { RoundButton } from '../RoundButton';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { Unrecorded } from '../Unrecorded';
 import { CameraStage } from './CameraStage';
 import type { FrameShape } from './Corners';
 import { fetchSpecimen, SpecimenButton } from './SpecimenButton';
@@ -41,7 +42,13 @@ interface Props {
 }
 
 export function Capture({ visible, ...props }: Props): ReactNode {
-  return visible && <OpenCapture {...props} />;
+  return (
+    visible && (
+      <Unrecorded>
+        <OpenCapture {...props} />
+      </Unrecorded>
+    )
+  );
 }
 
 function OpenCapture({
@@ -94,6 +101,7 @@ function OpenCapture({
       title={title}
       hint={hint ?? t(`shell.hint.${purpose}`)}
       shape={shape}
+      hasSpecimens={specimens.length > 0}
       facing={purpose === 'selfie' ? 'front' : 'back'}
       onClose={onClose}
       controls={ready => (

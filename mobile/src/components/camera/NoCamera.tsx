@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsDemo } from '@/api/connection';
 import { openCameraSettings } from '@/device/Viewfinder';
 import { useT } from '@/lang';
 import { overlay, space } from '@/theme';
@@ -9,12 +10,15 @@ import { Text } from '../Text';
 
 export function NoCamera({
   cause,
+  hasSpecimens,
   onRetry,
 }: {
   cause: 'denied' | 'missing';
+  hasSpecimens?: boolean;
   onRetry: () => void;
 }): ReactNode {
   const t = useT();
+  const offerSpecimen = useIsDemo() && hasSpecimens;
   const denied = cause === 'denied';
   return (
     <ScrollView contentContainerStyle={styles.middle}>
@@ -38,6 +42,11 @@ export function NoCamera({
         />
       ) : (
         <Button label={t('common.retry')} onPress={onRetry} />
+      )}
+      {offerSpecimen && (
+        <Text variant="value" center color={overlay.ink}>
+          {t('demo.noCameraNeeded')}
+        </Text>
       )}
     </ScrollView>
   );

@@ -30,7 +30,7 @@ export function ChangePinSheet({ state, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet visible title={t('signing.pin.change')} onClose={onClose}>
+    <Sheet visible secret title={t('signing.pin.change')} onClose={onClose}>
       {entered.currentPin && !entered.pin ? (
         <ChoosePin onChosen={pin => take({ pin })} />
       ) : (

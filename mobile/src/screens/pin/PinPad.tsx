@@ -2,7 +2,6 @@ import { PIN_LENGTH } from '@notary/core/signing/pin';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components';
-import { useBlockScreenshots } from '@/device/screen-capture';
 import { useT } from '@/lang';
 import { radius, space, useTheme } from '@/theme';
 
@@ -20,7 +19,6 @@ interface Props {
 
 /** Keys of the app's own, so that no third-party keyboard sees the PIN. */
 export function PinPad({ prompt, hint, error, busy, onPin }: Props): ReactNode {
-  useBlockScreenshots();
   const t = useT();
   const { colors } = useTheme();
   const [digits, setDigits] = useState('');

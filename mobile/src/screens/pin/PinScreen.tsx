@@ -134,7 +134,7 @@ function TaskSheet({ task, state, onClose }: TaskProps): ReactNode {
       return <ResetPin onClose={onClose} />;
     case 'set':
       return (
-        <Sheet visible title={t('signing.pin.set')} onClose={onClose}>
+        <Sheet visible secret title={t('signing.pin.set')} onClose={onClose}>
           <ChoosePin
             busy={set.isPending}
             error={set.error}
@@ -144,7 +144,7 @@ function TaskSheet({ task, state, onClose }: TaskProps): ReactNode {
       );
     case 'renew':
       return (
-        <Sheet visible title={t('signing.pin.renew')} onClose={onClose}>
+        <Sheet visible secret title={t('signing.pin.renew')} onClose={onClose}>
           <EnterPin
             state={state}
             prompt={t('signing.pin.enter')}

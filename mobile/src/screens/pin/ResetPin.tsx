@@ -9,7 +9,7 @@ import { useCountdown } from '@/hooks/use-countdown';
 import { useForm } from '@/hooks/use-form';
 import { useT } from '@/lang';
 import { useUser } from '@/stores/session';
-import { SelfieStep } from '../identity/selfie-step';
+import { SelfieStep } from '../identity/SelfieStep';
 import { DemoSms } from '../sign-in/DemoSms';
 import { ChoosePin } from './ChoosePin';
 
@@ -27,7 +27,7 @@ export function ResetPin({ onClose }: { onClose: () => void }): ReactNode {
 
   if (pin === null) {
     return (
-      <Sheet visible title={t('signing.pin.reset')} onClose={onClose}>
+      <Sheet visible secret title={t('signing.pin.reset')} onClose={onClose}>
         <ChoosePin onChosen={setPin} />
       </Sheet>
     );
@@ -51,7 +51,7 @@ export function ResetPin({ onClose }: { onClose: () => void }): ReactNode {
     isProblem(form.problem) &&
     ['pin_reset_mismatch', 'pin_reset_unavailable', 'selfie_too_old'].includes(form.problem.code);
   return (
-    <Sheet visible unsaved title={t('signing.pin.reset')} onClose={onClose}>
+    <Sheet visible secret unsaved title={t('signing.pin.reset')} onClose={onClose}>
       <TextField label={t('signing.pin.code')} kind="code" autoFocus {...form.field('code')} />
       {phone && send.isSuccess && <DemoSms phone={phone} onUse={code => form.set('code', code)} />}
       <ProblemNotice error={form.problem ?? send.error} />

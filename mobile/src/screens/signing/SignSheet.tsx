@@ -45,7 +45,7 @@ export function SignSheet({ title, message, onClose, ...props }: Props): ReactNo
   };
 
   return (
-    <Sheet visible title={title} unsaved={sign.isPending} onClose={onClose}>
+    <Sheet visible secret title={title} unsaved={sign.isPending} onClose={onClose}>
       <Text variant="small" muted>
         {message}
       </Text>
