@@ -16,7 +16,6 @@ import {
   Text,
   toast,
 } from '@/components';
-import { useBlockScreenshots } from '@/device/screen-capture';
 import { useT } from '@/lang';
 import { space } from '@/theme';
 import { OutcomeNotice } from '../identity/OutcomeNotice';
@@ -31,7 +30,6 @@ interface Props {
 /** The notary's look at a party: their card's portrait beside their selfie, or the check at the counter. */
 export function FacesSheet({ view, party, onClose }: Props): ReactNode {
   const t = useT();
-  useBlockScreenshots();
   const params = { id: view.id, partId: party.id };
   const [matches, setMatches] = useState(false);
   const verify = useCommand(verifyPartyAtCounter, {
@@ -44,7 +42,7 @@ export function FacesSheet({ view, party, onClose }: Props): ReactNode {
   });
 
   return (
-    <Sheet visible title={party.fullName ?? t('cases.party.unnamed')} onClose={onClose}>
+    <Sheet visible secret title={party.fullName ?? t('cases.party.unnamed')} onClose={onClose}>
       <Fact label={t('common.idNumber')}>
         <MaskedId value={party.idNumber} />
       </Fact>
