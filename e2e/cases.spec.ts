@@ -147,7 +147,7 @@ test('staff filter the queue, search the archive, and a manager adds and deactiv
   await snap(clerk, 'case-progress');
 
   const manager = await openAs(office.manager, '/archive');
-  const search = manager.getByLabel('Number, name, ID number, asset or words').first();
+  const search = manager.getByLabel('Number, name, ID, asset or words').first();
   await search.fill('mai thi muon');
   await expect(shown(manager, 'Nothing matches')).toBeVisible();
   await search.fill('vu thi hoa');

@@ -23,6 +23,9 @@ import { Text } from './Text';
 
 export const BAR_HEIGHT = TOUCH_TARGET + 2 * space.md;
 
+/** The bar never scrolls away, so its text grows less than the content's. */
+const BAR_TEXT_SCALE = 1.4;
+
 export interface FrameProps {
   title?: string;
   subtitle?: string | null;
@@ -83,12 +86,15 @@ export function Frame({
               )}
               <View style={styles.titles}>
                 {title ? (
-                  <Text variant={closes ? 'section' : 'title'} numberOfLines={2}>
+                  <Text
+                    variant={closes ? 'section' : 'title'}
+                    maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                  >
                     {title}
                   </Text>
                 ) : null}
                 {subtitle ? (
-                  <Text variant="small" muted numberOfLines={2}>
+                  <Text variant="small" muted maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                     {subtitle}
                   </Text>
                 ) : null}

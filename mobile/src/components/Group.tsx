@@ -70,21 +70,19 @@ export function GroupRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
-      <View style={styles.words}>
-        <Text tone={tone}>{label}</Text>
-        {detail ? (
-          <Text variant="small" muted>
-            {detail}
-          </Text>
-        ) : null}
+      <View style={styles.wrapping}>
+        <View style={styles.words}>
+          <Text tone={tone}>{label}</Text>
+          {detail ? (
+            <Text variant="small" muted>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? <Text muted>{value}</Text> : null}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {value ? (
-        <Text muted style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       <Badge count={badge} />
-      {trailing ? <View>{trailing}</View> : null}
       {press.onPress && !destructive && (
         <Icon name="chevron-forward" size={18} color={colors.fieldBorder} />
       )}
@@ -115,6 +113,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 6,
   },
+  // What does not fit beside the label goes under it, as with large text.
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
   words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  value: { flexShrink: 0, maxWidth: '58%', textAlign: 'right', paddingVertical: space.xs },
+  trailing: { maxWidth: '100%' },
 });

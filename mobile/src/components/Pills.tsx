@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   small: { gap: space.xs, paddingHorizontal: 10, paddingVertical: space.xs },
   specimen: {
     alignSelf: 'center',
+    maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radius.card,

@@ -59,7 +59,13 @@ export function Badge({ count }: { count?: number }): ReactNode {
   if (!count) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.danger }]}>
-      <Text variant="label" bold color={colors.onPrimary} numberOfLines={1}>
+      <Text
+        variant="label"
+        bold
+        color={colors.onPrimary}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import {
   BAR_HEIGHT,
@@ -53,6 +53,8 @@ function Page({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          // A page of text alone has nothing else that a keyboard could scroll it from.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={content}

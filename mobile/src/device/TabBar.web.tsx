@@ -60,7 +60,7 @@ function Bar({
               >
                 <Icon name={chosen ? icon : `${icon}-outline`} size={22} color={ink} />
               </View>
-              <Text variant="label" bold={chosen} color={ink} numberOfLines={1}>
+              <Text variant="label" bold={chosen} color={ink} center>
                 {t(`shell.tabs.${tab}`)}
               </Text>
             </Tappable>

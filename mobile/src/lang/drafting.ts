@@ -137,7 +137,7 @@ export const drafting = defineTexts({
       document: 'Văn bản',
       version: 'Phiên bản {{version}}',
       notary: 'Công chứng viên',
-      noNotary: 'Tổ chức chưa có công chứng viên. Hãy đề nghị người quản lý bổ sung.',
+      noNotary: 'Tổ chức chưa có công chứng viên. Hãy đề nghị trưởng văn phòng bổ sung.',
       place: 'Địa điểm ký',
       atOffice: 'Tại trụ sở',
       elsewhere: 'Ngoài trụ sở',
@@ -154,7 +154,7 @@ export const drafting = defineTexts({
       seeWarnings: 'Xem cảnh báo',
     },
     books: {
-      title: 'Sổ nghiệp vụ',
+      title: 'Sổ công chứng, chứng thực',
       book: 'Sổ',
       name: {
         notarization: 'Công chứng',
@@ -184,11 +184,11 @@ export const drafting = defineTexts({
       laterYear: 'Năm sau',
     },
     holidays: {
-      title: 'Ngày nghỉ',
+      title: 'Ngày nghỉ lễ, tết',
       hint: 'Thời hạn giải quyết không tính thứ Bảy, Chủ nhật và những ngày này.',
       unedited:
         'Đây là danh sách theo luật. Lịch nghỉ Tết và Quốc khánh được công bố hằng năm, hãy đối chiếu với thông báo chính thức.',
-      managerOnly: 'Người quản lý tổ chức sửa danh sách này.',
+      managerOnly: 'Chỉ trưởng văn phòng được sửa danh sách này.',
       add: 'Thêm ngày nghỉ',
       day: 'Ngày',
       name: 'Dịp nghỉ',

@@ -29,8 +29,8 @@ export const staff = defineTexts({
     openCases_one: '{{count}} hồ sơ đang xử lý',
     openCases_other: '{{count}} hồ sơ đang xử lý',
     seeCases: 'Xem và phân công lại hồ sơ',
-    deactivate: 'Ngừng hoạt động',
-    deactivateTitle: 'Ngừng hoạt động của {{name}}?',
+    deactivate: 'Thu hồi quyền làm việc',
+    deactivateTitle: 'Thu hồi quyền làm việc của {{name}}?',
     deactivateHint:
       'Người này mất quyền truy cập tổ chức ngay lập tức. Hồ sơ đang xử lý được thu hồi và các lượt ký đang chờ họ bị hủy. Tài khoản cá nhân vẫn được giữ.',
   },

@@ -78,7 +78,7 @@ export const verify = defineTexts({
     ledgerRoot: 'Root of the ledger',
   },
   vi: {
-    title: 'Tra cứu',
+    title: 'Kiểm tra văn bản',
     lead: 'Văn bản này có thật không?',
     leadDetail: 'Ai có văn bản đều tra cứu được. Kết quả không nêu tên các bên và nội dung.',
     scan: 'Quét mã QR',

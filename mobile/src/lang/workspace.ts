@@ -38,7 +38,7 @@ export const workspace = defineTexts({
   },
   vi: {
     title: 'Xử lý hồ sơ',
-    notInReview: 'Hồ sơ này không ở bước thẩm tra.',
+    notInReview: 'Hồ sơ này không ở bước thụ lý.',
     viewCase: 'Xem hồ sơ',
     recognition: 'Nhận dạng văn bản',
     run: 'Nhận dạng văn bản',

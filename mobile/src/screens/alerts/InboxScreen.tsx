@@ -13,6 +13,7 @@ import {
   ListRow,
   ListScreen,
   RoundButton,
+  Row,
   StatusPill,
   type IconName,
 } from '@/components';
@@ -59,10 +60,12 @@ export function InboxScreen(): ReactNode {
             alert.caseType && `${t(`model.caseType.${alert.caseType}`)} · ${alert.officeName}`
           }
           meta={formatInstant(new Date(alert.createdAt))}
-          trailing={!alert.read && <StatusPill small tone="info" label={t('alerts.unread')} />}
           onPress={() => open(alert)}
         >
-          {alert.status && <CaseStatusChip status={alert.status} />}
+          <Row wrap>
+            {!alert.read && <StatusPill small tone="info" label={t('alerts.unread')} />}
+            {alert.status && <CaseStatusChip status={alert.status} />}
+          </Row>
         </ListRow>
       )}
       empty={{
