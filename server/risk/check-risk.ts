@@ -1,8 +1,9 @@
 import { CONFIDENT } from '@notary/core/cases/facts';
 import { isSealed } from '@notary/core/cases/status';
 import type { SearchTerms, Searched } from '@notary/core/contract/risk';
+import { assetsOf, type Asset } from '@notary/core/formats/assets';
 import { assessRisk } from '@notary/core/risk/assess-risk';
-import { subjectOfSearch, titleOwnersOf, type TitleOwner } from '@notary/core/risk/subject';
+import { subjectOfSearch, titleOwnersOf, type Subject } from '@notary/core/risk/subject';
 import { lockCase, type LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import type { Context } from '../platform/context';
@@ -35,11 +36,16 @@ export async function checkRisk(
   const outsiders = extra.people.filter(
     ({ idNumber }) => !own.people.some(party => party.idNumber === idNumber),
   );
+  const photographed = await onTitlePhotos(tx, theCase);
+  const assets = [
+    ...own.assets,
+    ...photographed.assets.filter(asset => !isAmong(asset, own.assets)),
+  ];
   const subject = {
     ...own,
     people: [...own.people, ...outsiders],
-    assets: [...own.assets, ...extra.assets],
-    titleOwners: [...own.titleOwners, ...(await ownersOnPhotos(tx, theCase))],
+    assets: [...assets, ...extra.assets],
+    titleOwners: [...own.titleOwners, ...photographed.titleOwners],
   };
   const query = {
     officeId,
@@ -57,7 +63,7 @@ export async function checkRisk(
 
   const searched: Searched = {
     people: own.people.map(({ idNumber, fullName }) => ({ idNumber, fullName })),
-    assets: own.assets.map(asset => asset.label),
+    assets: assets.map(asset => asset.label),
     pageCount: pageHashes.length,
     terms,
   };
@@ -88,12 +94,25 @@ async function lastTerms(tx: Tx, { id, key }: LoadedCase): Promise<SearchTerms> 
   return key.decrypt(riskChecks.searched, id, check.searched).terms;
 }
 
-/** What a title was confidently read to say counts, even if someone has typed over the field. */
-async function ownersOnPhotos(tx: Tx, theCase: LoadedCase): Promise<TitleOwner[]> {
-  const readings = await loadReadings(tx, theCase);
-  return readings
-    .flatMap(({ fields }) =>
-      titleOwnersOf(fields.map(field => ({ ...field, confirmed: field.confidence >= CONFIDENT }))),
-    )
-    .filter(owner => owner.fullName?.sure || owner.idNumber?.sure);
+/** What a title was confidently read to say counts, even if its fields were typed over or removed. */
+async function onTitlePhotos(
+  tx: Tx,
+  theCase: LoadedCase,
+): Promise<Pick<Subject, 'titleOwners' | 'assets'>> {
+  const pages = (await loadReadings(tx, theCase)).map(({ kind, fields }) => ({
+    isTitle: kind === 'land_certificate' || kind === 'vehicle_registration',
+    fields: fields.map(field => ({ ...field, confirmed: field.confidence >= CONFIDENT })),
+  }));
+  return {
+    titleOwners: pages
+      .flatMap(({ fields }) => titleOwnersOf(fields))
+      .filter(owner => owner.fullName?.sure || owner.idNumber?.sure),
+    assets: pages
+      .filter(page => page.isTitle)
+      .flatMap(({ fields }) => assetsOf(fields.filter(field => field.confirmed))),
+  };
+}
+
+function isAmong({ keys }: Asset, assets: Asset[]): boolean {
+  return assets.some(asset => keys.every(key => asset.keys.includes(key)));
 }

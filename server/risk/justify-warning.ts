@@ -25,6 +25,7 @@ export async function justify(
     text,
     authorName: await authorName(ctx, tx, actor),
     at: at.toISOString(),
+    transaction: theCase.transaction,
   });
   // A recheck may have cleared the warning while this waited for the lock.
   found(await tx.update(riskWarnings).set({ justification }).where(standing).returning());

@@ -15,6 +15,7 @@ import { and, eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { cases } from '../cases/tables';
+import { advanceCase } from '../demo/case-steps';
 import { matchingCases } from '../search/match-cases';
 import { caseIndex, caseMarks } from '../search/tables';
 import { plantCase } from '../search/testing/plant-case';
@@ -139,6 +140,30 @@ describe('the check of a case', () => {
     expect(rules(await check(sale))).toEqual(['not_title_owner']);
     await edit(sale, 'owner.fullName', 'Đặng Văn Đức');
     expect(rules(await check(sale))).toEqual(['not_title_owner']);
+  });
+
+  test('an asset that only the title photo names is searched too', async () => {
+    const fields = [{ key: 'land.serial', value: 'PH00000001', confidence: 0.97, region: null }];
+    const reading = { ...(await server.recognizer.readPage()), fields };
+    const power = await caseAt(server, 'completed', { transaction: 'power_of_attorney' });
+    const { clerk } = power.office;
+    const { pages } = await clerk.call(getCase, { params: power.params });
+    vi.spyOn(server.recognizer, 'readPage').mockResolvedValueOnce(reading);
+    await clerk.call(recognizePages, { body: { pageRefs: [pages[0].fileRef] } });
+    await edit(power, 'land.serial', '');
+    await plant(power.office, { transaction: 'mortgage', fields: { 'land.serial': 'PH00000001' } });
+
+    expect(rules(await check(power))).toEqual(['earlier_mortgage']);
+    expect((await report(power)).check.searched.assets).toEqual(['PH00000001']);
+  });
+
+  test('what justified a lease does not justify a sale', async () => {
+    const lease = await caseAt(server, 'drafted', { transaction: 'lease' });
+    await plant(lease.office, { transaction: 'mortgage', fields: lease.fields });
+    await lease.advance('checked');
+    const sale = { ...lease, transaction: 'land_sale', fields: { priceVnd: '2 tỷ' } };
+    await advanceCase(sale, sale.id, 'opened', 'drafted');
+    await expect(forward(sale)).rejects.toMatchObject(refusal('warnings_unjustified'));
   });
 
   test('warnings are closed to parties, to staff who are parties, and to other offices', async () => {

@@ -11,13 +11,12 @@ import { riskWarnings, type WarningDetails } from './tables';
 export async function storeWarnings(
   ctx: Context,
   tx: Tx,
-  { id: caseId, officeId, key }: LoadedCase,
+  theCase: LoadedCase,
   findings: Finding[],
 ): Promise<void> {
-  const earlier = await tx
-    .select({ identity: riskWarnings.identity, id: riskWarnings.id })
-    .from(riskWarnings)
-    .where(eq(riskWarnings.caseId, caseId));
+  const { id: caseId, officeId, key } = theCase;
+  const earlier = await tx.select().from(riskWarnings).where(eq(riskWarnings.caseId, caseId));
+  await dropOutdatedJustifications(tx, theCase, earlier);
   const ids = new Map(earlier.map(({ identity, id }) => [identity, id]));
   const raisedAt = ctx.clock.now();
   const rows = findings.map(finding => {
@@ -37,6 +36,19 @@ export async function storeWarnings(
     const gone = inArray(riskWarnings.id, [...ids.values()]);
     await tx.delete(riskWarnings).where(and(gone, isNull(riskWarnings.justification)));
     await tx.update(riskWarnings).set({ standing: false }).where(gone);
+  }
+}
+
+/** What excuses a lease does not excuse a sale. The timeline keeps the text. */
+async function dropOutdatedJustifications(
+  tx: Tx,
+  { key, transaction }: LoadedCase,
+  warnings: (typeof riskWarnings.$inferSelect)[],
+): Promise<void> {
+  for (const { id, justification } of warnings) {
+    const given = justification && key.decrypt(riskWarnings.justification, id, justification);
+    if (!given?.transaction || given.transaction === transaction) continue;
+    await tx.update(riskWarnings).set({ justification: null }).where(eq(riskWarnings.id, id));
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Justification, RiskRule, RiskWarning, Searched } from '@notary/core/contract/risk';
 import type { BlockedEntry, EntryKind } from '@notary/core/contract/risk-blocks';
-import type { Severity } from '@notary/core/model';
+import type { Severity, Transaction } from '@notary/core/model';
 import { boolean, date, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { cases } from '../cases/tables';
 import { offices } from '../offices/tables';
@@ -22,6 +22,11 @@ export type WarningDetails = Pick<
   'wording' | 'matchedCaseId' | 'matchedCase' | 'matchedEntryId'
 >;
 
+export interface StoredJustification extends Justification {
+  /** The kind of transaction for which it was given. Null if none had been chosen yet. */
+  transaction: Transaction | null;
+}
+
 export const riskWarnings = pgTable(
   'risk_warnings',
   {
@@ -35,7 +40,7 @@ export const riskWarnings = pgTable(
     identity: text().notNull(),
     severity: text().$type<Severity>().notNull(),
     details: encrypted<WarningDetails>()().notNull(),
-    justification: encrypted<Justification>()(),
+    justification: encrypted<StoredJustification>()(),
     /** A justified warning that no longer fires is kept, in case it returns. */
     standing: boolean().notNull(),
     raisedAt: instant().notNull(),

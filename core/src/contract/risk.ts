@@ -14,6 +14,7 @@ export const RiskRule = z.enum([
   'earlier_mortgage',
   'signing_elsewhere',
   'open_case',
+  'earlier_power',
   'lone_seller',
   'quick_resale',
   'low_price',

@@ -1,5 +1,6 @@
 import { isSealed } from '../cases/status';
 import type { RiskWarning } from '../contract/risk';
+import { NEEDS } from '../fields/needs';
 import { shareAsset } from '../formats/assets';
 import { Severity } from '../model';
 import { blockedList } from './blocked-list-rules';
@@ -7,6 +8,7 @@ import { idAgainstBirthYear, loneSeller, notTitleOwner } from './case-rules';
 import type { CaseRecord, Evidence, RiskQuery } from './evidence';
 import {
   earlierMortgage,
+  earlierPower,
   earlierSale,
   lowPrice,
   notLastOwner,
@@ -25,6 +27,7 @@ const RULES: readonly Rule[] = [
   earlierMortgage,
   signingElsewhere,
   openCase,
+  earlierPower,
   loneSeller,
   quickResale,
   lowPrice,
@@ -80,6 +83,7 @@ function historyOf(
   const time = ({ notarizedAt }: CaseRecord): number => notarizedAt?.getTime() ?? 0;
   return candidates
     .filter(record => record.status !== 'cancelled' && record.subject.nature === 'deed')
+    .map(withOwnAssets)
     .filter(record => shareAsset(record.subject.assets, subject.assets))
     .filter(record => !isSealed(record.status) || originalOf(record.id) !== ownOriginal)
     .sort((one, other) => time(other) - time(one) || one.id.localeCompare(other.id))
@@ -88,4 +92,12 @@ function historyOf(
       return original ? { ...record, notarizedAt: original.notarizedAt } : record;
     })
     .sort((one, other) => time(other) - time(one));
+}
+
+/** A land title among the pages of a vehicle sale is read too, but that deed transfers no land. */
+function withOwnAssets(record: CaseRecord): CaseRecord {
+  const { transaction, assets } = record.subject;
+  if (!transaction) return record;
+  const own = assets.filter(asset => NEEDS[transaction].assets.includes(asset.kind));
+  return { ...record, subject: { ...record.subject, assets: own } };
 }

@@ -50,6 +50,10 @@ const PARTS = {
     vi: '{name} là bên bán trước đây và nay lại định đoạt tài sản lần nữa.',
     en: '{name} is the earlier seller, selling again.',
   },
+  disposesAgain: {
+    vi: '{name} đã chuyển quyền tài sản này trước đây và nay lại định đoạt lần nữa.',
+    en: '{name} already parted with this asset, and is disposing of it again.',
+  },
   resells: {
     vi: '{name} là bên mua trước đây và nay bán lại.',
     en: '{name} is the earlier buyer, reselling.',
@@ -65,6 +69,7 @@ const PARTS = {
 function partPlayed(now: Person, then: Person): Wording {
   const selling = now.capacity === 'seller';
   const values = { name: nameOf(now) };
+  if (gives(then) && gives(now) && !selling) return fillWording(PARTS.disposesAgain, values);
   if (gives(then)) return fillWording(selling ? PARTS.sellsAgain : PARTS.sold, values);
   if (takes(then)) return fillWording(selling ? PARTS.resells : PARTS.bought, values);
   return fillWording(PARTS.tookPart, values);
@@ -109,6 +114,35 @@ export const earlierMortgage: Rule = ({ history }) =>
         en: 'Check for a release: this asset was mortgaged ({deed}).',
       }),
     }));
+
+/** The attorney may have paid for the asset, or may still dispose of it. A transfer ends that. */
+export const earlierPower: Rule = ({ subject, history }) => {
+  const transfers = history.filter(isSealedTransfer);
+  const stillHolds = (power: CaseRecord): boolean =>
+    power.subject.assets.some(
+      asset =>
+        shareAsset([asset], subject.assets) &&
+        !transfers.some(
+          transfer =>
+            history.indexOf(transfer) < history.indexOf(power) &&
+            shareAsset([asset], transfer.subject.assets),
+        ),
+    );
+  if (subject.nature !== 'deed') return [];
+  return history
+    .filter(record => isSealed(record.status) && record.subject.transaction === 'power_of_attorney')
+    .filter(stillHolds)
+    .map(record => ({
+      rule: 'earlier_power',
+      severity: 'medium',
+      match: [record.id],
+      record,
+      wording: citing(record, {
+        vi: 'Hãy kiểm tra việc ủy quyền đã chấm dứt chưa: tài sản này có trong một hợp đồng ủy quyền ({deed}).',
+        en: 'Check whether it has ended: a power of attorney was given over this asset ({deed}).',
+      }),
+    }));
+};
 
 export const signingElsewhere: Rule = ({ history }) =>
   history

@@ -29,7 +29,14 @@ export interface Finding {
 export type Rule = (situation: Situation) => Finding[];
 
 const TRANSFERS: readonly (Transaction | null)[] = ['land_sale', 'vehicle_sale', 'gift'];
-const GIVING: readonly (Capacity | null)[] = ['seller', 'donor', 'mortgagor', 'lessor'];
+/** A power of attorney over an asset is a common disguise for its sale. */
+const GIVING: readonly (Capacity | null)[] = [
+  'seller',
+  'donor',
+  'mortgagor',
+  'lessor',
+  'principal',
+];
 const TAKING: readonly (Capacity | null)[] = ['buyer', 'donee'];
 
 export const isTransfer = ({ transaction }: Subject): boolean => TRANSFERS.includes(transaction);

@@ -116,6 +116,10 @@ describe('an earlier notarized sale', () => {
   test.each([
     ['of another asset', deed(sale(1, 2, { assets: [OTHER_LAND] }))],
     ['that was cancelled', open(sale(1, 2), 'cancelled')],
+    [
+      'that sold a vehicle, with the title among its pages',
+      deed(sale(1, 2, { transaction: 'vehicle_sale' })),
+    ],
     ['that was a lease', deed(sale(1, 2, { transaction: 'lease' }))],
     [
       'that was a certified copy of the title',
@@ -210,6 +214,35 @@ describe('the owner on the title', () => {
     expect(reason('not_title_owner', sale(3, 4, { titleOwners }))).toContain(
       'also names ĐẶNG VĂN ĐỨC',
     );
+  });
+});
+
+describe('in place of a sale', () => {
+  const between = (transaction, sides) => (from, to, changes) =>
+    sale(from, to, {
+      transaction,
+      people: [person(from, sides[0]), person(to, sides[1])],
+      ...changes,
+    });
+  const power = between('power_of_attorney', ['principal', 'attorney']);
+  const gift = between('gift', ['donor', 'donee']);
+
+  test.each([
+    ['a gift', gift],
+    ['a power of attorney', power],
+  ])('%s by someone who is not the owner is caught too', (_, given) => {
+    const sold = [deed(sale(1, 2))];
+    expect(fired(given(3, 4), sold)).toEqual(['high not_last_owner']);
+    expect(reason('earlier_sale', given(1, 4), sold)).toContain('disposing of it again');
+    const titleOwners = [{ fullName: { value: NAMES[2], sure: true }, idNumber: null }];
+    expect(fired(given(3, 4, { titleOwners }))).toEqual(['high not_title_owner']);
+    expect(fired(given(2, 4, { titleOwners }))).toEqual([]);
+  });
+
+  test('an earlier power of attorney warns until the asset has changed hands', () => {
+    const given = deed(power(1, 4), 500);
+    expect(fired(sale(1, 2), [given])).toEqual(['medium earlier_power']);
+    expect(fired(sale(2, 3), [given, deed(sale(1, 2), 400)])).toEqual(['high earlier_sale']);
   });
 });
 
