@@ -79,7 +79,10 @@ async function insertPage(
   return { id };
 }
 
-/** Returns the place that the page had. What was only read from it goes too; a person's edits stay. */
+/**
+ * Returns the place that the page had. What was only read from it goes too. A person's edits of
+ * those readings stay, but unconfirmed: the next photo may be of another paper.
+ */
 async function deletePage(
   ctx: Context,
   tx: Tx,
@@ -89,7 +92,8 @@ async function deletePage(
   const page = found((await loadPages(tx, theCase.id)).filter(({ id }) => id === pageId));
   const fromPage = eq(extractedFields.pageId, pageId);
   await tx.delete(extractedFields).where(and(fromPage, isNull(extractedFields.editedBy)));
-  await tx.update(extractedFields).set({ pageId: null, region: null }).where(fromPage);
+  const unconfirmed = { pageId: null, region: null, editedBy: null, confidence: 0 };
+  await tx.update(extractedFields).set(unconfirmed).where(fromPage);
   await tx.delete(pages).where(eq(pages.id, pageId));
   await ctx.files.destroy(tx, [page.fileRef]);
   return page.order;

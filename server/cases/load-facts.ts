@@ -1,4 +1,4 @@
-import { CONFIDENT, type CaseFacts } from '@notary/core/cases/facts';
+import { isConfirmed, type CaseFacts } from '@notary/core/cases/facts';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
@@ -33,7 +33,7 @@ export function toFacts(theCase: LoadedCase, fields: LoadedField[], pageCount: n
       key,
       value,
       confidence,
-      confirmed: editedBy !== null || confidence >= CONFIDENT,
+      confirmed: isConfirmed({ confidence, editedBy }),
     }));
   return { id, type, transaction, corrects, office, parties, fields: present, pageCount };
 }

@@ -8,7 +8,7 @@ import { loadFields } from '../cases/load-facts';
 import { noteContentChange } from '../cases/note-change';
 import { recordEvent } from '../cases/record-event';
 import type { Context } from '../platform/context';
-import { storeFields } from './store-fields';
+import { differs, storeFields } from './store-fields';
 
 /** Staleness is judged field by field, so two clerks can work on different ones at once. */
 export function editFields(
@@ -29,7 +29,7 @@ export function editFields(
       return { ...(before.get(key) ?? typedByHand), value, editedBy: actor.id };
     });
     await storeFields(tx, theCase, edited);
-    if (edited.some(({ key, value }) => value !== valueBefore(key))) {
+    if (edited.some(field => differs(before.get(field.key), field))) {
       await noteContentChange(ctx, tx, caseId);
     }
     await recordEvent(ctx, tx, theCase, { kind: 'fields_edited', actorId: actor.id });

@@ -1,7 +1,9 @@
 import { getCase } from '@notary/core/contract/case-view';
+import { retakePage } from '@notary/core/contract/cases';
 import * as api from '@notary/core/contract/recognition';
 import sharp from 'sharp';
 import { afterEach, expect, it, vi } from 'vitest';
+import { upload } from '../demo/case-steps';
 import { blankPhoto, caseAt } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
 
@@ -59,6 +61,31 @@ it('keeps corrections, additions and removals through a rerun, with their author
   expect(await field('priceVnd')).toMatchObject({ value: '1500000000', confidence: 1 });
   expect(await field('land.sheet')).toBeUndefined();
   expect(await field('land.parcel')).toMatchObject({ value: '12', editedBy: null });
+});
+
+it('asks again for what was confirmed on a page that is retaken', async () => {
+  const { recognize, edit, field, office, params } = await inReview();
+  await recognize();
+  await edit({ key: 'land.areaM2', value: '90' }, { key: 'priceVnd', value: '1 tỷ' });
+  const { call } = office.clerk;
+  const body = { fileRef: await upload(call, 'page', await blankPhoto()) };
+  const partId = (await field('land.areaM2')).pageId;
+  await call(retakePage, { params: { ...params, partId }, body });
+
+  expect(await field('land.serial')).toBeUndefined();
+  expect(await field('land.areaM2')).toMatchObject({ value: '90', confidence: 0, editedBy: null });
+  expect(await field('priceVnd')).toMatchObject({ editedBy: office.clerk.id });
+});
+
+it('counts the confirming of a doubtful value as a change, and of a sure one as none', async () => {
+  const { recognize, edit, office, params } = await inReview();
+  await recognize();
+  const revision = async () => (await office.clerk.call(getCase, { params })).revision;
+  const before = await revision();
+  await edit({ key: 'land.parcel', value: '12' });
+  expect(await revision()).toBe(before);
+  await edit({ key: 'land.areaM2', value: '85,5' });
+  expect(await revision()).toBe(before + 1);
 });
 
 it('refuses an edit of a value that someone else has changed, and only of that value', async () => {

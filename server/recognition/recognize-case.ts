@@ -14,7 +14,7 @@ import { found, type Db, type Tx } from '../platform/database/database';
 import { loadReadings } from './load-readings';
 import { queuePageReading } from './queue-page-reading';
 import { readPage } from './read-page';
-import { storeFields } from './store-fields';
+import { differs, storeFields } from './store-fields';
 
 /**
  * Pages are read from the moment of submission, so this mostly only joins their readings. Any of
@@ -53,14 +53,14 @@ async function findPages(db: Db, refs: string[]): Promise<{ caseId: string; file
   return { caseId, fileRefs: rows.map(row => row.fileRef) };
 }
 
-/** What a person typed, confirmed or removed stays as it is. Tells whether any value changed. */
+/** What a person typed, confirmed or removed stays as it is. Tells whether anything changed. */
 async function applyReadings(tx: Tx, theCase: LoadedCase): Promise<boolean> {
   const verified = theCase.parties.flatMap(party =>
     party.verification === 'verified' && party.identity ? party.identity : [],
   );
   const before = new Map((await loadFields(tx, theCase)).map(field => [field.key, field]));
   const unedited = [...before.values()].filter(field => field.editedBy === null);
-  const read = mergePages(await loadReadings(tx, theCase), verified)
+  const read = mergePages(await loadReadings(tx, theCase), verified, [...before.values()])
     .filter(({ key }) => !before.get(key)?.editedBy)
     .map(field => ({ ...field, id: before.get(field.key)?.id, editedBy: null }));
 
@@ -71,7 +71,6 @@ async function applyReadings(tx: Tx, theCase: LoadedCase): Promise<boolean> {
     unedited.map(field => field.key),
   );
   return (
-    read.length !== unedited.length ||
-    read.some(({ key, value }) => before.get(key)?.value !== value)
+    read.length !== unedited.length || read.some(field => differs(before.get(field.key), field))
   );
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isConfirmed } from '@notary/core/cases/facts';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
 import type { LoadedField } from '../cases/load-facts';
@@ -25,4 +26,12 @@ export async function storeFields(
     value: key.encrypt(extractedFields.value, id, value),
   }));
   if (rows.length > 0) await tx.insert(extractedFields).values(rows);
+}
+
+type FieldState = Pick<LoadedField, 'value' | 'confidence' | 'editedBy'>;
+
+/** Confirming counts as a change: the deed and the risk check use confirmed values. */
+export function differs(before: FieldState | undefined, after: FieldState): boolean {
+  if (!before) return after.value !== '';
+  return before.value !== after.value || isConfirmed(before) !== isConfirmed(after);
 }

@@ -4,6 +4,10 @@ import type { Capacity, CaseType, OfficeType, Transaction, Verification } from '
 /** Recognized values under this confidence are highlighted, and need a person to confirm them. */
 export const CONFIDENT = 0.85;
 
+export function isConfirmed(field: { confidence: number; editedBy: string | null }): boolean {
+  return field.editedBy !== null || field.confidence >= CONFIDENT;
+}
+
 export interface PartyFacts {
   id: string;
   userId: string | null;

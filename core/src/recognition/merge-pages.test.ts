@@ -31,6 +31,22 @@ it('numbers the assets of two different titles', () => {
   expect(merged(titles)).toEqual({ 'land.serial': ['AA1', 0.9], 'land2.serial': ['BB2', 0.9] });
 });
 
+it('keeps the number of an edited parcel when its page moves, or the other goes', () => {
+  const [first, second] = ['AA1', 'BB2'].map(serial => ({
+    ...page('land_certificate', { 'land.serial': serial }),
+    pageId: serial,
+  }));
+  const serials = (pages, ...held) =>
+    Object.fromEntries(mergePages(pages, [], held).map(({ key, value }) => [key, value]));
+  const corrected = { key: 'land2.areaM2', value: '90', pageId: 'BB2', editedBy: 'clerk' };
+  const typed = { key: 'land2.serial', value: 'BB2', pageId: null, editedBy: 'clerk' };
+  for (const edit of [corrected, typed]) {
+    expect(serials([second, first], edit)).toEqual({ 'land.serial': 'AA1', 'land2.serial': 'BB2' });
+    expect(serials([second], edit)).toEqual({ 'land2.serial': 'BB2' });
+  }
+  expect(serials([second], { ...corrected, editedBy: null })).toEqual({ 'land.serial': 'BB2' });
+});
+
 it('puts the back of each card with the front before it', () => {
   const pages = [
     page('id_front', { idNumber: '1' }),

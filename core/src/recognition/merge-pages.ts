@@ -1,6 +1,7 @@
 import type { Region } from '../contract/case-view';
 import type { Identity } from '../contract/user';
 import { foldAccents, nameKey } from '../formats/text';
+import { IDENTIFYING, numberSubjects, type HeldField } from './number-subjects';
 
 export interface PageField {
   key: string;
@@ -24,8 +25,6 @@ interface Subject {
   fields: Map<string, MergedField>;
 }
 
-/** Any one of these being equal shows that two pages speak of the same subject. */
-const IDENTIFYING = ['idNumber', 'fullName', 'serial', 'parcel', 'plate', 'chassis', 'engine'];
 const DISPUTED = 0.5;
 const VOUCHED = 0.99;
 
@@ -33,7 +32,11 @@ const VOUCHED = 0.99;
  * Joins what the pages of a case say into one set of fields. Pages that disagree leave a field in
  * doubt, and a verified party settles the accents of their own name.
  */
-export function mergePages(pages: ReadPage[], verified: Identity[]): MergedField[] {
+export function mergePages(
+  pages: ReadPage[],
+  verified: Identity[],
+  held: readonly HeldField[] = [],
+): MergedField[] {
   const subjects: Subject[] = [];
   for (const page of pages) {
     for (const read of subjectsOn(page)) {
@@ -43,8 +46,7 @@ export function mergePages(pages: ReadPage[], verified: Identity[]): MergedField
     }
   }
   for (const subject of subjects) compareWithParties(subject, verified);
-  return subjects.flatMap(subject => {
-    const place = subjects.filter(({ group }) => group === subject.group).indexOf(subject) + 1;
+  return [...numberSubjects(subjects, held)].flatMap(([subject, place]) => {
     const prefix = subject.group && `${subject.group}${place > 1 ? place : ''}.`;
     return [...subject.fields].map(([name, field]) => ({ ...field, key: prefix + name }));
   });
