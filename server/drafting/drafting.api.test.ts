@@ -85,6 +85,16 @@ describe('a draft', () => {
     await expect(draft(sale)).rejects.toThrow('cannot print 福 (U+798F) in: Further terms');
   });
 
+  test('of a certified copy sets a page upright that was photographed on its side', async () => {
+    const copy = await caseAt(server, 'completed', { transaction: 'certified_copy' });
+    const reading = { ...(await server.recognizer.readPage()), turn: 90 };
+    vi.spyOn(server.recognizer, 'readPage').mockResolvedValueOnce(reading);
+    const pageRefs = (await viewOf(copy)).pages.map(page => page.fileRef);
+    await copy.office.clerk.call(recognizePages, { body: { pageRefs } });
+    await draft(copy);
+    expect((await pdfOf(copy)).toString('latin1')).toMatch(/\/Width 1400\s+\/Height 1000/);
+  });
+
   test('is made again after any change, and only the newest can be forwarded', async () => {
     const sale = await caseAt(server, 'checked');
     const { revision } = await viewOf(sale);

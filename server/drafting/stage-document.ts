@@ -4,8 +4,9 @@ import { checkUrl, formatCheckCode } from '@notary/core/proofs/check-code';
 import type { LoadedCase } from '../cases/load-case';
 import { loadPages } from '../cases/load-facts';
 import type { Context } from '../platform/context';
+import { loadReadings } from '../recognition/load-readings';
 import { composeDeed } from './deed/compose-deed';
-import { shrinkPage } from './deed/shrink-page';
+import { shrinkPage, type PageImage } from './deed/shrink-page';
 import { loadTemplates } from './deed/template';
 import { writeDeed } from './deed/write-deed';
 import { correctedDeed, type StagedDocument } from './documents';
@@ -25,13 +26,19 @@ export async function stageDocument(
   const templates = await loadTemplates(ctx.templatesDir);
   const words = composeDeed(templates, facts, arrangement, await correctedDeed(ctx.db, theCase));
   const pages = isCertification(facts.type) ? await loadPages(ctx.db, theCase.id) : [];
+  const readings = pages.length > 0 ? await loadReadings(ctx.db, theCase) : [];
+  const embed = async ({ id, fileRef }: (typeof pages)[number]): Promise<PageImage> =>
+    shrinkPage(
+      await ctx.files.read(ctx.db, fileRef),
+      readings.find(reading => reading.pageId === id)?.turn,
+    );
   const code = arrangement?.checkCode;
 
   const render = async (): Promise<StagedDocument> => {
     const { pdf, layout, pageCount } = await writeDeed({
       ...words,
       check: code ? { url: checkUrl(ctx.publicUrl, code), code: formatCheckCode(code) } : null,
-      pages: pages.map(page => async () => shrinkPage(await ctx.files.read(ctx.db, page.fileRef))),
+      pages: pages.map(page => () => embed(page)),
       specimen: ctx.mode === 'demo',
       createdAt: ctx.clock.now(),
     });

@@ -18,9 +18,9 @@ export interface PageImage {
   height: number;
 }
 
-/** A page's photo as a deed embeds it: at most 2000 px and 400 KB. The original stays in the case. */
-export async function shrinkPage(photo: Buffer): Promise<PageImage> {
-  const { data: pixels, info } = await fitted(sharp(photo).autoOrient(), STEPS[0].side)
+/** A page's photo as a deed embeds it: turned upright, at most 2000 px and 400 KB. */
+export async function shrinkPage(photo: Buffer, turn = 0): Promise<PageImage> {
+  const { data: pixels, info } = await fitted(sharp(photo).autoOrient().rotate(turn), STEPS[0].side)
     .toColourspace('srgb')
     .removeAlpha()
     .raw()
