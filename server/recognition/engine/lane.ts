@@ -10,6 +10,8 @@ export interface LaneOptions {
 
 /** Threads beyond the first give their memory back after this long without work. */
 const IDLE_MS = 300_000;
+/** A page that needs more fails alone, before it can take the server's memory. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 320, maxYoungGenerationSizeMb: 16 };
 
 /** Worker threads, started on first use, and the queue in front of them. */
 export class Lane {
@@ -32,6 +34,7 @@ export class Lane {
         minThreads: 1,
         maxThreads: threads,
         idleTimeout: IDLE_MS,
+        resourceLimits: HEAP_LIMITS,
       });
       const signal = AbortSignal.timeout(timeLimitMs);
       return (await this.pool.run(input, { name, signal })) as Result;

@@ -22,6 +22,7 @@ describe('parties', () => {
       'in a table': `Bên bán | Trần Văn Nam\nSố CCCD | 000080000001\nBên mua | Võ Thị Lan\nSố CCCD | 000185000002`,
       'with the role after the person': `Ông Trần Văn Nam, CCCD 000080000001 (gọi là bên bán) và bà Võ Thị\nLan, số định danh 000 185 000 002 (gọi là bên mua).`,
       'with A as the buyer': `Bên A (bên mua):\nBà Võ Thị Lan, CCCD 000185000002\nBên B (bên bán):\nÔng Trần Văn Nam, CCCD 000080000001`,
+      'with B as the one who sells': `Bên A: Bà Võ Thị Lan, CCCD 000185000002\nBên B: Ông Trần Văn Nam, CCCD 000080000001\nBên B đồng ý bán cho Bên A căn nhà.`,
       'among witnesses, streets, old numbers and accounts': `Bên A: Ông Trần Văn Nam, CMND 000111222, CCCD 000080000001
       Trú tại: 12 Bà Triệu, quận Hai Bà Trưng, Hà Nội
       Bên B: Bà Võ Thị Lan, tài khoản 000999888777, CCCD 000185000002
@@ -104,12 +105,39 @@ test('a vehicle contract gives the vehicle, and the price rather than the deposi
   });
 });
 
+test('in a font whose a reads as o, labels still match and doubtful names are unsure', async () => {
+  const { values, trust } = await readTyped(`${SALE}
+    Bên bón: ông Lê Văn Tôn, CCCD 000080000001
+    Bên mug: bà Võ Thị Lan, CCCD 000185000002
+    Thửa đốt số 5, địa chỉ: Ấp 3, xõ An Hỏi, tỉnh Đồng Nơi`);
+  expect(values).toMatchObject({
+    'buyer.fullName': 'Võ Thị Lan',
+    'land.address': 'Ấp 3, xã An Hải, tỉnh Đồng Nai',
+  });
+  expect(trust['seller.fullName']).toBeLessThan(0.85);
+});
+
+test('a price in billions and millions is read whole', async () => {
+  expect(await valuesOf(`${SALE}\nGiá bán: 1 tỷ 500 triệu đồng`)).toEqual({
+    priceVnd: '1500000000',
+  });
+});
+
+test.each([
+  ['land.areaM2', 'Thửa đất số 12, diện tích: 1,5 ha'],
+  ['land.address', 'Thửa đất số 12, địa chỉ: Thôn Hạ, xã Tân An'],
+  ['seller2.fullName', 'Bên A: ông Lê Văn An, CCCD 000080000001, con của bà Lê Thị Lan'],
+  ['vehicle.engine', 'Biển số 30A-123.45, số máy 2NR1234567. Biển số 30A-678.90'],
+])('%s is unsure in "%s", however well it reads', async (key, text) => {
+  expect((await readTyped(`${SALE}\n${text}`)).trust[key]).toBeLessThan(0.85);
+});
+
 test('a card gives the values beside and under its labels', async () => {
   const { kind, values } = await readTyped(`CĂN CƯỚC
     Số / No.: 000185000002
     Họ và tên / Full name:
     VÕ THỊ LAN
-    Ngày sinh / Date of birth: | Giới tính / Sex:
+    Ngày sinh/Date of birth: | Giới tính / Sex:
     02/04/1985 | Nữ`);
   expect(kind).toBe('id_front');
   expect(values).toEqual({

@@ -15,6 +15,11 @@ const EXTRACTORS: Record<PageKind, (page: PageText) => Finding[]> = {
   other: () => [],
 };
 
+/** Ngày, tháng, đất, bản, bán, và, là, nhận, quận and xã, as read in a font with a round `a`. */
+const A_READ_AS_O =
+  /(?<!\p{L})(?:[Nn]g[òờ]y|[Tt]hóng|[Đđ]ốt|b[óỏ]n|[vl][òờ]|nhộn|quộn|xõ)(?!\p{L})/u;
+
 export function findFields(page: PageText, kind: PageKind): Finding[] {
-  return EXTRACTORS[kind](page);
+  const roundA = A_READ_AS_O.test(page.text);
+  return EXTRACTORS[kind](page).map(finding => ({ ...finding, roundA }));
 }

@@ -10,6 +10,8 @@ export interface Finding {
   restated?: string;
   /** The page gives reason to think that this is not the value wanted, however well it reads. */
   contested?: boolean;
+  /** Elsewhere on the page `a` was read as `o`, so any `o` here may be an `a`. */
+  roundA?: boolean;
 }
 
 export function found(
@@ -19,4 +21,8 @@ export function found(
   contested = false,
 ): Finding[] {
   return tokens ? [{ key, shape, tokens, contested }] : [];
+}
+
+export function contestedIf(contested: boolean): (finding: Finding) => Finding {
+  return finding => (contested ? { ...finding, contested } : finding);
 }

@@ -30,8 +30,9 @@ export function findLabels(page: PageText, phrases: readonly string[]): Label[] 
         if (!last) break;
         read += words[at];
         if (Math.abs(read.length - letters.length) > slack) continue;
-        const errors = read === letters ? 0 : slack === 0 ? 1 : editDistance(read, letters);
-        const score = letters.length - 3 * errors;
+        const errors = misreadLetters(read, letters, slack);
+        // A label may wrap, but `Tờ bản đồ` does not take the `Số` of the next cell.
+        const score = letters.length - 3 * errors - (last.line === first.line ? 0 : 3);
         if (errors <= slack)
           matches.push({ phrase, first, last, start: first.start, end: last.end, score });
       }
@@ -68,6 +69,19 @@ export function valuesOf(page: PageText, phrases: readonly string[], matcher: Ma
   return findLabels(page, phrases)
     .map(label => valueAt(label, matcher))
     .filter(value => value !== null);
+}
+
+function misreadLetters(read: string, letters: string, slack: number): number {
+  if (read === letters) return 0;
+  if (letters.length < 5) return Infinity;
+  const [seen, wanted] = [alike(read), alike(letters)];
+  if (seen === wanted) return 0;
+  return slack === 0 ? Infinity : editDistance(seen, wanted);
+}
+
+/** Tesseract takes the round `a` of italics and of many modern fonts for `o` or `g`. */
+function alike(letters: string): string {
+  return letters.replace(/[og]/g, 'a');
 }
 
 /** Drops what stands between a label and its value: a colon, `số`, or a translation. */

@@ -1,9 +1,17 @@
 import { provinceOfAddress } from '@notary/core/formats/provinces';
 import { amountInWords } from '../values/number-words';
-import { found, type Finding } from './finding';
+import { contestedIf, found, type Finding } from './finding';
 import { findLabels, valueAt, valuesOf } from './labels';
 import { address, shaped } from './matchers';
-import { flowFrom, textBefore, textOf, type PageText, type Span, type Token } from './page-text';
+import {
+  flowFrom,
+  textAfter,
+  textBefore,
+  textOf,
+  type PageText,
+  type Span,
+  type Token,
+} from './page-text';
 import { findPeople, peopleAs, type Person } from './people';
 
 const PARCEL = [
@@ -34,7 +42,6 @@ const AREA = [
   'dien tich dat o',
   'dien tich chuyen nhuong',
   'dien tich tang cho',
-  'rong',
 ];
 const LAND_ADDRESS = [
   'dia chi thua dat',
@@ -46,6 +53,10 @@ const LAND_ADDRESS = [
 ];
 const ANY_ADDRESS = ['dia chi', 'vi tri', 'dia diem', 'tai', 'thuoc', 'o'];
 const LAND_TOPIC = ['thua dat', 'thua so', 'so thua', 'to ban do', 'dien tich', 'lo dat'];
+const LAND_RIGHT = 'su dung dat';
+const NOT_A_SERIES = /^(?:o[o0]\w*|so|s6|cmt|cmnd|cccd|gcn|stk|sdt|mst|(?:tk|dt)[.:])\W*$/;
+/** Hectares, the old units, or a width that a length follows. */
+const OTHER_MEASURE = /^ (?:ha|hec ?-?ta|sao|cong|(?:m )?x)\b/;
 const CHANGES = ['nhung thay doi sau khi cap', 'noi dung thay doi'];
 
 export function extractLandCertificate(page: PageText): Finding[] {
@@ -54,13 +65,7 @@ export function extractLandCertificate(page: PageText): Finding[] {
   const owners = people.filter(({ start }) => start < changes);
   // Someone named among the later changes may be the owner now.
   const contested = owners.length < people.length;
-  return [
-    ...peopleAs('owner', owners).map(finding => ({
-      ...finding,
-      contested: contested || finding.contested,
-    })),
-    ...extractLand(page, people),
-  ];
+  return [...peopleAs('owner', owners).map(contestedIf(contested)), ...extractLand(page, people)];
 }
 
 /** The parcel that a certificate or a contract describes. */
@@ -76,7 +81,7 @@ export function extractLand(page: PageText, people: Person[]): Finding[] {
     ...found('land.sheet', 'count', valuesOf(page, SHEET, unmarkedCount)[0]),
     ...findArea(page),
     ...found('land.address', 'address', findAddress(page, people)),
-  ].map(finding => ({ ...finding, contested }));
+  ].map(contestedIf(contested));
 }
 
 /** Not the `1.` that numbers the next line. */
@@ -89,30 +94,26 @@ function unmarkedCount(flow: Token[]): Token[] | null {
 }
 
 /** Two letters and six or eight digits, but not the number in the register of certificates. */
-function findSerial(page: PageText): Token[] | undefined {
-  return (
-    page.tokens
-      .filter(
-        token =>
-          /^\W?[\p{Lu}Ð]/u.test(token.text) && !/^(?:so|s6|cmt|gcn|tk|dt)\W*$/.test(token.folded),
-      )
-      .filter(
-        token =>
-          !/vao s[o6]\D{0,45}$|ho chieu\D{0,8}$/.test(textBefore(page, token, 55)) ||
-          (token.line.tokens[0] === token && !/[:o] $/.test(textBefore(page, token, 2))),
-      )
-      .map(token => shaped('serial')(flowFrom(token)))
-      .find(tokens => tokens !== null) ?? undefined
-  );
+function findSerial(page: PageText): Token[] | null | undefined {
+  const isOtherNumber = (token: Token): boolean => {
+    const lead = textBefore(page, token, 55);
+    const standsAlone = token === token.line.tokens[0] && !/[:o] $/.test(lead);
+    return !standsAlone && /v[aou]o s[o6](?:(?!\d{3})[^,;]){0,45}$|ho chieu\D{0,8}$/.test(lead);
+  };
+  return page.tokens
+    .filter(token => /^\W?\p{Lu}/u.test(token.text) && !NOT_A_SERIES.test(token.folded))
+    .filter(token => !isOtherNumber(token))
+    .map(token => shaped('serial')(flowFrom(token)))
+    .find(tokens => tokens !== null);
 }
 
 function findArea(page: PageText): Finding[] {
   const tokens = valuesOf(page, AREA, shaped('area'))[0] ?? unlabelledArea(page);
-  const end = tokens?.at(-1)?.end;
-  if (!tokens || !end) return [];
-  const inWords = amountInWords(page.folded.slice(end, end + 140));
+  if (!tokens) return [];
+  const after = textAfter(page, tokens);
+  const restated = amountInWords(after)?.toString();
   return [
-    { key: 'land.areaM2', shape: 'area', tokens, restated: inWords ? String(inWords) : undefined },
+    { key: 'land.areaM2', shape: 'area', tokens, restated, contested: OTHER_MEASURE.test(after) },
   ];
 }
 
@@ -127,7 +128,10 @@ function unlabelledArea(page: PageText): Token[] | null | undefined {
 
 /** A plain "address" is the land's when the land, not a person, was the last thing spoken of. */
 function findAddress(page: PageText, people: Person[]): Token[] | undefined {
-  const topics = findLabels(page, LAND_TOPIC);
+  // Before the people, these words are the title, and the address after it is the place of signing.
+  const topics = findLabels(page, [...LAND_TOPIC, LAND_RIGHT]).filter(
+    ({ phrase, start }) => phrase !== LAND_RIGHT || start > (people[0]?.start ?? Infinity),
+  );
   const isAboutLand = (label: Span): boolean => {
     const topic = topics.findLast(({ start }) => start < label.start);
     if (!topic || /(?:tru|cap|lap|ky|chung) $/.test(textBefore(page, label, 8))) return false;

@@ -1,15 +1,16 @@
 import { provinceOfAddress } from '@notary/core/formats/provinces';
 import { PLACE_UNITS } from '../values/lexicon';
 import { SHAPES, type ShapeName } from '../values/shapes';
-import { fold } from '../values/spelling';
+import { editDistance, fold } from '../values/spelling';
 import type { Matcher } from './labels';
 import { textOf, type Token } from './page-text';
 
 const NEXT_LABEL =
-  /^(?:sinh (?:nam|ngay)|nam sinh|ngay (?:sinh|cap|thang)|gioi tinh|quoc tich|can cuoc|chung minh|cccd|cmnd|cmt|so(?::| [a-z]+)|dia chi|ho khau|thuong tru|va (?:vo|chong|ba|ong)|ben [ab]\b)/;
+  /^(?:sinh (?:n[ao]m|ng[ao]y)|n[ao]m sinh|ng[ao]y (?:sinh|cap|thang)|gioi tinh|quoc tich|can cuoc|chung minh|cccd|cmnd|cmt|so(?::| [a-z]+)|dia chi|ho khau|thuong tru|va (?:vo|chong|ba|ong)|ben [ab]\b)/;
 const HEADING =
   /^\W*(?:ben|giay|hop dong|dieu \d|nguoi|cong (?:hoa|ty|an)|uy ban|quyen su|thua dat|viet nam)\b|van phong|dang ky/;
 const PLACE_WORDS = new Set([...PLACE_UNITS.map(fold), 'tp', 'tt', 'tx', 'p', 'q', 'h']);
+const MAIN_UNITS = ['xa', 'phuong', 'quan', 'huyen', 'tinh'];
 const LIST_MARK = /^(?:[-+•*]|[a-zđ][.)]|\d{1,2}(?:\.\d)?[.)]|[IVl]{1,3}\.)$/;
 
 /** The fewest tokens that spell a value of the shape, then those that carry on its digits. */
@@ -31,7 +32,7 @@ export function shaped(shape: ShapeName): Matcher {
 
 /** Two to six capitalised words, up to punctuation or the next label. */
 export const personName: Matcher = words => {
-  const flow = /^(?:ong|ba|anh|chi)\W*$/.test(words[0]?.folded ?? '') ? words.slice(1) : words;
+  const flow = /^(?:ong|b[ao]|anh|chi)\W*$/.test(words[0]?.folded ?? '') ? words.slice(1) : words;
   const name: Token[] = [];
   for (const [index, token] of flow.slice(0, 6).entries()) {
     const rest = flow.slice(index, index + 3).map(({ folded }) => folded);
@@ -50,7 +51,7 @@ export const address: Matcher = flow => {
   const tokens: Token[] = [];
   for (const [index, token] of flow.entries()) {
     const previous = tokens.at(-1);
-    if (!isPlaceWord(token) || (previous && opensLabel(flow.slice(index)))) break;
+    if (!isPlaceWord(token, index, flow) || (previous && opensLabel(flow.slice(index)))) break;
     if (previous && token.line !== previous.line) {
       if (LIST_MARK.test(token.text) || token.line.text === token.line.text.toUpperCase()) break;
     }
@@ -61,15 +62,17 @@ export const address: Matcher = flow => {
   }
   while (/^[\p{Ll}\p{P}]+$/u.test(tokens.at(-1)?.text ?? '')) tokens.pop();
   const isLabel = tokens.slice(0, 5).some(({ text }) => text.endsWith(':'));
-  return tokens.length >= 3 && !isLabel ? tokens : null;
+  const properNames = tokens.filter(({ text }) => /^\p{Lu}/u.test(text));
+  return tokens.length >= 3 && properNames.length >= 2 && !isLabel ? tokens : null;
 };
 
-function isPlaceUnit({ folded }: Token): boolean {
-  return PLACE_WORDS.has(folded.replace(/\W/g, ''));
-}
-
-function isPlaceWord(token: Token): boolean {
-  return /^[^\p{L}\d(]?[\p{Lu}\d]|^[-–,]$/u.test(token.text) || isPlaceUnit(token);
+function isPlaceWord({ text, folded }: Token, at: number, flow: Token[]): boolean {
+  const letters = folded.replace(/\W/g, '');
+  if (/^[^\p{L}\d(]?[\p{Lu}\d]|^[-–,]$/u.test(text) || PLACE_WORDS.has(letters)) return true;
+  // Between a comma and a proper name, a word one letter from `xã` or `quận` is that word misread.
+  const standsAsUnit =
+    /,$/.test(flow[at - 1]?.text ?? '') && /^\p{Lu}/u.test(flow[at + 1]?.text ?? '');
+  return standsAsUnit && MAIN_UNITS.some(unit => editDistance(unit, letters) <= 1);
 }
 
 function opensLabel(flow: Token[]): boolean {
@@ -87,7 +90,7 @@ function endsInProvince(tokens: Token[]): boolean {
 function goesOnToProvince(flow: Token[], index: number): boolean {
   const [token, next] = [flow[index], flow[index + 1]];
   if (!token || !next || (next.line !== token.line && !token.text.endsWith(','))) return false;
-  const foreign = flow.findIndex((other, at) => at > index && !isPlaceWord(other));
+  const foreign = flow.findIndex((other, at) => at > index && !isPlaceWord(other, at, flow));
   const rest = flow.slice(index + 1, foreign < 0 ? undefined : foreign);
   return rest.some((_, at) => endsInProvince(rest.slice(0, at + 1)));
 }

@@ -39,6 +39,21 @@ export interface Span {
   end: number;
 }
 
+/** Where a reading may have glued two words together. */
+const WORD_BREAK = new RegExp(
+  [
+    /(?<=[:;])/u,
+    /(?<=\p{L}[,.])(?=\p{L}{2}|[\dO]{3})/u,
+    /(?<=\d,)(?=\p{L})/u,
+    /(?<=\p{L})(?=[/(]+\p{L})/u,
+    /(?<=BKS|CCCD|CMND|[Ss]ố)(?=\d)/u,
+    /(?<=\.\.)(?!\.)|(?<!\.)(?=\.\.)/u,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'u',
+);
+
 /** Sets the lines of a page in reading order, and links each to its neighbours. */
 export function layOut(placed: PlacedLine[]): PageText {
   const lineOf = new Map<PlacedLine, Line>();
@@ -87,6 +102,12 @@ export function textBefore(page: PageText, { start }: Span, length: number): str
   return page.folded.slice(Math.max(0, start - length), start);
 }
 
+/** The folded text that follows a value, far enough to hold the value again in words. */
+export function textAfter(page: PageText, value: Token[]): string {
+  const end = value.at(-1)?.end ?? 0;
+  return page.folded.slice(end, end + 200);
+}
+
 function toLine(words: Word[], source: number, offset: number): Line {
   const line: Line = { source, tokens: [], text: '', folded: '', beside: null, below: null };
   let start = offset;
@@ -104,9 +125,7 @@ function toLine(words: Word[], source: number, offset: number): Line {
 function splitGlued(word: Word): Word[] {
   return word.text
     .replace(/[[\]|_{}]/g, '')
-    .split(
-      /(?<=[:;])|(?<=\p{L}[,.])(?=\p{L}{2}|\d{3})|(?<=\d,)(?=\p{L})|(?<=\.\.)(?!\.)|(?<!\.)(?=\.\.)/u,
-    )
+    .split(WORD_BREAK)
     .flatMap(text => (text ? { ...word, text } : []));
 }
 

@@ -66,9 +66,14 @@ export function findPeople(page: PageText): Person[] {
   const people = mentions.flatMap(({ isAnnounced, ...mention }, at) => {
     const end = Math.min(mentions[at + 1]?.start ?? Infinity, mention.end + ID_REACH);
     const numbers = idNumbersWithin(page, { start: mention.end, end });
-    // Where the old nine-digit number is given too, the present one is wanted.
-    const present = numbers.filter(tokens => digitCount(tokens) > 10);
-    const [idNumber = null, rival] = present.length > 0 ? present : numbers;
+    // Where the old nine-digit number is followed at once by the present one, that is wanted.
+    const [first = [], second = []] = numbers;
+    const isReplaced =
+      digitCount(first) < 11 &&
+      digitCount(second) >= 11 &&
+      (second[0]?.start ?? 0) - (first[0]?.end ?? 0) < 50;
+    const [idNumber = null, next] = numbers.slice(isReplaced ? 1 : 0);
+    const rival = idNumber && next && digitCount(next) >= digitCount(idNumber) ? next : undefined;
     return isAnnounced || idNumber
       ? { ...mention, idNumber, hasRivalNumber: rival !== undefined }
       : [];
@@ -78,10 +83,12 @@ export function findPeople(page: PageText): Person[] {
 
 /** `owner.*` for the first, then `owner2.*` and so on. */
 export function peopleAs(role: string, people: Person[]): Finding[] {
+  // Among people with ID numbers, one without may be a relative or an earlier owner.
+  const areNumbered = people.some(({ idNumber }) => idNumber);
   return people.flatMap(({ name, idNumber, hasRivalNumber }, at) => {
     const prefix = at === 0 ? role : `${role}${at + 1}`;
     return [
-      ...found(`${prefix}.fullName`, 'name', name),
+      ...found(`${prefix}.fullName`, 'name', name, areNumbered && !idNumber),
       ...found(`${prefix}.idNumber`, 'idNumber', idNumber, hasRivalNumber),
     ];
   });
@@ -122,7 +129,9 @@ function soundsLikeName([first, ...given]: Token[]): boolean {
 }
 
 function opensEntry(token: Token, previous?: Token): boolean {
-  return previous?.line !== token.line || /[:)]$|^[-+•]$|^\d\.$|^là$/.test(previous.text);
+  return (
+    previous?.line !== token.line || /[:)]$|^[-+•]$|^\d\.$|^là$|^b\p{Ll}$/u.test(previous.text)
+  );
 }
 
 /** `quận Hai Bà Trưng`, `12 Bà Triệu`, and the Anh of a longer name. */

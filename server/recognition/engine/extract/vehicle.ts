@@ -1,5 +1,5 @@
 import { VEHICLE_BRANDS } from '../values/lexicon';
-import { found, type Finding } from './finding';
+import { contestedIf, found, type Finding } from './finding';
 import { findLabels, valuesOf } from './labels';
 import { shaped } from './matchers';
 import { flowFrom, textOf, type PageText, type Token } from './page-text';
@@ -44,18 +44,16 @@ export function extractVehicleRegistration(page: PageText): Finding[] {
 
 /** The vehicle that a registration or a contract describes. */
 export function extractVehicle(page: PageText): Finding[] {
+  const plates = valuesOf(page, PLATE, shaped('plate'));
+  const areSeveral = new Set(plates.map(tokens => textOf(tokens).replace(/\W/g, ''))).size > 1;
   const numbers = [
-    ...found(
-      'vehicle.plate',
-      'plate',
-      valuesOf(page, PLATE, shaped('plate'))[0] ?? unlabelledPlate(page),
-    ),
+    ...found('vehicle.plate', 'plate', plates[0] ?? unlabelledPlate(page)),
     ...found('vehicle.chassis', 'chassis', valuesOf(page, CHASSIS, shaped('chassis'))[0]),
     ...found('vehicle.engine', 'engine', valuesOf(page, ENGINE, shaped('engine'))[0]),
   ];
   if (numbers.length === 0) return [];
   const brand = valuesOf(page, BRAND, shaped('brand'))[0] ?? unlabelledBrand(page);
-  return [...numbers, ...found('vehicle.brand', 'brand', brand)];
+  return [...numbers, ...found('vehicle.brand', 'brand', brand)].map(contestedIf(areSeveral));
 }
 
 function unlabelledPlate(page: PageText): Token[] | null | undefined {

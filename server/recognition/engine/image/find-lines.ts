@@ -5,7 +5,7 @@ import { cutOut, pointIn, type Box, type Gray, type Point } from './gray';
 
 /** The letter height, in pixels, at which the detector still parts close lines. */
 const DETECTED_LETTER = 8;
-const MAX_DETECTED_PIXELS = 1_000_000;
+const MAX_DETECTED_PIXELS = 800_000;
 /** The detector marks a line's core. The line, with its accents, is this many times as high. */
 const CORE_TO_LINE = 2.6;
 const MAX_LINES = 200;

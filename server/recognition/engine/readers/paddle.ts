@@ -43,7 +43,11 @@ export async function loadPaddle(): Promise<Paddle> {
 }
 
 async function loadModel(name: string): Promise<InferenceSession> {
-  return InferenceSession.create(await readFile(join(ASSETS, name)));
+  // Every input has another size, so memory kept for one would only pile up.
+  return InferenceSession.create(await readFile(join(ASSETS, name)), {
+    enableCpuMemArena: false,
+    enableMemPattern: false,
+  });
 }
 
 async function run(

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { numberInWords } from '../../../drafting/in-words';
-import { readTyped } from '../testing/typed-page';
+import { readTyped, typedPage } from '../testing/typed-page';
 import { amountInWords } from './number-words';
+import { settleFinding } from './settle-finding';
 import { fold, isSyllable } from './spelling';
 
 async function read(line, key, misread?) {
@@ -60,6 +61,19 @@ test('a name whose readings differ in an accent is unsure', async () => {
     'Lê Văn Hùng',
     'unsure',
   ]);
+});
+
+test("a card's code gives the accents of a name, but does not hide a different name", async () => {
+  const settle = printed => {
+    const { tokens } = typedPage(printed);
+    const reread = async (_, reader) => ({ reader, text: printed, confidence: 0.9 });
+    return settleFinding(
+      { key: 'fullName', shape: 'name', tokens, restated: 'Lê Văn Hiển' },
+      reread,
+    );
+  };
+  expect(await settle('LÊ VĂN HIẾN')).toEqual({ value: 'LÊ VĂN HIỂN', confidence: 0.99 });
+  expect(await settle('LÊ VĂN HIỆP')).toEqual({ value: 'LÊ VĂN HIỆP', confidence: 0.4 });
 });
 
 test('every amount that is written in words is read back', () => {

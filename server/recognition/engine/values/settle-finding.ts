@@ -39,21 +39,37 @@ export async function settleFinding(finding: Finding, reread: Reread): Promise<S
 }
 
 async function settleText(
-  { shape, tokens, restated }: Finding,
+  { shape, tokens, restated, roundA }: Finding,
   first: Reading,
   reread: Reread,
 ): Promise<Settled> {
-  if (restated && editDistance(fold(restated), fold(first.text)) <= restated.length / 8) {
-    const isShouted = shape === 'name' && !/\p{Ll}{2}/u.test(first.text);
+  // A code knows the accents better than any reading of the print, but a name's letters must match.
+  const letters = (text: string): string => fold(text).replace(/[^a-z\d]/g, '');
+  const fromCode = (text: string): Settled | null => {
+    const slack = shape === 'name' ? 0 : text.length / 8;
+    if (!restated || editDistance(letters(restated), letters(text)) > slack) return null;
+    const isShouted = shape === 'name' && !/\p{Ll}{2}/u.test(text);
     return { value: isShouted ? restated.toUpperCase() : restated, confidence: TRUST.proven };
-  }
+  };
+  const atOnce = fromCode(first.text);
+  if (atOnce) return atOnce;
+
   const readings = [
     first,
     await reread(tokens, 'tesseract', 0),
     await reread(tokens, 'tesseract', 1),
   ];
+  if (roundA)
+    readings.push(...readings.map(reading => ({ ...reading, text: withAForO(reading.text) })));
   const settled = shape === 'name' ? settleName(readings) : settleAddress(readings);
-  return restated ? capped(settled, TRUST.doubtful) : settled;
+  return restated ? (fromCode(settled.value) ?? capped(settled, TRUST.doubtful)) : settled;
+}
+
+function withAForO(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/o(?!\p{M}*[ae])\u031b?/gu, 'a')
+    .normalize('NFC');
 }
 
 async function settleShaped(

@@ -1,3 +1,4 @@
+import { provinceOfAddress } from '@notary/core/formats/provinces';
 import { nameKey } from '@notary/core/formats/text';
 import {
   VERY_COMMON,
@@ -65,6 +66,9 @@ export function settleName(readings: Reading[]): Settled {
 export function settleAddress(readings: Reading[]): Settled {
   const columns = align(readings.map(({ text }) => text.match(/[\p{L}\d/]+|[,.–-]/gu) ?? []));
   while (/^[,.–-]$/.test(commonest(columns.at(-1) ?? ['']))) columns.pop();
+  // A speck after the opening word, as in `Ấp. 9`.
+  if (/^[,.]$/.test(columns[1]?.[0] ?? '') && UNITS.has(fold(columns[0]?.[0] ?? '')))
+    columns.splice(1, 1);
   const read = columns.map(commonest);
   // A full stop that closes no abbreviation is a comma that lost its tail.
   read.forEach((word, at) => {
@@ -92,14 +96,16 @@ export function settleAddress(readings: Reading[]): Settled {
     .map(({ syllable }) => syllable)
     .join(' ')
     .replace(/ ([,.])/g, '$1');
-  return { value, confidence: trustIn(mended, columns, readings) };
+  // One that stops short of its province may have lost a line.
+  const limit = provinceOfAddress(value) ? 1 : TRUST.unsupported;
+  return { value, confidence: Math.min(limit, trustIn(mended, columns, readings)) };
 }
 
 /** A unit is written in lower case, or opens its part of the address: `Tổ 7`, `Xã Tân An`. */
 function vocabularyAt(words: string[], at: number): Vocabulary {
   const word = words[at] ?? '';
-  if (!UNITS.has(fold(word))) return PLACES;
   if (/^\p{Ll}/u.test(word)) return UNITS;
+  if (!UNITS.has(fold(word))) return PLACES;
   const opensPart = at === 0 || words[at - 1] === ',';
   const [next = ',', afterNext = ','] = words.slice(at + 1);
   return opensPart && (/^[\d\p{Ll}]/u.test(next) || afterNext !== ',') ? UNITS : PLACES;

@@ -30,7 +30,6 @@ const AS_LETTER: Record<string, string> = {
   6: 'G',
   8: 'B',
 };
-const SCALES: Record<string, number> = { trieu: 1e6, ty: 1e9, ti: 1e9 };
 
 export const SHAPES = {
   idNumber: {
@@ -40,7 +39,7 @@ export const SHAPES = {
   },
   date: {
     looksLike:
-      /^(?:ng\S+ )?[\dOl]{1,2}(?: ?[-/.1lI7!] ?| th\S+ )[\dOl]{1,2}(?: ?[-/.1lI7!] ?| n\S+ )[12][\dO]{3}$/u,
+      /^(?:ng\S+ )?[\dOl]{1,2}(?: ?[-/.1lI7!] ?| th\S+ )[\dOl]{1,3}(?: ?[-/.1lI7!] ?| n\S+ )[12][\dO]{3}$/u,
     maxWords: 6,
     parse: parseDate,
   },
@@ -51,7 +50,7 @@ export const SHAPES = {
       /^\W*nam/.test(fold(text)) ? 'male' : /^\W*nu/.test(fold(text)) ? 'female' : null,
   },
   count: {
-    looksLike: /^(?:\d[\dOoSlI]{0,4}|[OSlIB]\d{1,3})[a-z]?$/,
+    looksLike: /^(?:\d[\dOoSlI]{0,4}|\p{L}\d{1,3})[a-z]?$/u,
     maxWords: 1,
     parse: text => matching(code(text).replace(/^.|[OIL]/g, digits), /^\d{1,5}[A-E]?$/),
   },
@@ -67,13 +66,12 @@ export const SHAPES = {
   },
   money: {
     looksLike:
-      /^(?:\d{1,3}(?:[., ]{1,2}[\dO]{3}){2,}\p{L}{0,4}|\d{7,13}\p{L}{0,4}|\d{1,3}(?:,\d+)? (?:tri.u|t[ỷỉýy]))$/u,
-    maxWords: 5,
+      /^(?:\d{1,3}(?:[., ]{1,2}[\dO]{3}){2,}\p{L}{0,4}|\d{7,13}\p{L}{0,4}|(?:\d{1,3}(?:,\d+)? (?:tri.u|t[ỷỉýy]|ngh.n|ng.n) ?)+)$/u,
+    maxWords: 6,
     parse: text => {
-      const [, figure = '', scale] = /(\d[\do., ]*)(trieu|t[yi])?/.exec(fold(text)) ?? [];
-      if (scale)
-        return numeric(Math.round(Number(figure.replace(',', '.')) * (SCALES[scale] ?? 1)));
-      return numeric(parseMoney(digits(code(figure))));
+      const inMultiples = /(?:\d[\d,]* ?(?:trieu|t[yi]|nghin|ngan) ?)+/.exec(fold(text))?.[0];
+      const figure = /\d[\do., ]*/.exec(fold(text))?.[0] ?? '';
+      return numeric(parseMoney(inMultiples ?? digits(code(figure))));
     },
   },
   serial: {
@@ -90,7 +88,7 @@ export const SHAPES = {
   },
   plate: {
     looksLike:
-      /^[\dOSlI]{2} ?[-–]? ?[\p{Lu}\d][\p{L}\d]?[-– ]{0,3}[\dOS]{3,4}[., ]{0,2}[\dOS]{1,3}$/u,
+      /^(?:\S\d|\d\S) ?[-–]? ?[\p{Lu}\d][\p{L}\d]?[-– ]{0,3}[\dOS]{3,4}[., ]{0,2}[\dOS]{1,3}$/u,
     maxWords: 5,
     parse: text => {
       const read = code(text);
