@@ -20,6 +20,8 @@ const OPEN_ROUTES: Record<string, Stage[]> = {
   '(tabs)': ANYONE,
   '+not-found': ANYONE,
   check: ANYONE,
+  'deletion-receipt': ANYONE,
+  'my-data': ['unverified', 'ready'],
   'sign-in': ['signed_out'],
   register: ['unverified', 'ready'],
   unlock: ['locked', 'ready'],

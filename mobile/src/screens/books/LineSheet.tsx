@@ -1,18 +1,14 @@
 import type { BookLine } from '@notary/core/contract/books';
 import { formatMoney } from '@notary/core/formats/numbers';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Button, Card, Fact, Sheet } from '@/components';
+import { Fragment, type ReactNode } from 'react';
+import { Button, Card, Fact, MaskedId, Sheet, Text } from '@/components';
 import { useT, type TextKey } from '@/lang';
 
 export function LineSheet({ line, onClose }: { line: BookLine; onClose: () => void }): ReactNode {
   const t = useT();
   const { requesters, assets, officer, feeVnd, registryNumber, decision, notes } = line;
-  const people = requesters.map(({ fullName, idNumber }) =>
-    [fullName ?? [], idNumber].flat().join(' · '),
-  );
   const facts: [TextKey, string | null][] = [
-    ['drafting.books.requesters', people.join('\n')],
     ['drafting.books.assets', assets.join('\n')],
     [decision ? 'drafting.books.decidedBy' : 'drafting.books.signedBy', officer],
     ['drafting.checklist.fee', feeVnd === null ? null : formatMoney(feeVnd)],
@@ -26,6 +22,14 @@ export function LineSheet({ line, onClose }: { line: BookLine; onClose: () => vo
   return (
     <Sheet visible title={`${line.number} · ${line.subject}`} onClose={onClose}>
       <Card>
+        <Fact label={t('drafting.books.requesters')}>
+          {requesters.map(({ fullName, idNumber }) => (
+            <Fragment key={idNumber}>
+              {fullName && <Text variant="value">{fullName}</Text>}
+              <MaskedId value={idNumber} />
+            </Fragment>
+          ))}
+        </Fact>
         {facts.flatMap(([label, value]) =>
           value ? <Fact key={label} label={t(label)} value={value} /> : [],
         )}

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/api';
 import { Button, Notice, ProblemNotice, toast } from '@/components';
 import { useT } from '@/lang';
-import { SelfieStep } from '../identity/selfie-step';
+import { SelfieStep } from '../identity/SelfieStep';
 import { OutcomeNotice } from '../identity/OutcomeNotice';
 
 export function VerifySelf({ view }: { view: CaseView }): ReactNode {

@@ -18,7 +18,7 @@ import { goHome } from '@/navigation/go';
 import { useUser } from '@/stores/session';
 import { CounterVisit } from './CounterVisit';
 import { OutcomeNotice } from './OutcomeNotice';
-import { SelfieStep } from './selfie-step';
+import { SelfieStep } from './SelfieStep';
 import { attemptsRefusal, useEkycStanding } from './standing';
 import { useWatchAccount } from './use-watch-account';
 

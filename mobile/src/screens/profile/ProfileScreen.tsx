@@ -4,6 +4,7 @@ import { refreshAll } from '@/api';
 import { Group, GroupRow, SettingsScreen, SignOutButton, SpecimenPill } from '@/components';
 import { useT } from '@/lang';
 import { stageOf, useUser } from '@/stores/session';
+import { PrivacyGroup } from '../privacy/PrivacyGroup';
 import { DisplayGroup } from './DisplayGroup';
 import { AccountLinks, OfficeLinks } from './Links';
 import { PersonCard, PersonalData } from './Person';
@@ -29,6 +30,7 @@ export function ProfileScreen(): ReactNode {
           <AccountLinks user={user} />
         </>
       )}
+      {user?.deviceKnown && <PrivacyGroup verified={stageOf(user) === 'ready'} />}
       <DisplayGroup />
       <Group title={t('profile.information')}>
         {PAGES.map(({ name, icon }) => (

@@ -17,6 +17,7 @@ import { useLanguage, useT } from '@/lang';
 import { usePreferences } from '@/stores/preferences';
 import { DemoAccounts } from '../demo/DemoAccounts';
 import { SpecimenPeople } from '../demo/SpecimenPeople';
+import { ErasedNotice } from '../privacy/ErasedNotice';
 
 /** Each language goes by its own name, so that it is found by someone who cannot read the other. */
 const LANGUAGES = [
@@ -43,6 +44,7 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
       >
         <SpecimenPill />
       </Hero>
+      <ErasedNotice />
       <Segmented
         label={t('identity.signIn.language')}
         options={LANGUAGES}

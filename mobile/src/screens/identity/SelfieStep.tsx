@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { upload } from '@/api';
 import { Capture, Loaded, Notice, Sheet } from '@/components';
-import { useBlockScreenshots } from '@/device/screen-capture';
 import { useT, useWording } from '@/lang';
 import { useUser } from '@/stores/session';
 import { ConsentForm } from './ConsentForm';
@@ -16,7 +15,6 @@ interface Props {
 
 /** Consent, if this device has not given it, then the camera. It is open for as long as it is drawn. */
 export function SelfieStep({ onSelfie, onClose }: Props): ReactNode {
-  useBlockScreenshots();
   const t = useT();
   const say = useWording();
   const user = useUser();

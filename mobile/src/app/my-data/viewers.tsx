@@ -1,0 +1,1 @@
+export { ViewersScreen as default } from '@/screens/privacy/ViewersScreen';
