@@ -34,7 +34,7 @@ export async function renewTimestamp(
   pdf: Buffer,
   { layout }: Draft,
   { timestamps }: Authority,
-  { entries = '/Subtype /Widget', edit = (_: Revision) => {}, patch = (text: string) => text } = {},
+  { entries = '/Subtype /Widget', edit = undefined, patch = (text: string) => text } = {},
 ) {
   const revision = new Revision(pdf);
   const value = revision.addSignature('/Type /DocTimeStamp /SubFilter /ETSI.RFC3161', 4096);
@@ -43,7 +43,7 @@ export async function renewTimestamp(
   const [{ page }] = layout.slots;
   revision.replace(form, sourceOf(pdf, form).replace(/\/Fields \[[^\]]+/, `$& ${field}`));
   revision.replace(page, sourceOf(pdf, page).replace('/Annots [', `$&${field} `));
-  edit(revision);
+  edit?.(revision);
   const written = Buffer.from(patch(revision.write().toString('latin1')), 'latin1');
   revision.write = () => written;
   return Buffer.concat([pdf, await revision.sign(timestamps.stamp)]);
