@@ -3,6 +3,7 @@ import { Problem } from '@notary/core/problem';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Caller } from './count-attempts';
 import { readPerson, type Person } from './people';
 import { devices, users } from './tables';
@@ -22,10 +23,13 @@ export async function lockAccount(tx: Tx, userId: string): Promise<void> {
  * Take it before any case's lock.
  */
 export async function holdAccount(tx: Tx, userId: string): Promise<void> {
-  const thisUser = eq(users.id, userId);
-  const held = await tx.select({ id: users.id }).from(users).where(thisUser).for('key share');
+  const held = await shareKey(tx, { userId });
   if (held.length === 0) throw new Problem('signed_out');
 }
+
+const shareKey = prepared((db, { userId }: Slots<{ userId: string }>) =>
+  db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share'),
+);
 
 /** Locks the account and reads the caller again: a parallel request may have changed either. */
 export async function lockCaller(

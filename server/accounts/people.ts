@@ -1,6 +1,7 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database/database';
+import { isAnyOf, prepared, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
 import { dataKeys } from '../platform/tables';
 import { users, type Personal } from './tables';
@@ -18,11 +19,7 @@ export async function readPeople(
   ids: string[],
 ): Promise<Map<string, Person>> {
   if (ids.length === 0) return new Map();
-  const rows = await db
-    .select({ user: users, wrapped: dataKeys })
-    .from(users)
-    .innerJoin(dataKeys, eq(dataKeys.ownerId, users.id))
-    .where(inArray(users.id, ids));
+  const rows = await selectPeople(db, { ids });
   return new Map(
     rows.map(({ user: { personal, ...user }, wrapped }) => {
       const key = ctx.keys.unwrap(wrapped);
@@ -34,3 +31,11 @@ export async function readPeople(
 export async function readPerson(ctx: Context, db: Db, id: string): Promise<Person> {
   return found([...(await readPeople(ctx, db, [id])).values()]);
 }
+
+const selectPeople = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  db
+    .select({ user: users, wrapped: dataKeys })
+    .from(users)
+    .innerJoin(dataKeys, eq(dataKeys.ownerId, users.id))
+    .where(isAnyOf(users.id, ids)),
+);

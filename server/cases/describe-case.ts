@@ -4,6 +4,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { readPeople } from '../accounts/people';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { AccessedCase, LoadedParty } from './load-case';
 import { loadFields, loadPages } from './load-facts';
 import { caseEvents, cases } from './tables';
@@ -64,11 +65,7 @@ function describeParty(theCase: AccessedCase, party: LoadedParty): Party {
 }
 
 async function readTimeline(db: Db, { id, key, standings }: AccessedCase): Promise<TimelineStep[]> {
-  const rows = await db
-    .select()
-    .from(caseEvents)
-    .where(eq(caseEvents.caseId, id))
-    .orderBy(caseEvents.sequence);
+  const rows = await selectEvents(db, { id });
   return rows
     .filter(({ kind }) => standings.includes('staff') || !STAFF_ONLY_EVENTS.includes(kind))
     .map(({ kind, at, sequence, details }) => ({
@@ -77,6 +74,10 @@ async function readTimeline(db: Db, { id, key, standings }: AccessedCase): Promi
       ...key.decrypt(caseEvents.details, `${id}/${sequence}`, details),
     }));
 }
+
+const selectEvents = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.select().from(caseEvents).where(eq(caseEvents.caseId, id)).orderBy(caseEvents.sequence),
+);
 
 /** A correction shows whenever the original is looked up (Decree 104/2025, article 47). */
 export async function readCorrections(db: Db, id: string): Promise<CaseView['corrections']> {

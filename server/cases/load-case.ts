@@ -12,6 +12,7 @@ import { users } from '../accounts/tables';
 import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
 import { found, type Db, type Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
 import { dataKeys } from '../platform/tables';
 import { logCaseView } from './log-view';
@@ -34,21 +35,11 @@ export interface AccessedCase extends LoadedCase {
 
 /** Checks no access: for jobs and for reading other cases on the server's own behalf. */
 export async function loadCase(ctx: Context, db: Db, id: string): Promise<LoadedCase> {
-  const { row, office, wrapped } = found(
-    await db
-      .select({ row: cases, office: offices, wrapped: dataKeys })
-      .from(cases)
-      .innerJoin(offices, eq(offices.id, cases.officeId))
-      .innerJoin(dataKeys, eq(dataKeys.ownerId, cases.id))
-      .where(eq(cases.id, id)),
-  );
+  const rows = await selectCase(db, { id });
+  const { row, office, wrapped } = found(rows);
   const key = ctx.keys.unwrap(wrapped);
   const { notes, ...columns } = row;
-  const partyRows = await db
-    .select()
-    .from(parties)
-    .where(eq(parties.caseId, id))
-    .orderBy(parties.position);
+  const partyRows = rows.flatMap(({ party }) => party ?? []);
   return {
     ...columns,
     ...key.decrypt(cases.notes, row.id, notes),
@@ -63,7 +54,7 @@ export async function loadCase(ctx: Context, db: Db, id: string): Promise<Loaded
 
 /** Every change to a case, or to what belongs to it, holds this lock. */
 export async function lockCase(ctx: Context, tx: Tx, id: string): Promise<LoadedCase> {
-  found(await tx.select({ id: cases.id }).from(cases).where(eq(cases.id, id)).for('no key update'));
+  found(await lockRow(tx, { id }));
   return loadCase(ctx, tx, id);
 }
 
@@ -81,6 +72,18 @@ export async function accessCase(
 ): Promise<AccessedCase> {
   const theCase = permit(await admit(db, actor, await loadCase(ctx, db, id)), action);
   await logCaseView(ctx, db, actor, theCase, 'case');
+  return theCase;
+}
+
+/** For what only the office may read. Staff who are parties have a party's rights and no more. */
+export async function accessCaseAsStaff(
+  ctx: Context,
+  db: Db,
+  actor: Actor,
+  id: string,
+): Promise<AccessedCase> {
+  const theCase = await accessCase(ctx, db, actor, id);
+  if (!theCase.standings.includes('staff')) throw new Problem('role_forbidden');
   return theCase;
 }
 
@@ -110,10 +113,7 @@ export function requireRevision(theCase: LoadedCase, revision: number | undefine
 
 /** Lets invitees in too, who may know of the case but not read its content. */
 export async function admit(db: Db, actor: Actor, theCase: LoadedCase): Promise<AccessedCase> {
-  const [self] = await db
-    .select({ idToken: users.idToken, phoneToken: users.phoneToken })
-    .from(users)
-    .where(eq(users.id, actor.id));
+  const [self] = await selectTokens(db, { id: actor.id });
   const named = theCase.parties.find(party => party.idToken === self?.idToken);
   const isOwn = named?.userId ? named.userId === actor.id : named?.phoneToken === self?.phoneToken;
   const ownParty = named && isOwn ? named : null;
@@ -132,3 +132,25 @@ function permit(theCase: AccessedCase, action: CaseAction | undefined): Accessed
   if (refusal) throw new Problem(refusal);
   return theCase;
 }
+
+const selectCase = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select({ row: cases, office: offices, wrapped: dataKeys, party: parties })
+    .from(cases)
+    .innerJoin(offices, eq(offices.id, cases.officeId))
+    .innerJoin(dataKeys, eq(dataKeys.ownerId, cases.id))
+    .leftJoin(parties, eq(parties.caseId, cases.id))
+    .where(eq(cases.id, id))
+    .orderBy(parties.position),
+);
+
+const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.select({ id: cases.id }).from(cases).where(eq(cases.id, id)).for('no key update'),
+);
+
+const selectTokens = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select({ idToken: users.idToken, phoneToken: users.phoneToken })
+    .from(users)
+    .where(eq(users.id, id)),
+);

@@ -1,10 +1,11 @@
 import { canMove } from '@notary/core/cases/status';
 import type { CaseStatus } from '@notary/core/model';
 import { Problem } from '@notary/core/problem';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/database';
+import type { Db, Tx } from '../platform/database/database';
+import { prepared, type Query, type Slots } from '../platform/database/prepared';
 import type { LoadedCase } from './load-case';
 import { recordEvent, type NewEvent } from './record-event';
 import { cases } from './tables';
@@ -12,12 +13,22 @@ import { cases } from './tables';
 export type CaseChanges = Partial<Omit<typeof cases.$inferInsert, 'id' | 'status' | 'revision'>>;
 
 /** Changes a locked case's columns, and makes edits against its earlier revision stale. */
-export async function reviseCase(tx: Tx, caseId: string, changes: CaseChanges = {}): Promise<void> {
-  await tx
+export async function reviseCase(tx: Tx, caseId: string, changes?: CaseChanges): Promise<void> {
+  await (changes ? revise(tx, caseId, changes) : reviseOnly(tx, { caseId }));
+}
+
+function revise(
+  db: Db,
+  id: string | SQL,
+  changes: CaseChanges & { status?: CaseStatus },
+): Promise<unknown> & Query<unknown> {
+  return db
     .update(cases)
     .set({ ...changes, revision: sql`${cases.revision} + 1` })
-    .where(eq(cases.id, caseId));
+    .where(eq(cases.id, id));
 }
+
+const reviseOnly = prepared((db, { caseId }: Slots<{ caseId: string }>) => revise(db, caseId, {}));
 
 export function withReturnNote(theCase: LoadedCase, returnNote: string | null): CaseChanges {
   const { id, key, creatorName, corrects } = theCase;
@@ -34,10 +45,7 @@ export async function moveCase(
   changes: CaseChanges = {},
 ): ReturnType<typeof recordEvent> {
   if (!canMove(theCase.status, status)) throw new Problem('wrong_status');
-  await tx
-    .update(cases)
-    .set({ ...changes, status, revision: sql`${cases.revision} + 1` })
-    .where(eq(cases.id, theCase.id));
+  await revise(tx, theCase.id, { ...changes, status });
   const { assignedClerk, assignedNotary } = { ...theCase, ...changes };
   const joined = theCase.parties.filter(party => party.invitation === 'accepted');
   const userIds = [...joined.map(party => party.userId), assignedClerk, assignedNotary];

@@ -3,6 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import { readPeople } from '../accounts/people';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { sha256 } from '../platform/sha256';
 import type { LoadedCase } from './load-case';
 import { caseEventHeads, caseEvents } from './tables';
@@ -33,12 +34,7 @@ export async function recordEvent(
   { id: caseId, key }: Pick<LoadedCase, 'id' | 'key'>,
   { kind, actorId, note, at = ctx.clock.now() }: NewEvent,
 ): Promise<{ sequence: number; hash: string }> {
-  const [last] = await tx
-    .select({ sequence: caseEvents.sequence, hash: caseEvents.hash })
-    .from(caseEvents)
-    .where(eq(caseEvents.caseId, caseId))
-    .orderBy(desc(caseEvents.sequence))
-    .limit(1);
+  const [last] = await selectLast(tx, { caseId });
   const sequence = (last?.sequence ?? 0) + 1;
   const [actor] = (await readPeople(ctx, tx, actorId ? [actorId] : [])).values();
   const details = key.encrypt(caseEvents.details, `${caseId}/${sequence}`, {
@@ -47,11 +43,23 @@ export async function recordEvent(
   });
   const link = { caseId, sequence, kind, actorId, at, details };
   const hash = linkHash(last?.hash ?? null, link);
-  await tx.insert(caseEvents).values({ ...link, hash });
-  const proof = headProof(ctx, hash);
-  await tx
-    .insert(caseEventHeads)
-    .values({ caseId, proof })
-    .onConflictDoUpdate({ target: caseEventHeads.caseId, set: { proof } });
+  await insertLink(tx, { ...link, hash, proof: headProof(ctx, hash) });
   return { sequence, hash };
 }
+
+const selectLast = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db
+    .select({ sequence: caseEvents.sequence, hash: caseEvents.hash })
+    .from(caseEvents)
+    .where(eq(caseEvents.caseId, caseId))
+    .orderBy(desc(caseEvents.sequence))
+    .limit(1),
+);
+
+const insertLink = prepared((db, link: Slots<ChainLink & { hash: string; proof: string }>) =>
+  db
+    .with(db.$with('link').as(db.insert(caseEvents).values(link)))
+    .insert(caseEventHeads)
+    .values(link)
+    .onConflictDoUpdate({ target: caseEventHeads.caseId, set: { proof: link.proof } }),
+);

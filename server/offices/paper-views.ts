@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import type { PaperKind, PaperView } from '@notary/core/contract/offices';
 import type { Paged } from '@notary/core/contract/shapes';
 import type { Actor } from '@notary/core/policy';
 import { MINUTE } from '@notary/core/time';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { readPeople } from '../accounts/people';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
 import { newestFirst, toPage } from '../platform/database/paging';
+import { prepared, rowsOf, type Slots } from '../platform/database/prepared';
 import { offices, paperViews } from './tables';
 
 /** An open screen rereads its case every few seconds, which would bury every other entry. */
@@ -24,16 +24,29 @@ export interface Look {
 export async function logPaperView(ctx: Context, db: Db, viewer: Actor, look: Look): Promise<void> {
   const { id: viewerId, role: viewerRole, officeId } = viewer;
   if (officeId === null) return;
-  const { kind, caseId } = look;
+  const { kind, caseId = null } = look;
   const at = ctx.clock.now();
   const span = Math.floor(at.getTime() / SPAN);
-  const entry = { viewerId, viewerRole, officeId, caseId, kind, at, span };
-  const rows = look.userIds
+  const userIds = look.userIds
     .filter(userId => userId !== null)
-    .filter(userId => userId !== viewerId)
-    .map(userId => ({ ...entry, id: randomUUID(), userId }));
-  if (rows.length > 0) await db.insert(paperViews).values(rows).onConflictDoNothing();
+    .filter(userId => userId !== viewerId);
+  if (userIds.length === 0) return;
+  await insertViews(db, { userIds, viewerId, viewerRole, officeId, caseId, kind, at, span });
 }
+
+type Views = Omit<typeof paperViews.$inferSelect, 'id' | 'userId'> & { userIds: string[] };
+
+const insertViews = prepared((db, views: Slots<Views>) =>
+  db
+    .insert(paperViews)
+    .select(
+      rowsOf(paperViews, views, {
+        id: sql`gen_random_uuid()`,
+        userId: sql`unnest(${views.userIds}::uuid[])`,
+      }),
+    )
+    .onConflictDoNothing(),
+);
 
 export async function listPaperViews(
   ctx: Context,

@@ -4,6 +4,7 @@ import { gravestFirst, needsJustification } from '@notary/core/risk/assess-risk'
 import { and, eq } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
 import type { Db } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { caseIndex } from '../search/tables';
 import { riskChecks, riskWarnings } from './tables';
 
@@ -41,20 +42,12 @@ export async function loadCheck(
   db: Db,
   caseId: string,
 ): Promise<(typeof riskChecks.$inferSelect & { outdated: boolean }) | null> {
-  const [row] = await db
-    .select({ check: riskChecks, current: caseIndex.fingerprint })
-    .from(riskChecks)
-    .leftJoin(caseIndex, eq(caseIndex.caseId, riskChecks.caseId))
-    .where(eq(riskChecks.caseId, caseId));
+  const [row] = await selectCheck(db, { caseId });
   return row ? { ...row.check, outdated: row.check.fingerprint !== row.current } : null;
 }
 
 export async function loadWarnings(db: Db, { id: caseId, key }: CaseKey): Promise<RiskWarning[]> {
-  const rows = await db
-    .select()
-    .from(riskWarnings)
-    .where(and(eq(riskWarnings.caseId, caseId), eq(riskWarnings.standing, true)))
-    .orderBy(riskWarnings.rule, riskWarnings.raisedAt, riskWarnings.id);
+  const rows = await selectWarnings(db, { caseId });
   return rows.sort(gravestFirst).map(({ id, rule, severity, justification, ...row }) => {
     const details = key.decrypt(riskWarnings.details, id, row.details);
     return {
@@ -68,3 +61,19 @@ export async function loadWarnings(db: Db, { id: caseId, key }: CaseKey): Promis
     };
   });
 }
+
+const selectCheck = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db
+    .select({ check: riskChecks, current: caseIndex.fingerprint })
+    .from(riskChecks)
+    .leftJoin(caseIndex, eq(caseIndex.caseId, riskChecks.caseId))
+    .where(eq(riskChecks.caseId, caseId)),
+);
+
+const selectWarnings = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db
+    .select()
+    .from(riskWarnings)
+    .where(and(eq(riskWarnings.caseId, caseId), eq(riskWarnings.standing, true)))
+    .orderBy(riskWarnings.rule, riskWarnings.raisedAt, riskWarnings.id),
+);

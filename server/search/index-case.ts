@@ -1,11 +1,12 @@
 import type { CaseFacts } from '@notary/core/cases/facts';
 import { subjectOf, wordsOf, type Subject } from '@notary/core/risk/subject';
 import { termsOf } from '@notary/core/risk/terms';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
 import { pages } from '../cases/tables';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { isAnyOf, prepared, rowsOf, type Slots } from '../platform/database/prepared';
 import { caseIndex, caseMarks } from './tables';
 import { assetTokens, officeTokens, pageTokens } from './tokens';
 
@@ -23,10 +24,7 @@ export async function indexCase(
   facts: CaseFacts,
 ): Promise<IndexedCase> {
   const subject = subjectOf(facts);
-  const pageRows = await tx
-    .select({ sha256: pages.sha256 })
-    .from(pages)
-    .where(eq(pages.caseId, caseId));
+  const pageRows = await selectPageHashes(tx, { caseId });
   const pageHashes = pageRows.map(page => page.sha256).sort();
   const idNumbers = subject.people.map(person => person.idNumber);
   const terms = termsOf({ idNumbers, assets: subject.assets, ...wordsOf(facts) });
@@ -37,27 +35,38 @@ export async function indexCase(
     subject: key.encrypt(caseIndex.subject, caseId, subject),
     fingerprint: ctx.keys.token('case content', JSON.stringify([caseId, subject, pageHashes])),
   };
-  await tx
-    .insert(caseIndex)
-    .values({ caseId, ...row })
-    .onConflictDoUpdate({ target: caseIndex.caseId, set: row });
-  await setMarks(tx, caseId, [...assetTokens(ctx, subject.assets), ...pageTokens(ctx, pageHashes)]);
+  await storeRow(tx, { caseId, ...row });
+  const tokens = [...assetTokens(ctx, subject.assets), ...pageTokens(ctx, pageHashes)];
+  await setMarks(tx, { caseId, tokens });
   return { subject, pageHashes, fingerprint: row.fingerprint };
 }
 
 /** For erasure: no search finds the case afterwards. */
 export async function forgetCase(tx: Tx, caseId: string): Promise<void> {
   await tx.delete(caseIndex).where(eq(caseIndex.caseId, caseId));
-  await setMarks(tx, caseId, []);
+  await setMarks(tx, { caseId, tokens: [] });
 }
 
-async function setMarks(tx: Tx, caseId: string, tokens: string[]): Promise<void> {
-  await tx
-    .delete(caseMarks)
-    .where(and(eq(caseMarks.caseId, caseId), notInArray(caseMarks.token, tokens)));
-  if (tokens.length === 0) return;
-  await tx
+const selectPageHashes = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db.select({ sha256: pages.sha256 }).from(pages).where(eq(pages.caseId, caseId)),
+);
+
+const storeRow = prepared(
+  (db, { caseId, terms, subject, fingerprint }: Slots<typeof caseIndex.$inferSelect>) =>
+    db
+      .insert(caseIndex)
+      .values({ caseId, terms, subject, fingerprint })
+      .onConflictDoUpdate({ target: caseIndex.caseId, set: { terms, subject, fingerprint } }),
+);
+
+const setMarks = prepared((db, marks: Slots<{ caseId: string; tokens: string[] }>) => {
+  const outdated = and(
+    eq(caseMarks.caseId, marks.caseId),
+    not(isAnyOf(caseMarks.token, marks.tokens)),
+  );
+  return db
+    .with(db.$with('outdated').as(db.delete(caseMarks).where(outdated)))
     .insert(caseMarks)
-    .values(tokens.map(token => ({ token, caseId })))
+    .select(rowsOf(caseMarks, marks, { token: sql`unnest(${marks.tokens}::text[])` }))
     .onConflictDoNothing();
-}
+});

@@ -5,6 +5,7 @@ import type { Signer } from '../pades/signing-key';
 import { builtInTimestampService, type TimestampService } from '../pades/timestamp-service';
 import type { Context } from '../platform/context';
 import { found, only, type Db } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
 import { checkOutsideToken, isSoundNow, outsideLists } from './check-trust';
 import { openCredential, pathOf } from './credential';
 import { authorities, certificates } from './tables';
@@ -90,8 +91,12 @@ function signList(ctx: Context, authority: Authority, all: Revoked[]): Promise<B
   return issueRevocationList(authority.issuer, { revoked, now: ctx.clock.now() });
 }
 
+const selectNewest = prepared(db =>
+  db.select().from(authorities).orderBy(desc(authorities.generation)).limit(1),
+);
+
 async function newestRow(db: Db): Promise<AuthorityRow> {
-  return only(await db.select().from(authorities).orderBy(desc(authorities.generation)).limit(1));
+  return only(await selectNewest(db, {}));
 }
 
 async function openAuthority(ctx: Context, row: AuthorityRow): Promise<Authority> {

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Signer, SigningKey } from '../pades/signing-key';
 import type { Context } from '../platform/context';
 import { keyHolder } from './key-holder';
@@ -19,9 +20,16 @@ export function toSigner(key: SigningKey, { certificate, chain }: StoredCredenti
   };
 }
 
+/** Reading a key and its certificate costs far more than signing with them. */
+const opened = new LRUCache<string, Signer>({ max: 1000 });
+
 /** For the keys that have no PIN: an authority's, its timestamp service's and an office's. */
 export async function openCredential(ctx: Context, credential: StoredCredential): Promise<Signer> {
-  return toSigner(await keyHolder(ctx).open(credential.keyHandle), credential);
+  const id = JSON.stringify(credential);
+  const signer =
+    opened.get(id) ?? toSigner(await keyHolder(ctx).open(credential.keyHandle), credential);
+  opened.set(id, signer);
+  return signer;
 }
 
 /** The signer's own certificate, then its issuers'. */

@@ -3,13 +3,11 @@ import type { Document, Signature } from '@notary/core/contract/case-view';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { turnRefusal, unsignedParties } from '@notary/core/signing/round';
-import { and, eq, ne } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
-import { documents } from '../drafting/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
 import type { DataKey } from '../platform/keys/data-key';
-import { findRounds, type DocumentRow, type Round, type SignatureRow } from './load-round';
+import { loadStandingRound, type DocumentRow, type Round, type SignatureRow } from './load-round';
 import { signatures } from './tables';
 
 type Gates = Partial<Record<CaseAction, Problem | null>>;
@@ -27,8 +25,7 @@ export async function describeSigning(
   theCase: LoadedCase,
   actor: Actor,
 ): Promise<SigningView> {
-  const standing = and(eq(documents.caseId, theCase.id), ne(documents.state, 'void'));
-  const round = (await findRounds(db, standing)).at(-1);
+  const round = await loadStandingRound(db, theCase.id);
   if (!round) return { document: null, signatures: [], gates: {} };
   return {
     document: toDocument(round.document),

@@ -4,7 +4,9 @@ import { and, eq } from 'drizzle-orm';
 import { documents } from '../drafting/tables';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { StagedFile } from '../platform/files/files';
+import type { SignatureRow } from './load-round';
 import type { Turn } from './open-turn';
 import { signatures } from './tables';
 
@@ -27,21 +29,15 @@ export async function keepSignature(
   { document, signatures: round, theCase, own }: Turn,
   { file, sha256, certSerial, signedAt }: MadeSignature,
 ): Promise<SignatureReceipt> {
-  const thisDocument = eq(documents.id, document.id);
-  const extended = await tx
-    .update(documents)
-    .set({ sha256 })
-    .where(and(thisDocument, eq(documents.state, 'frozen'), eq(documents.sha256, document.sha256)))
-    .returning({ id: documents.id });
+  const extended = await extend(tx, { id: document.id, from: document.sha256, to: sha256 });
   if (extended.length === 0) throw new Problem('stale');
 
   const revision = round.filter(({ fileRef }) => fileRef).length + 1;
   await ctx.files.keep(tx, file, theCase.key);
-  await tx
-    .update(signatures)
-    .set({ status: 'signed', certSerial, signedAt, fileRef: file.id, revision })
-    .where(eq(signatures.id, own.id));
-  if (own.role === 'notary') await tx.update(documents).set({ state: 'final' }).where(thisDocument);
+  await markSigned(tx, { id: own.id, certSerial, signedAt, fileRef: file.id, revision });
+  if (own.role === 'notary') {
+    await tx.update(documents).set({ state: 'final' }).where(eq(documents.id, document.id));
+  }
   return { certSerial, signedAt: signedAt.toISOString() };
 }
 
@@ -61,3 +57,20 @@ export async function commitWith<T>(
     throw error;
   }
 }
+
+const extend = prepared((db, { id, from, to }: Slots<{ id: string; from: string; to: string }>) =>
+  db
+    .update(documents)
+    .set({ sha256: to })
+    .where(and(eq(documents.id, id), eq(documents.state, 'frozen'), eq(documents.sha256, from)))
+    .returning({ id: documents.id }),
+);
+
+type Signed = Pick<SignatureRow, 'id' | 'certSerial' | 'signedAt' | 'fileRef' | 'revision'>;
+
+const markSigned = prepared((db, { id, ...signed }: Slots<Signed>) =>
+  db
+    .update(signatures)
+    .set({ status: 'signed', ...signed })
+    .where(eq(signatures.id, id)),
+);

@@ -5,6 +5,7 @@ import { MAX_PIN_TRIES } from '@notary/core/signing/pin';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
 import { dataKeys } from '../platform/tables';
 import { certificates, signers, type StoredCredential } from './tables';
@@ -36,12 +37,7 @@ export async function readPinState(ctx: Context, userId: string): Promise<PinSta
 }
 
 async function findSigner(ctx: Context, db: Db, userId: string): Promise<LoadedSigner | null> {
-  const [joined] = await db
-    .select({ row: signers, certificate: certificates, wrapped: dataKeys })
-    .from(signers)
-    .innerJoin(certificates, eq(certificates.serial, signers.certSerial))
-    .innerJoin(dataKeys, eq(dataKeys.ownerId, signers.userId))
-    .where(eq(signers.userId, userId));
+  const [joined] = await selectSigner(db, { userId });
   if (!joined) return null;
   const { row, certificate, wrapped } = joined;
   const key = ctx.keys.unwrap(wrapped);
@@ -53,3 +49,12 @@ async function findSigner(ctx: Context, db: Db, userId: string): Promise<LoadedS
     key,
   };
 }
+
+const selectSigner = prepared((db, { userId }: Slots<{ userId: string }>) =>
+  db
+    .select({ row: signers, certificate: certificates, wrapped: dataKeys })
+    .from(signers)
+    .innerJoin(certificates, eq(certificates.serial, signers.certSerial))
+    .innerJoin(dataKeys, eq(dataKeys.ownerId, signers.userId))
+    .where(eq(signers.userId, userId)),
+);

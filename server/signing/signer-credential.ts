@@ -1,9 +1,10 @@
 import { Problem } from '@notary/core/problem';
 import { pinWeakness } from '@notary/core/signing/pin';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { readPerson } from '../accounts/people';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { isAnyOf, prepared, type Slots } from '../platform/database/prepared';
 import { issueCredential, type NewCredential } from './issue-credential';
 import { certificates, signers } from './tables';
 
@@ -54,10 +55,14 @@ export async function replaceCredential(
  * lock, which is the order in which a revocation takes them.
  */
 export async function holdCertificates(tx: Tx, serials: string[]): Promise<void> {
-  const rows = await tx
-    .select({ revokedAt: certificates.revokedAt })
-    .from(certificates)
-    .where(inArray(certificates.serial, serials))
-    .for('share');
+  const rows = await shareRows(tx, { serials });
   if (rows.some(row => row.revokedAt)) throw new Problem('certificate_revoked');
 }
+
+const shareRows = prepared((db, { serials }: Slots<{ serials: string[] }>) =>
+  db
+    .select({ revokedAt: certificates.revokedAt })
+    .from(certificates)
+    .where(isAnyOf(certificates.serial, serials))
+    .for('share'),
+);

@@ -3,6 +3,7 @@ import { Problem } from '@notary/core/problem';
 import { DAY, later, type Clock } from '@notary/core/time';
 import { eq, inArray, type SQL } from 'drizzle-orm';
 import { found, type Db, type Tx } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { defineJob } from '../jobs/job';
 import type { Jobs } from '../jobs/jobs';
 import { decryptBytes, encryptBytes, newKey } from '../keys/cipher';
@@ -39,16 +40,16 @@ export class Files {
   async stage(content: Uint8Array): Promise<StagedFile> {
     const file = { id: randomUUID(), key: newKey(), sha256: sha256(content), size: content.length };
     const deleteAt = later(this.clock.now(), STAGED_FOR);
-    await this.db.insert(looseBlobs).values({ id: file.id, deleteAt });
+    await insertLoose(this.db, { id: file.id, deleteAt });
     await this.blobs.put(file.id, encryptBytes(file.key, file.id, content));
     return file;
   }
 
   async keep(tx: Tx, file: StagedFile, owner: DataKey): Promise<void> {
-    const claimed = await tx.delete(looseBlobs).where(eq(looseBlobs.id, file.id)).returning();
+    const claimed = await claimLoose(tx, file);
     if (claimed.length === 0) throw new Problem('stale');
     const key = owner.encrypt(files.key, file.id, file.key.toString('base64'));
-    await tx.insert(files).values({ ...file, key, ownerId: owner.ownerId });
+    await insertFile(tx, { ...file, key, ownerId: owner.ownerId });
   }
 
   /** Checks no access. Throws `integrity_failed` unless the bytes are exactly those stored. */
@@ -84,13 +85,29 @@ export class Files {
   }
 
   private async open(db: Db, id: string): Promise<StagedFile | null> {
-    const [row] = await db
-      .select({ file: files, owner: dataKeys })
-      .from(files)
-      .innerJoin(dataKeys, eq(dataKeys.ownerId, files.ownerId))
-      .where(eq(files.id, id));
+    const [row] = await selectFile(db, { id });
     if (!row) return null;
     const key = this.keys.unwrap(row.owner).decrypt(files.key, id, row.file.key);
     return { ...row.file, key: Buffer.from(key, 'base64') };
   }
 }
+
+const insertLoose = prepared((db, blob: Slots<typeof looseBlobs.$inferSelect>) =>
+  db.insert(looseBlobs).values(blob),
+);
+
+const claimLoose = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.delete(looseBlobs).where(eq(looseBlobs.id, id)).returning({ id: looseBlobs.id }),
+);
+
+const insertFile = prepared((db, file: Slots<typeof files.$inferSelect>) =>
+  db.insert(files).values(file),
+);
+
+const selectFile = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select({ file: files, owner: dataKeys })
+    .from(files)
+    .innerJoin(dataKeys, eq(dataKeys.ownerId, files.ownerId))
+    .where(eq(files.id, id)),
+);

@@ -1,8 +1,9 @@
 import { Problem } from '@notary/core/problem';
 import { DAY, HOUR, later } from '@notary/core/time';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
 import type { Sweep } from '../capability';
 import type { Context } from '../context';
+import { prepared, type Slots } from '../database/prepared';
 import { idempotencyRecords as records } from '../tables';
 
 /** Long enough for a phone that stays offline for weeks to send its queue again. */
@@ -22,10 +23,10 @@ export async function runOnce(
   handle: (ctx: Context) => Promise<unknown>,
 ): Promise<unknown> {
   const keyToken = ctx.keys.token('idempotency', `${userId} ${key}`);
-  const thisRecord = and(eq(records.userId, userId), eq(records.keyToken, keyToken));
+  const id = { userId, keyToken };
 
   const replay = async (): Promise<{ reply: unknown } | undefined> => {
-    const [record] = await ctx.db.select().from(records).where(thisRecord);
+    const [record] = await selectRecord(ctx.db, id);
     if (!record?.outcome) return undefined;
     const userKey = await ctx.keys.open(ctx.db, userId);
     const outcome = userKey.decrypt(records.outcome, keyToken, record.outcome);
@@ -36,11 +37,11 @@ export async function runOnce(
   const commit: Context['commit'] = work =>
     ctx.commit(async tx => {
       // A twin of this request waits here until this transaction ends, and then fails.
-      await tx.insert(records).values({ userId, keyToken, createdAt: ctx.clock.now() });
+      await insertRecord(tx, { ...id, createdAt: ctx.clock.now() });
       const userKey = await ctx.keys.open(tx, userId);
       const reply = await work(tx);
       const outcome = userKey.encrypt(records.outcome, keyToken, { request, reply });
-      await tx.update(records).set({ outcome }).where(thisRecord);
+      await setOutcome(tx, { ...id, outcome });
       return reply;
     });
 
@@ -58,6 +59,26 @@ export async function runOnce(
     throw error;
   }
 }
+
+interface RecordId {
+  userId: string;
+  keyToken: string;
+}
+
+const thisRecord = ({ userId, keyToken }: Slots<RecordId>): SQL | undefined =>
+  and(eq(records.userId, userId), eq(records.keyToken, keyToken));
+
+const selectRecord = prepared((db, id: Slots<RecordId>) =>
+  db.select().from(records).where(thisRecord(id)),
+);
+
+const insertRecord = prepared((db, record: Slots<RecordId & { createdAt: Date }>) =>
+  db.insert(records).values(record),
+);
+
+const setOutcome = prepared((db, record: Slots<RecordId & { outcome: Buffer }>) =>
+  db.update(records).set({ outcome: record.outcome }).where(thisRecord(record)),
+);
 
 export const forgetOldRequests: Sweep = {
   name: 'forget-old-requests',

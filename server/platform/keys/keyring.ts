@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { Problem } from '@notary/core/problem';
 import { eq, inArray } from 'drizzle-orm';
 import { only, type Db } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { dataKeys } from '../tables';
 import { newKey } from './cipher';
 import { DataKey } from './data-key';
@@ -16,6 +17,7 @@ export class Keyring {
   readonly server: DataKey;
   readonly #masters: MasterKeys;
   readonly #root: Buffer;
+  readonly #secrets = new Map<string, Buffer>();
 
   private constructor(masters: MasterKeys, root: Buffer) {
     this.#masters = masters;
@@ -33,7 +35,10 @@ export class Keyring {
 
   /** 32 secret bytes for one purpose. They stay the same when the master key is rotated. */
   secret(purpose: string): Buffer {
-    return createHmac('sha256', this.#root).update(purpose).digest();
+    const secret =
+      this.#secrets.get(purpose) ?? createHmac('sha256', this.#root).update(purpose).digest();
+    this.#secrets.set(purpose, secret);
+    return secret;
   }
 
   /** A keyed hash, by which equal values are found without being readable. */
@@ -50,7 +55,7 @@ export class Keyring {
 
   /** Refuses with `not_found` once the owner is erased. */
   async open(db: Db, ownerId: string): Promise<DataKey> {
-    const [row] = await db.select().from(dataKeys).where(eq(dataKeys.ownerId, ownerId));
+    const [row] = await selectKey(db, { ownerId });
     if (!row) throw new Problem('not_found');
     return this.unwrap(row);
   }
@@ -71,3 +76,7 @@ export class Keyring {
     await db.delete(dataKeys).where(eq(dataKeys.ownerId, ownerId));
   }
 }
+
+const selectKey = prepared((db, { ownerId }: Slots<{ ownerId: string }>) =>
+  db.select().from(dataKeys).where(eq(dataKeys.ownerId, ownerId)),
+);
