@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { FONTS } from './typeface';
+import { FONTS, loadFaces } from './typeface';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -14,15 +14,19 @@ const MARK_SIZE = 10;
 
 /** An empty PDF/A-2b file. Its pages stay open, so that each can be given the page count. */
 export function startPdf(title: string, createdAt: Date): Pdf {
-  return new PDFDocument({
+  const doc = new PDFDocument({
     pdfVersion: '1.7',
     subset: 'PDF/A-2b',
-    font: FONTS.regular,
+    // Without this, pdfkit would load Helvetica.
+    font: '',
     lang: 'vi',
     autoFirstPage: false,
     bufferPages: true,
     info: { Title: title, CreationDate: createdAt, Creator: 'Digital Notarization Platform' },
   });
+  // pdfkit takes a parsed font, though its types do not say so.
+  for (const [name, face] of loadFaces()) doc.registerFont(name, face as unknown as Buffer);
+  return doc.font(FONTS.regular);
 }
 
 /** Numbers the current page (Law on Notarization, article 51), and marks a draft or a specimen. */

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -10,14 +11,22 @@ export const FONTS = {
   bold: resolve('@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf'),
 };
 
+/** Room for the words of every template, and for the syllables of common names and places. */
+const KEPT_WORDS = 4000;
+
 /** The font has Hebrew, but our lines are laid out left to right and would scramble it. */
 const RIGHT_TO_LEFT = /\p{Script=Hebrew}/u;
 
-let faces: Font[] | undefined;
+let faces: Map<string, Font> | undefined;
+
+/** Each of `FONTS`, parsed once for all documents. */
+export function loadFaces(): Map<string, Font> {
+  return (faces ??= new Map(Object.values(FONTS).map(path => [path, openFace(path)])));
+}
 
 /** The distinct characters of a text that a PDF of ours cannot show. */
 export function unprintableIn(text: string): string[] {
-  const fonts = (faces ??= Object.values(FONTS).map(path => create(readFileSync(path)) as Font));
+  const fonts = [...loadFaces().values()];
   const isPrintable = (character: string): boolean =>
     !RIGHT_TO_LEFT.test(character) &&
     fonts.every(font => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
@@ -27,4 +36,21 @@ export function unprintableIn(text: string): string[] {
 /** `U+4E2D`. */
 export function codePointName(character: string): string {
   return `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`;
+}
+
+/** Shaping words is most of a deed's cost, and nearly all of them recur from deed to deed. */
+function openFace(path: string): Font {
+  const font = create(readFileSync(path)) as Font;
+  const shape = font.layout.bind(font);
+  const runs = new LRUCache<string, GlyphRun>({ max: KEPT_WORDS, memoMethod: word => shape(word) });
+  const layout = (word: string, features?: string[]): GlyphRun =>
+    features ? shape(word, features) : copyOf(runs.memo(word));
+  return Object.assign(font, { layout });
+}
+
+/** pdfkit scales a run's positions in place. */
+function copyOf(run: GlyphRun): GlyphRun {
+  const positions = run.positions.map(position => ({ ...position }));
+  const copy = Object.create(Object.getPrototypeOf(run) as object) as GlyphRun;
+  return Object.assign(copy, run, { positions });
 }
