@@ -11,6 +11,8 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'node',
+          // Files share a process, so the server is imported and PGlite is compiled once for each core.
+          isolate: false,
           include: ['{core,server}/**/*.test.ts'],
           exclude: [SYSTEM_TESTS, '**/node_modules/**'],
         },
