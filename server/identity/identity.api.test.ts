@@ -266,6 +266,14 @@ describe('the ID card', () => {
 });
 
 describe('an unknown device', () => {
+  test("cannot fill the owner's room for selfies", async () => {
+    const owner = await server.person();
+    const { call } = await signIn(server, owner.phone);
+    for (let sent = 0; sent < 50; sent++) await uploadSelfie(call);
+    await expect(uploadSelfie(call)).rejects.toMatchObject(refusal('too_many_uploads'));
+    expect(await unlock(owner.call)).toEqual({ result: 'match' });
+  });
+
   test("the owner's selfie unlocks it", async () => {
     const owner = await server.person();
     const { call } = await signIn(server, owner.phone);
@@ -298,6 +306,26 @@ describe('an unknown device', () => {
 });
 
 describe('a new number', () => {
+  test('all new numbers together have nine attempts at one ID, and its owner is not locked out', async () => {
+    const [{ notary }, owner] = [await server.office(), await server.person()];
+    server.population.result = 'mismatch';
+    for (let phones = 0; phones < 3; phones++) {
+      const { call } = await signIn(server);
+      for (let tries = 0; tries < 3; tries++) await verify(call, owner);
+    }
+    server.population.result = 'match';
+    const { call } = await signIn(server);
+    await expect(verify(call, owner)).rejects.toMatchObject(refusal('ekyc_claims_used'));
+    expect(await call(getMe)).toMatchObject({ ekycAttemptsToday: 0 });
+
+    expect(await verify(owner.call, owner)).toEqual({ result: 'match' });
+    expect(await unlock((await signIn(server, owner.phone)).call)).toEqual({ result: 'match' });
+    const { code } = await call(api.requestCounterCheck);
+    const { idNumber, fullName, dateOfBirth } = owner;
+    const body = { code, idNumber, fullName, dateOfBirth, faceCompared: true } as const;
+    expect(await notary.call(api.verifyAtCounter, { body })).toEqual({ result: 'match' });
+  });
+
   test('passing eKYC brings the old account back and signs the old devices out', async () => {
     const owner = await server.person();
     await owner.accessToken();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { createClient } from '@notary/core/client';
 import { getStatistics } from '@notary/core/contract/statistics';
 import { isProblem } from '@notary/core/problem';
-import { TransactionRollbackError } from 'drizzle-orm';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { CAPABILITIES } from '../capabilities';
 import { inProcess } from '../demo/transports';
@@ -10,6 +9,7 @@ import { paperViews } from '../offices/tables';
 import { startTestServer, useTestServer } from '../testing/test-server';
 import { RULES } from './testing/access-rules';
 import { CardReader, EVERYONE, NOTARIES, READERS, STAFF, buildWorld } from './testing/access-world';
+import { undone } from './testing/undone';
 
 const ACCESS_REFUSALS = [
   'signed_out',
@@ -44,12 +44,12 @@ beforeAll(async () => {
 const nameOf = ({ method, path }) => `${method} ${path}`;
 const cases = RULES.map(rule => [`${nameOf(rule.endpoint)} ${rule.stage ?? ''}`.trim(), rule]);
 
-/** What no reply may hold, unless it goes to someone in `for`. */
+/** What no reply may hold, unless it goes to someone in `for`. An old alert still names its case. */
 function secretsOf({ actors: { creator }, draft, opened, sealed, warnings, selfie }) {
   return {
     'the draft': { value: draft.id, for: ['creator'] },
     'a case': { value: opened.id, for: [...READERS, 'invitee', 'removed'] },
-    'a deed': { value: sealed.document.id, for: READERS },
+    'a deed': { value: sealed.id, for: [...READERS, 'invitee', 'removed'] },
     'a name': { value: creator.fullName, for: [...READERS, 'invitee'] },
     'an ID number': { value: creator.idNumber, for: READERS },
     'a warning': { value: warnings[0].id, for: STAFF },
@@ -59,25 +59,6 @@ function secretsOf({ actors: { creator }, draft, opened, sealed, warnings, selfi
     },
     'a selfie': { value: Buffer.from(selfie), for: ['creator', ...NOTARIES] },
   };
-}
-
-/** Runs real requests in one transaction, and takes it back. */
-async function undone(work) {
-  const { ctx } = server;
-  const { db, commit } = ctx;
-  let result;
-  try {
-    await db.transaction(async tx => {
-      Object.assign(ctx, { db: tx, commit: step => tx.transaction(step) });
-      result = await work();
-      tx.rollback();
-    });
-  } catch (error) {
-    if (!(error instanceof TransactionRollbackError)) throw error;
-  } finally {
-    Object.assign(ctx, { db, commit });
-  }
-  return result;
 }
 
 async function send(endpoint, { token }, input) {
@@ -96,7 +77,7 @@ async function send(endpoint, { token }, input) {
 
 function attempt(rule, name, { photos = world.actors[name].photos, change = input => input } = {}) {
   const me = world.actors[name];
-  return undone(async () => {
+  return undone(server, async () => {
     const input = change(await rule.input({ server, world, me, photos }));
     const reply = await send(rule.endpoint, me, input);
     return { ...reply, input, logged: (await server.ctx.db.$count(paperViews)) > 0 };

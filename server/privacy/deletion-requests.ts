@@ -13,15 +13,11 @@ import { encodeCheckCode, formatCheckCode } from '@notary/core/proofs/check-code
 import { later } from '@notary/core/time';
 import { and, desc, eq } from 'drizzle-orm';
 import { lockCaller } from '../accounts/lock-caller';
-import { textPerson } from '../accounts/send-sms';
 import type { Context } from '../platform/context';
 import { found, only } from '../platform/database/database';
 import { isLastManager } from './plan-erasure';
 import { journalRequest, type RequestRow } from './request-journal';
 import { deletionRequests as requests } from './tables';
-
-const REQUESTED_TEXT =
-  'Tai khoan Cong chung so cua so nay vua yeu cau xoa du lieu. Neu khong phai ban, hay mo ung dung va rut lai yeu cau.';
 
 export function requestDeletion(ctx: Context, actor: Actor): Promise<DeletionRequest> {
   return ctx.commit(async tx => {
@@ -43,7 +39,6 @@ export function requestDeletion(ctx: Context, actor: Actor): Promise<DeletionReq
     };
     const request = only(await tx.insert(requests).values(values).returning());
     await journalRequest(ctx, tx, id, request);
-    await textPerson(ctx, tx, person, REQUESTED_TEXT);
     return describeRequest(request);
   });
 }

@@ -1,6 +1,7 @@
 import * as api from '@notary/core/contract/privacy';
 import type { Capability } from '../platform/capability';
 import { route } from '../platform/http/route';
+import { announceRequests } from './announce-requests';
 import { listConsents, replayWithdrawal, withdrawConsent } from './consents';
 import {
   checkReceipt,
@@ -25,6 +26,6 @@ export const privacyCapability: Capability = {
     ),
     route(api.checkDeletionReceipt, (ctx, { body }) => checkReceipt(ctx, body.code)),
   ],
-  sweeps: [sweepIdentityPhotos],
+  sweeps: [announceRequests, sweepIdentityPhotos],
   replays: [replayRequest, replayWithdrawal, replayPhotoErasure, replayCaseErasure],
 };

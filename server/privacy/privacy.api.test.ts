@@ -4,22 +4,25 @@ import { readBook } from '@notary/core/contract/books';
 import { getCase } from '@notary/core/contract/case-view';
 import { cancelCase, createCase, submitCase, verifySelf } from '@notary/core/contract/cases';
 import { giveConsent } from '@notary/core/contract/identity';
-import { changeStaff, listStaff } from '@notary/core/contract/offices';
+import { changeStaff, deactivateStaff, listStaff } from '@notary/core/contract/offices';
 import * as api from '@notary/core/contract/privacy';
 import { downloadDocument } from '@notary/core/contract/signing';
 import { DAY, MINUTE, formatDay, vietnamYear } from '@notary/core/time';
 import { unzipSync } from 'fflate';
 import { describe, expect, test, vi } from 'vitest';
 import { idToken, phoneToken } from '../accounts/people';
+import { CAPABILITIES } from '../capabilities';
 import { upload } from '../demo/case-steps';
 import { newDetails, signIn, uploadSelfie, verify } from '../identity/testing/visitors';
 import { runAudit } from '../integrity/audit/run-audit';
 import { idempotencyRecords } from '../platform/tables';
 import { blankPhoto, caseAt } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
+import { eraseWhenDue } from '../workflows/erase-when-due';
 import { MARKS, SELLER, markedSale } from './testing/marked-sale';
 import { TABLE_FATES } from './testing/table-fates';
 import { dumpDatabase, findMarks, readFolder, serverTraces } from './testing/traces';
+import { undone } from './testing/undone';
 
 const server = useTestServer();
 
@@ -138,11 +141,14 @@ describe('a deletion request', () => {
     await wait(0);
   });
 
-  test('waits 3 days on a real server', async () => {
+  test('waits 3 days on a real server, and warns the owner once meanwhile', async () => {
     const person = await server.person();
     server.ctx.mode = 'serve';
     const receipt = await ask(person).finally(() => (server.ctx.mode = 'demo'));
-    await wait(3 * DAY - 10 * MINUTE);
+    for (const pause of [0, DAY, 2 * DAY - 10 * MINUTE]) {
+      await wait(pause);
+      expect(server.sms.inbox(person.phone)).toHaveLength(pause === 0 ? 0 : 1);
+    }
     expect((await receipt()).status).toBe('open');
     await wait(10 * MINUTE);
     expect((await receipt()).status).toBe('done');
@@ -155,7 +161,15 @@ describe('a deletion request', () => {
     const other = await server.person();
     const person = await registered();
     const draft = await caseAt(server, 'draft', { office, parties: [person, other] });
-    const joined = await caseAt(server, 'signed', { office, parties: [other, person] });
+    const joined = await caseAt(server, 'signed', {
+      office,
+      parties: [other, person],
+      fields: {
+        'card.idNumber': person.idNumber,
+        'card.issuedOn': '2021-08-19',
+        'card.address': other.address,
+      },
+    });
     await upload(person.call, 'page', await blankPhoto());
     const params = { book: 'requests', year: vietnamYear(server.clock.now()) };
     const book = await office.clerk.call(readBook, { params, query: {} });
@@ -226,6 +240,22 @@ describe('a deletion request', () => {
     expect(await caseRemains(first.id)).toEqual([]);
   });
 
+  test('leaves nothing of what the person was adding at that moment', async () => {
+    const [{ id: officeId }, person] = [await server.office(), await server.person()];
+    const receipt = await ask(person);
+    server.clock.advance(MINUTE);
+    const keepAdding = async add => {
+      for (let round = 0; round < 10; round++) await add();
+    };
+    await Promise.allSettled([
+      keepAdding(() => person.call(createCase, { body: { type: 'contract', officeId } })),
+      keepAdding(() => uploadSelfie(person.call)),
+      wait(0),
+    ]);
+    expect((await receipt()).status).toBe('done');
+    expect(await tablesNaming(['cases', 'parties', 'uploads', 'files'], person.id)).toEqual([]);
+  });
+
   test('from staff frees their cases, but an office keeps its last manager', async () => {
     const sale = await caseAt(server, 'forwarded');
     const { clerk, notary, manager } = sale.office;
@@ -249,6 +279,43 @@ describe('a deletion request', () => {
     const copy = await caseAt(server, 'sealed', { transaction: 'certified_copy' });
     expect((await erase(copy.parties[0])).status).toBe('done');
     expect(await caseRemains(copy.id)).toEqual([]);
+  });
+});
+
+test('a restore repeats erasures and withdrawals from the journal, twice if need be', async () => {
+  const sale = await caseAt(server, 'submitted');
+  const [leaver, doubter] = sale.parties;
+  const { clerk, manager } = sale.office;
+  await manager.accessToken();
+  const person = await registered();
+  const { id } = await doubter.call(api.requestDeletion);
+  const recorded = vi.spyOn(server.ctx.journal, 'record');
+  const receipt = await undone(server, async () => {
+    await doubter.call(api.withdrawDeletion, { params: { id } });
+    await person.call(api.withdrawConsent, { body: { purpose: 'ekyc' } });
+    await manager.call(deactivateStaff, { params: { id: clerk.id } });
+    const read = await ask(leaver);
+    server.clock.advance(MINUTE);
+    await eraseWhenDue.run(server.ctx);
+    return read;
+  });
+  const entries = [...recorded.mock.calls];
+  recorded.mockRestore();
+  expect(await caseRemains(sale.id)).not.toEqual([]);
+
+  const replays = CAPABILITIES.flatMap(capability => capability.replays ?? []);
+  for (const [, { name }, payload] of entries.flatMap(entry => [entry, entry])) {
+    const replay = replays.find(one => one.name === name);
+    await replay.run(server.ctx, JSON.parse(JSON.stringify(payload)));
+  }
+  await wait(0);
+  expect((await receipt()).status).toBe('done');
+  expect(await caseRemains(sale.id, leaver.id)).toEqual([]);
+  expect(await doubter.call(api.listDeletionRequests)).toEqual([]);
+  expect(await clerk.call(getMe)).toMatchObject({ role: 'citizen' });
+  expect(await person.call(api.listConsents)).toMatchObject({
+    consents: [{ withdrawnAt: expect.any(String) }],
+    photos: [],
   });
 });
 

@@ -20,6 +20,7 @@ export const deletionRequests = pgTable(
     userId: uuid().notNull(),
     status: text().$type<DeletionStatus>().notNull(),
     receiptToken: text().notNull().unique('deletion_requests_receipt_unique'),
+    announced: boolean().notNull().default(false),
     retainedUntil: date(),
     lastManager: boolean().notNull().default(false),
     sharedDeeds: integer().notNull().default(0),

@@ -4,7 +4,7 @@ import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { accessCase } from '../cases/load-case';
+import { accessCaseAsStaff } from '../cases/load-case';
 import { logCaseView } from '../cases/log-view';
 import { extractedFields, pages } from '../cases/tables';
 import type { Context } from '../platform/context';
@@ -21,7 +21,7 @@ export async function cutStrip(
   fieldId: string,
 ): Promise<FileReply> {
   const { db } = ctx;
-  const theCase = await accessCase(ctx, db, actor, caseId);
+  const theCase = await accessCaseAsStaff(ctx, db, actor, caseId);
   const { region, fileRef, reading } = found(
     await db
       .select({

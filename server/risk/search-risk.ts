@@ -4,7 +4,7 @@ import type { StaffActor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { assessRisk } from '@notary/core/risk/assess-risk';
 import { subjectOfSearch } from '@notary/core/risk/subject';
-import { accessCase, lockCaseFor } from '../cases/load-case';
+import { accessCaseAsStaff, lockCaseFor } from '../cases/load-case';
 import { recordEvent } from '../cases/record-event';
 import type { Context } from '../platform/context';
 import { storedRecords } from '../search/stored-records';
@@ -59,8 +59,7 @@ export function searchForCase(
 }
 
 export async function readReport(ctx: Context, actor: StaffActor, id: string): Promise<RiskReport> {
-  const theCase = await accessCase(ctx, ctx.db, actor, id);
-  if (!theCase.standings.includes('staff')) throw new Problem('role_forbidden');
+  const theCase = await accessCaseAsStaff(ctx, ctx.db, actor, id);
   const check = await loadCheck(ctx.db, id);
   return {
     check: check && {

@@ -26,7 +26,7 @@ interface Author {
   officeId: string;
 }
 
-const deactivationEntry = defineEntry<{ userId: string; officeId: string }>('staff-deactivated');
+const roleEntry = defineEntry<Member & { officeId: string }>('staff-role');
 
 export function changeStaff(
   ctx: Context,
@@ -38,11 +38,13 @@ export function changeStaff(
     const member = found((await lockRoster(tx, actor)).filter(one => one.id === id));
     const { role = member.role, unit } = change;
     if (id === actor.id && role !== member.role) throw new Problem('own_role');
-    await tx
-      .update(users)
-      .set({ role, unit: unit === '' ? null : unit })
-      .where(eq(users.id, id));
-    await freeCases(ctx, tx, actor, { id, role });
+    if (unit !== undefined) {
+      await tx
+        .update(users)
+        .set({ unit: unit || null })
+        .where(eq(users.id, id));
+    }
+    await setRole(ctx, tx, actor, { id, role });
     return {};
   });
 }
@@ -56,28 +58,26 @@ export function deactivateStaff(ctx: Context, actor: StaffActor, id: string): Pr
       throw new Problem('last_manager');
     }
     if (id === actor.id) throw new Problem('own_role');
-    await removeFromOffice(ctx, tx, actor, id);
-    await ctx.journal.record(tx, deactivationEntry, { userId: id, officeId: actor.officeId });
+    await setRole(ctx, tx, actor, { id, role: 'citizen' });
     return {};
   });
 }
 
-export const replayDeactivation = replayEntry(deactivationEntry, (ctx, { userId, officeId }) =>
-  ctx.db.transaction(tx => removeFromOffice(ctx, tx, { id: null, officeId }, userId)),
-);
-
-export async function removeFromOffice(
-  ctx: Context,
-  tx: Tx,
-  author: Author,
-  id: string,
-): Promise<void> {
+/** The role of citizen takes the person out of the author's office. */
+export async function setRole(ctx: Context, tx: Tx, author: Author, member: Member): Promise<void> {
+  const { id, role } = member;
+  const { officeId } = author;
   await tx
     .update(users)
-    .set({ role: 'citizen', officeId: null, unit: null })
-    .where(and(eq(users.id, id), eq(users.officeId, author.officeId)));
-  await freeCases(ctx, tx, author, { id, role: 'citizen' });
+    .set(role === 'citizen' ? { role, officeId: null, unit: null } : { role })
+    .where(and(eq(users.id, id), eq(users.officeId, officeId)));
+  await freeCases(ctx, tx, author, member);
+  await ctx.journal.record(tx, roleEntry, { id, role, officeId });
 }
+
+export const replayRole = replayEntry(roleEntry, (ctx, { officeId, ...member }) =>
+  ctx.db.transaction(tx => setRole(ctx, tx, { id: null, officeId }, member)),
+);
 
 /** One change at a time in an office, by someone who is still its manager once their turn comes. */
 async function lockRoster(tx: Tx, { id, officeId }: StaffActor): Promise<Member[]> {

@@ -10,7 +10,7 @@ import { idempotencyRecords } from '../platform/tables';
 import { lockUnlessErased } from '../privacy/destroy-case';
 import { dropInvitation, dropPartyPhotos } from '../privacy/leave-case';
 import { casesNaming, placesOf } from '../privacy/plan-erasure';
-import { removeFromOffice } from './change-staff';
+import { setRole } from './change-staff';
 
 const accountEntry = defineEntry<{ userId: string }>('account-erased');
 
@@ -33,7 +33,7 @@ export async function lockForErasure(ctx: Context, tx: Tx, userId: string): Prom
 /** Destroys a locked account's rows, files and key. The cases that go with it are gone already. */
 export async function eraseAccount(ctx: Context, tx: Tx, person: Person): Promise<void> {
   const { id, officeId, phoneToken } = person;
-  if (officeId) await removeFromOffice(ctx, tx, { id: null, officeId }, id);
+  if (officeId) await setRole(ctx, tx, { id: null, officeId }, { id, role: 'citizen' });
   for (const caseId of await casesNaming(tx, placesOf(person))) {
     const theCase = await lockUnlessErased(ctx, tx, caseId);
     if (!theCase) continue;

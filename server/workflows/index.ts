@@ -1,6 +1,6 @@
 import type { Capability } from '../platform/capability';
 import { casesRoutes } from './cases-routes';
-import { replayDeactivation } from './change-staff';
+import { replayRole } from './change-staff';
 import { draftingRoutes } from './drafting-routes';
 import { replayAccountErasure } from './erase-account';
 import { eraseWhenDue } from './erase-when-due';
@@ -11,5 +11,5 @@ import { signingRoutes } from './signing-routes';
 export const workflowsCapability: Capability = {
   routes: [...casesRoutes, ...draftingRoutes, ...signingRoutes, ...privacyRoutes],
   sweeps: [eraseWhenDue],
-  replays: [replayBookLine, replaySeal, replayDeactivation, replayAccountErasure],
+  replays: [replayBookLine, replaySeal, replayRole, replayAccountErasure],
 };

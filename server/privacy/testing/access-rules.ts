@@ -12,7 +12,7 @@ import * as privacy from '@notary/core/contract/privacy';
 import * as recognition from '@notary/core/contract/recognition';
 import * as risk from '@notary/core/contract/risk';
 import * as blocks from '@notary/core/contract/risk-blocks';
-import { getHealth } from '@notary/core/contract/service';
+import { getHealth, getReadiness } from '@notary/core/contract/service';
 import * as signing from '@notary/core/contract/signing';
 import { getStatistics } from '@notary/core/contract/statistics';
 import * as sync from '@notary/core/contract/sync';
@@ -86,6 +86,7 @@ const first = (step: Promise<unknown>) => step.catch(() => undefined);
 
 const accountRules = [
   own(getHealth, EVERYONE),
+  own(getReadiness, EVERYONE),
   own(accounts.requestCode, EVERYONE, () => ({ body: { phone: newPhone() } })),
   own(accounts.verifyCode, EVERYONE, async ({ me, server }) => {
     const phone = newPhone();
@@ -143,12 +144,12 @@ const accountRules = [
   own(privacy.checkDeletionReceipt, EVERYONE, ({ world }) => ({
     body: { code: world.deletion.receiptCode },
   })),
-  own(offices.listPaperViews, VERIFIED, noFilter),
+  own(offices.listPaperViews, KNOWN_DEVICE, noFilter),
 ];
 
 const officeRules = [
   own(offices.listOffices, KNOWN_DEVICE, noFilter),
-  own(offices.listNotaries, VERIFIED, ofOffice),
+  record(offices.listNotaries, [...STAFF, 'staffAsParty'], ofOffice),
   own(offices.listStaff, MANAGERS),
   own(offices.addStaff, MANAGERS, ({ world: { actors } }) => ({
     body: { idNumber: actors.stranger.idNumber, phone: actors.stranger.phone, role: 'clerk' },
@@ -223,6 +224,7 @@ const caseRules = [
   onCase(cases.getPartyPhoto, 'opened', NOTARIES, ({ it }) => ({
     params: { ...it.creatorPart, photo: 'selfie' },
   })),
+  onCase(recognition.getCardPortrait, 'opened', NOTARIES, ({ it }) => ({ params: it.creatorPart })),
   onCase(cases.editRequest, 'draft', ['creator'], withBody({ type: 'contract' })),
   onCase(cases.submitCase, 'draft', ['creator']),
   onCase(cases.acceptInvitation, 'draft', []),

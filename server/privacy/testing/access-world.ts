@@ -13,13 +13,16 @@ import { listWitnessings } from '@notary/core/contract/signing';
 import { listSyncJobs } from '@notary/core/contract/sync';
 import { PhotoPurpose } from '@notary/core/photos';
 import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
 import { extractedFields } from '../../cases/tables';
 import { readSpecimen } from '../../demo/specimens';
+import { keepIdentityPhoto } from '../../identity/identity-photos';
 import { cardSides } from '../../identity/testing/card-sides';
 import { newDetails, newDeviceKey, signIn, uploadSelfie } from '../../identity/testing/visitors';
 import { paperViews } from '../../offices/tables';
 import { FixedRecognizer } from '../../recognition/fixed-recognizer';
 import { blankPhoto, caseAt } from '../../testing/cases';
+import { claimUpload } from '../../uploads/claim-upload';
 import { uploads } from '../../uploads/tables';
 
 export const PARTIES = ['creator', 'party', 'staffAsParty'];
@@ -35,10 +38,13 @@ export const LOCKED = ['creatorOnUnknownDevice', 'notaryOnUnknownDevice'];
 export const SIGNED_IN = [...KNOWN_DEVICE, ...LOCKED];
 export const EVERYONE = [...SIGNED_IN, 'signedOut'];
 
-const CARD = {
-  front: await readSpecimen('seller-id-front'),
-  back: await readSpecimen('seller-id-back'),
-};
+const small = async name =>
+  sharp(await readSpecimen(name))
+    .resize(800)
+    .jpeg()
+    .toBuffer();
+const CARD = { front: await small('seller-id-front'), back: await small('seller-id-back') };
+const PLAIN = await blankPhoto();
 
 /** Also reads the two sides of one card. */
 export class CardReader extends FixedRecognizer {
@@ -57,6 +63,12 @@ export async function buildWorld(server) {
   const { creator, manager, notary } = people;
   await manager.call(deactivateStaff, { params: people.deactivated });
   await creator.call(unlockDevice, { body: { selfieRef: await uploadSelfie(creator.call) } });
+  const { id_front: fileRef } = await storePhotos(server.ctx, creator.id, ['id_front']);
+  await server.ctx.db.transaction(async tx => {
+    const photo = { userId: creator.id, fileRef };
+    await claimUpload(server.ctx, tx, { ...photo, purpose: 'id_front' });
+    await keepIdentityPhoto(server.ctx, tx, { ...photo, kind: 'id_front' });
+  });
   const caution = { kind: 'caution', issuer: 'Tòa án', reference: '1', issuedOn: '2020-01-02' };
   const entry = await manager.call(addBlockedEntry, {
     body: { ...caution, idNumber: creator.idNumber },
@@ -69,7 +81,6 @@ export async function buildWorld(server) {
   const { opened, checked, witnessed, sealed } = stages;
   server.authority.behaviour = 'unreachable';
   await server.background.runDue();
-  await creator.call(requestDeletion);
 
   const actors = await signInActors(server, people);
   const world = {
@@ -83,17 +94,17 @@ export async function buildWorld(server) {
     witnessing: (await notary.call(listWitnessings, witnessed))[0],
     checkCode: (await notary.call(getArrangement, sealed)).arrangement.checkCode,
     syncJob: (await manager.call(listSyncJobs, { query: {} })).items[0],
-    deletion: (await creator.call(listDeletionRequests))[0],
     device: (await creator.call(listDevices)).find(device => !device.known),
     selfie: (
       await notary.call(cases.getPartyPhoto, { params: { ...opened.creatorPart, photo: 'selfie' } })
     ).bytes,
-    photo: await blankPhoto(),
+    photo: PLAIN,
     counterCode: (await actors.unverified.call(requestCounterCheck)).code,
     assetId: sealed.fields['land.serial'],
   };
   await server.ctx.db.delete(paperViews);
-  return world;
+  await creator.call(requestDeletion);
+  return { ...world, deletion: (await creator.call(listDeletionRequests))[0] };
 }
 
 async function enrolPeople(server, office, foreign) {
@@ -179,10 +190,9 @@ async function signInActors(server, people) {
   for (const [name, person] of Object.entries(people)) {
     actors[name] = { ...person, token: await person.accessToken() };
   }
-  const plain = await blankPhoto();
   for (const actor of Object.values(actors)) {
     actor.call = server.client(actor.token);
-    actor.photos = await storePhotos(server.ctx, actor.id, plain);
+    actor.photos = await storePhotos(server.ctx, actor.id, PhotoPurpose.options);
     await actor.call(giveConsent, { body: { purpose: 'ekyc', version: 1 } });
   }
   const photos = Object.fromEntries(PhotoPurpose.options.map(purpose => [purpose, randomUUID()]));
@@ -190,12 +200,12 @@ async function signInActors(server, people) {
 }
 
 /** An unused upload for each purpose. */
-function storePhotos(ctx, userId, plain) {
+function storePhotos(ctx, userId, purposes) {
   return ctx.db.transaction(async tx => {
     const refs = {};
-    for (const purpose of PhotoPurpose.options) {
+    for (const purpose of purposes) {
       const file = await ctx.files.stage(
-        { id_front: CARD.front, id_back: CARD.back }[purpose] ?? plain,
+        { id_front: CARD.front, id_back: CARD.back }[purpose] ?? PLAIN,
       );
       await ctx.files.keep(tx, file, await ctx.keys.open(tx, userId));
       await tx

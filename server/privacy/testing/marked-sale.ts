@@ -29,6 +29,8 @@ const FIELDS = {
   'land.serial': 'AA73519264',
   'land.address': 'Thôn Khuất Nẻo, xã Đông Ngạc, thành phố Hà Nội',
   priceVnd: '7391826450',
+  'card.idNumber': SELLER.idNumber,
+  'card.issuedOn': '2021-08-19',
 };
 const TYPED = {
   deviceName: 'Điện thoại màu ngọc bích',

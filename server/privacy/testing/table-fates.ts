@@ -16,12 +16,13 @@ export const TABLE_FATES = {
   /** Ids, hashes, and ciphertext whose key is destroyed. */
   keptAsEvidence: [
     ...['case_events', 'case_event_heads', 'tombstones', 'seals', 'certificates'],
-    ...['ledgers', 'ledger_entries', 'ledger_subtrees', 'deletion_requests', 'journal_outbox'],
+    ...['ledgers', 'ledger_entries', 'ledger_subtrees', 'deletion_requests'],
+    ...['journal_outbox', 'lost_cases'],
   ],
   /** An office's own records, under its key, which the law has it keep. */
   keptByLaw: ['book_entries', 'blocked_entries'],
   notPersonal: [
-    ...['installation', 'offices', 'holiday_years'],
+    ...['installation', 'offices', 'holiday_years', 'loose_blobs', 'call_counts'],
     ...['authorities', 'office_seals', 'sealing_leases'],
   ],
 };
