@@ -1,5 +1,12 @@
 import type { Region } from '@notary/core/contract/case-view';
-import { layOut, textOf, type PageText, type Token, type Word } from './extract/page-text';
+import {
+  layOut,
+  textOf,
+  type Line,
+  type PageText,
+  type Token,
+  type Word,
+} from './extract/page-text';
 import type { PlacedLine } from './extract/reading-order';
 import { fitLine } from './image/blobs';
 import { findLines } from './image/find-lines';
@@ -38,6 +45,7 @@ const LATER_VIEWS: Record<Reading['reader'], [View, View]> = {
 };
 
 const LEGIBLE = 0.6;
+const knownEdges = new WeakMap<Line, number[]>();
 
 export async function readLines(image: Gray, { paddle, tesseract }: Readers): Promise<ReadLines> {
   const { angle, boxes } = await findLines(image, paddle);
@@ -97,10 +105,13 @@ function piecesOf(tokens: Token[], strips: Strip[]): Strip[] {
   return [...new Set(tokens.map(({ line }) => line))].flatMap(line => {
     const strip = strips[line.source];
     if (!strip) return [];
-    const edges = wordEdges(
-      strip,
-      line.tokens.map(({ text }) => text),
-    );
+    const edges =
+      knownEdges.get(line) ??
+      wordEdges(
+        strip,
+        line.tokens.map(({ text }) => text),
+      );
+    knownEdges.set(line, edges);
     const left = edges[line.tokens.findIndex(token => tokens.includes(token))];
     const right = edges[line.tokens.findLastIndex(token => tokens.includes(token)) + 1];
     return { ...strip, left: left ?? strip.left, right: right ?? strip.right };

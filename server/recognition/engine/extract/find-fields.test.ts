@@ -23,6 +23,7 @@ describe('parties', () => {
       'with the role after the person': `Ông Trần Văn Nam, CCCD 000080000001 (gọi là bên bán) và bà Võ Thị\nLan, số định danh 000 185 000 002 (gọi là bên mua).`,
       'with A as the buyer': `Bên A (bên mua):\nBà Võ Thị Lan, CCCD 000185000002\nBên B (bên bán):\nÔng Trần Văn Nam, CCCD 000080000001`,
       'with B as the one who sells': `Bên A: Bà Võ Thị Lan, CCCD 000185000002\nBên B: Ông Trần Văn Nam, CCCD 000080000001\nBên B đồng ý bán cho Bên A căn nhà.`,
+      'before someone in a role of another name': `Bên bán: ông Trần Văn Nam, CCCD 000080000001\nBên mua: bà Võ Thị Lan, CCCD 000185000002\nNgười bảo lãnh: ông Lê Văn Tám, CCCD 000070000003`,
       'among witnesses, streets, old numbers and accounts': `Bên A: Ông Trần Văn Nam, CMND 000111222, CCCD 000080000001
       Trú tại: 12 Bà Triệu, quận Hai Bà Trưng, Hà Nội
       Bên B: Bà Võ Thị Lan, tài khoản 000999888777, CCCD 000185000002

@@ -19,18 +19,22 @@ const FILLER = /^(?:\W*|\(?(?:so|s6|la|tai|no|n)\W*|\(m.?\)\W*)$/;
  */
 export function findLabels(page: PageText, phrases: readonly string[]): Label[] {
   const words = page.tokens.map(({ folded }) => bare(folded));
+  const likenesses = words.map(alike);
   const matches: (Label & { score: number })[] = [];
   for (const phrase of phrases) {
     const letters = bare(phrase);
+    const likeness = alike(letters);
     const slack = Math.floor((letters.length - 1) / 7);
     page.tokens.forEach((first, index) => {
-      let read = '';
+      let [read, seen] = ['', ''];
       for (let at = index; words[index] && read.length < letters.length + slack; at++) {
         const last = page.tokens[at];
         if (!last) break;
         read += words[at];
+        seen += likenesses[at];
         if (Math.abs(read.length - letters.length) > slack) continue;
-        const errors = misreadLetters(read, letters, slack);
+        const errors =
+          letters.length < 5 ? Number(read !== letters) : misreadLetters(seen, likeness, slack);
         // A label may wrap, but `Tờ bản đồ` does not take the `Số` of the next cell.
         const score = letters.length - 3 * errors - (last.line === first.line ? 0 : 3);
         if (errors <= slack)
@@ -71,12 +75,12 @@ export function valuesOf(page: PageText, phrases: readonly string[], matcher: Ma
     .filter(value => value !== null);
 }
 
-function misreadLetters(read: string, letters: string, slack: number): number {
-  if (read === letters) return 0;
-  if (letters.length < 5) return Infinity;
-  const [seen, wanted] = [alike(read), alike(letters)];
+/** Any count above the slack is as good as another, which spares most comparisons. */
+function misreadLetters(seen: string, wanted: string, slack: number): number {
   if (seen === wanted) return 0;
-  return slack === 0 ? Infinity : editDistance(seen, wanted);
+  let strangers = 0;
+  for (const letter of seen) if (!wanted.includes(letter)) strangers++;
+  return slack === 0 || strangers > slack ? slack + 1 : editDistance(seen, wanted);
 }
 
 /** Tesseract takes the round `a` of italics and of many modern fonts for `o` or `g`. */

@@ -34,6 +34,7 @@ const ROLES: Record<Role, string[]> = {
   ],
   neither: [
     'lam chung',
+    'chung kien',
     'cong chung vien',
     'phien dich',
     'nguoi dai dien',
@@ -45,11 +46,12 @@ const ROLES: Record<Role, string[]> = {
     'dieu 2',
   ],
 };
-interface Marker extends Label {
+interface Marker extends Pick<Label, 'first' | 'start' | 'end'> {
   role: Role;
 }
 
 const BY_LETTER = ['ben a', 'ben b'];
+const OTHER_HEADING = /^\W*(?:\w{1,3}\. )?(?:nguoi|ben) [a-z ]{3,30}:/;
 const B_SELLS = /\bben b (?:dong y |tu nguyen )?(?:ban|chuyen nhuong|tang) (?:\w+ ){0,2}ben a\b/;
 
 /** The sellers and buyers among the people. Witnesses and the notary are left out. */
@@ -84,9 +86,17 @@ function findMarkers(page: PageText): Marker[] {
     if (ROLES.seller.includes(label.phrase)) return 'seller';
     return ROLES.buyer.includes(label.phrase) ? 'buyer' : 'neither';
   };
-  return labels
+  const known = labels
     .filter(label => !isLetter(label) || !isExplained(label))
     .map(label => ({ ...label, role: roleIn(label) }));
+  // Whatever else a heading calls someone, it ends the list of the party before it.
+  const unknown = page.lines
+    .filter(
+      line => OTHER_HEADING.test(line.folded) && labels.every(({ first }) => first.line !== line),
+    )
+    .flatMap(({ tokens: [first] }) => first ?? [])
+    .map(first => ({ first, start: first.start, end: first.end, role: 'neither' as const }));
+  return [...known, ...unknown].sort((a, b) => a.start - b.start);
 }
 
 /** A role heads its people, or follows them as in `(sau đây gọi là Bên A)`. */

@@ -71,7 +71,7 @@ async function isUpsideDown(page: Gray, longestFirst: Box[], paddle: Paddle): Pr
     lead -= await paddle.upsideDown(
       cutOut(page, { ...middle, angle: box.angle + Math.PI }, 192, 48),
     );
-    if (Math.abs(lead) > 2.5) break;
+    if (Math.abs(lead) > 1.9) break;
   }
   return lead > 0;
 }

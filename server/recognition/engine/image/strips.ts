@@ -87,13 +87,18 @@ function bodyHeight({ image: { pixels, width, height }, left, right }: Strip): n
 
 function sharpened(image: Gray): Gray {
   const { pixels, width } = image;
-  const around = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
-  const sharpen = (shade: number, at: number): number => {
-    let mean = 0;
-    for (const step of around) mean += (pixels[at + step] ?? WHITE) / around.length;
-    return DARKENED[Math.max(0, Math.min(WHITE, Math.round(2 * shade - mean)))] ?? WHITE;
-  };
-  return { ...image, pixels: pixels.map(sharpen) };
+  const sharp = new Uint8Array(pixels.length);
+  const column = (at: number): number =>
+    (pixels[at - width] ?? WHITE) + (pixels[at] ?? WHITE) + (pixels[at + width] ?? WHITE);
+  for (let at = 0, [left, middle] = [column(-1), column(0)]; at < pixels.length; at++) {
+    const shade = pixels[at] ?? WHITE;
+    const right = column(at + 1);
+    const around = (left + middle + right - shade) / 8;
+    sharp[at] = DARKENED[Math.max(0, Math.min(WHITE, Math.round(2 * shade - around)))] ?? WHITE;
+    left = middle;
+    middle = right;
+  }
+  return { ...image, pixels: sharp };
 }
 
 function edgesOf(marks: Box[]): Record<'left' | 'right' | 'top' | 'bottom', number> {

@@ -34,7 +34,9 @@ export async function loadPaddle(): Promise<Paddle> {
   return {
     async detectText(image) {
       const chances = await run(detector, image);
-      const pixels = image.pixels.map((_, at) => Number((chances[at] ?? 0) > TEXT_CHANCE));
+      const pixels = new Uint8Array(chances.length);
+      for (let at = 0; at < pixels.length; at++)
+        if ((chances[at] ?? 0) > TEXT_CHANCE) pixels[at] = 1;
       return { ...image, pixels };
     },
     upsideDown: async piece => (await run(classifier, piece))[1] ?? 0,
@@ -44,10 +46,7 @@ export async function loadPaddle(): Promise<Paddle> {
 
 async function loadModel(name: string): Promise<InferenceSession> {
   // Every input has another size, so memory kept for one would only pile up.
-  return InferenceSession.create(await readFile(join(ASSETS, name)), {
-    enableCpuMemArena: false,
-    enableMemPattern: false,
-  });
+  return InferenceSession.create(await readFile(join(ASSETS, name)), { enableMemPattern: false });
 }
 
 async function run(
@@ -55,7 +54,7 @@ async function run(
   { pixels, width, height }: Gray,
 ): Promise<Float32Array> {
   const planes = new Float32Array(3 * pixels.length);
-  pixels.forEach((shade, at) => (planes[at] = shade / 127.5 - 1));
+  for (let at = 0; at < pixels.length; at++) planes[at] = (pixels[at] ?? 0) / 127.5 - 1;
   planes.copyWithin(pixels.length, 0, pixels.length).copyWithin(2 * pixels.length, 0);
   const outputs = await model.run({ x: new Tensor('float32', planes, [1, 3, height, width]) });
   return Object.values(outputs)[0]?.data as Float32Array;
