@@ -4,15 +4,16 @@ import { checklist, lawRefusal, type LawFacts } from '@notary/core/law/checklist
 import { feeOf } from '@notary/core/law/fee';
 import { retentionYears } from '@notary/core/law/retention';
 import type { Actor } from '@notary/core/policy';
-import { Problem } from '@notary/core/problem';
+import type { Problem } from '@notary/core/problem';
 import { vietnamDay } from '@notary/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
 import { readPeople } from '../accounts/people';
 import { users } from '../accounts/tables';
-import { accessCase, type LoadedCase } from '../cases/load-case';
+import { accessCaseAsStaff, type LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
+import { onTitlePhotos } from '../recognition/title-photos';
 import { officialBlocksOn } from '../search/find-blocks';
 import { signatures } from '../signing/tables';
 import { loadArrangement } from './documents';
@@ -27,8 +28,7 @@ interface Known {
 /** For the office's staff alone, since it tells of blocks. Staff who are parties are refused too. */
 export async function checklistOf(ctx: Context, actor: Actor, caseId: string): Promise<Checklist> {
   const { db } = ctx;
-  const theCase = await accessCase(ctx, db, actor, caseId);
-  if (!theCase.standings.includes('staff')) throw new Problem('role_forbidden');
+  const theCase = await accessCaseAsStaff(ctx, db, actor, caseId);
   const facts = await loadLawFacts(ctx, db, theCase, {});
   const [deadline] = await db.select().from(deadlines).where(eq(deadlines.caseId, theCase.id));
   return {
@@ -71,7 +71,9 @@ async function loadLawFacts(
       officeId,
       known.notaryId ?? arrangement?.notaryId,
     ),
-    blocks: notarizedAt ? [] : await officialBlocksOn(ctx, db, facts),
+    blocks: notarizedAt
+      ? []
+      : await officialBlocksOn(ctx, db, facts, (await onTitlePhotos(db, theCase)).assets),
     arrangement,
     witnessed: arrangement !== null && (await allWitnessed(db, arrangement.documentId)),
   };

@@ -169,6 +169,16 @@ describe('forwarding', () => {
     await refusedAs(sale.advance('sealed'), 'forward_barred');
   });
 
+  test('is barred by a block on the photographed title, whatever serial was typed', async () => {
+    const sale = await caseAt(server, 'drafted');
+    const pageRefs = (await viewOf(sale)).pages.map(page => page.fileRef);
+    await sale.office.clerk.call(recognizePages, { body: { pageRefs } });
+    const { fields } = await server.recognizer.readPage();
+    const { value: serial } = fields.find(field => field.key === 'land.serial');
+    await blockLand({ ...sale, fields: { 'land.serial': serial } });
+    await refusedAs(forward(sale), 'forward_barred');
+  });
+
   test('goes only to a notary of the office who is not a party', async () => {
     const office = await server.office();
     const colleague = await server.person({ role: 'notary', officeId: office.id });

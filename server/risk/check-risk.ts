@@ -1,14 +1,13 @@
-import { CONFIDENT } from '@notary/core/cases/facts';
 import { isSealed } from '@notary/core/cases/status';
 import type { SearchTerms, Searched } from '@notary/core/contract/risk';
-import { assetsOf, type Asset } from '@notary/core/formats/assets';
+import type { Asset } from '@notary/core/formats/assets';
 import { assessRisk } from '@notary/core/risk/assess-risk';
-import { subjectOfSearch, titleOwnersOf, type Subject } from '@notary/core/risk/subject';
+import { subjectOfSearch } from '@notary/core/risk/subject';
 import { lockCase, type LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
-import { loadReadings } from '../recognition/load-readings';
+import { onTitlePhotos } from '../recognition/title-photos';
 import { indexCase } from '../search/index-case';
 import { storedRecords } from '../search/stored-records';
 import {
@@ -92,25 +91,6 @@ async function lastTerms(tx: Tx, { id, key }: LoadedCase): Promise<SearchTerms> 
   const check = await loadCheck(tx, id);
   if (!check) return { partyIds: [], assetIds: [], keywords: [] };
   return key.decrypt(riskChecks.searched, id, check.searched).terms;
-}
-
-/** What a title was confidently read to say counts, even if its fields were typed over or removed. */
-async function onTitlePhotos(
-  tx: Tx,
-  theCase: LoadedCase,
-): Promise<Pick<Subject, 'titleOwners' | 'assets'>> {
-  const pages = (await loadReadings(tx, theCase)).map(({ kind, fields }) => ({
-    isTitle: kind === 'land_certificate' || kind === 'vehicle_registration',
-    fields: fields.map(field => ({ ...field, confirmed: field.confidence >= CONFIDENT })),
-  }));
-  return {
-    titleOwners: pages
-      .flatMap(({ fields }) => titleOwnersOf(fields))
-      .filter(owner => owner.fullName?.sure || owner.idNumber?.sure),
-    assets: pages
-      .filter(page => page.isTitle)
-      .flatMap(({ fields }) => assetsOf(fields.filter(field => field.confirmed))),
-  };
 }
 
 function isAmong({ keys }: Asset, assets: Asset[]): boolean {

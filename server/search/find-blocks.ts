@@ -12,22 +12,17 @@ import { dataKeys } from '../platform/tables';
 import { blockedEntries } from '../risk/tables';
 import { holdsText, officeTokens } from './tokens';
 
-export interface OfficialBlock extends BlockedEntry {
-  matchedBy: 'asset' | 'person';
-}
-
 /** The official blocks in force that name one of the case's assets, or a party's ID number. */
 export async function officialBlocksOn(
   ctx: Context,
   db: Db,
   facts: CaseFacts,
-): Promise<OfficialBlock[]> {
-  const subject = subjectOf(facts);
+  photographed: Subject['assets'],
+): Promise<BlockedEntry[]> {
+  const own = subjectOf(facts);
+  const subject = { ...own, assets: [...own.assets, ...photographed] };
   const entries = await findEntries(ctx, db, facts.office.id, subject, []);
-  return entries.flatMap(entry => {
-    const matchedBy = entry.kind === 'block' && identifiedBy(entry, subject);
-    return matchedBy ? { ...entry, matchedBy } : [];
-  });
+  return entries.filter(entry => entry.kind === 'block' && identifiedBy(entry, subject));
 }
 
 /** The entries in force on an office's list that may concern the subject or the keywords. */
