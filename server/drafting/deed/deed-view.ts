@@ -117,6 +117,8 @@ function printed({ key, kind }: FieldDefinition, value: string, vehicle?: string
       return formatPlate(value, vehicle);
     case 'line':
       return withoutFinalStop(value);
+    case 'text':
+      return /[.!?…;:]["”')]?$/.test(value) ? value : `${value}.`;
     default:
       return formatFieldValue(key, value);
   }

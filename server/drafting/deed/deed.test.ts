@@ -16,11 +16,11 @@ const declaration = async (statement: string, folder?: string) =>
   composeDeed(await loadTemplates(folder), factsOf('declaration', { statement }), null, null)
     .blocks;
 
-async function operatorFolder(testimony: (builtIn: string) => string) {
+async function operatorFolder(edit: (builtIn: string) => string, name = 'testimony') {
   const folder = await mkdtemp(join(tmpdir(), 'notary-templates-'));
   onTestFinished(() => rm(folder, { recursive: true }));
-  const builtIn = (await loadTemplates(undefined)).get('testimony');
-  await writeFile(join(folder, 'testimony.txt'), testimony(builtIn));
+  const builtIn = (await loadTemplates(undefined)).get(name);
+  await writeFile(join(folder, `${name}.txt`), edit(builtIn));
   return folder;
 }
 
@@ -45,7 +45,11 @@ test.each([
 ])('the typed text %j stays one paragraph of text', async typed => {
   const [plain, blocks] = [await declaration('x'), await declaration(typed)];
   expect(blocks.map(block => block.mark)).toEqual(plain.map(block => block.mark));
-  expect(blocks).toContainEqual({ mark: '', pieces: [typed] });
+  expect(blocks).toContainEqual({ mark: '', pieces: [`${typed}.`] });
+});
+
+test('typed text is closed with one full stop', async () => {
+  expect(await declaration('Đúng.')).toEqual(await declaration('Đúng'));
 });
 
 describe('templates', () => {
@@ -58,6 +62,11 @@ describe('templates', () => {
       `\uFEFF${text.replace('CHỨNG NHẬN:', 'CHỨNG NHẬN RẰNG:').replaceAll('\n', '\r\n')}`;
     const blocks = await declaration('x', await operatorFolder(edit));
     expect(blocks).toContainEqual({ mark: '##', pieces: ['CHỨNG NHẬN RẰNG:'] });
+  });
+
+  test('are the same with spaces at the ends of their lines', async () => {
+    const folder = await operatorFolder(text => text.replaceAll('\n', ' \t\n'), 'declaration');
+    expect(await declaration('x', folder)).toEqual(await declaration('x'));
   });
 
   test.each([

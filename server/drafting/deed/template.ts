@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { cleanText } from '@notary/core/formats/text';
 import Mustache from 'mustache';
 import { OperatorError } from '../../platform/operator-error';
 import { packagePath } from '../../platform/package-path';
@@ -40,7 +41,7 @@ export async function loadTemplates(operatorFolder: string | undefined): Promise
   for (const folder of [packagePath('assets/templates'), operatorFolder ?? []].flat()) {
     for (const file of (await readdir(folder)).filter(name => name.endsWith('.txt'))) {
       const text = await readFile(join(folder, file), 'utf8');
-      templates.set(basename(file, '.txt'), text.replace(/^\uFEFF|\r/g, '').normalize('NFC'));
+      templates.set(basename(file, '.txt'), `${cleanText(text).replaceAll(' \n', '\n')}\n`);
     }
   }
   return templates;
