@@ -7,6 +7,8 @@ import { expect, test } from 'vitest';
 import { cases } from '../cases/tables';
 import { riskWarnings } from '../risk/tables';
 import { useTestServer } from '../testing/test-server';
+import { readStatistics } from './read-statistics';
+import { seededTallies } from './testing/seeded-tallies';
 
 const server = useTestServer();
 /** Half past midnight on 1 March in Vietnam, while it is still February in UTC. */
@@ -82,19 +84,17 @@ test('the figures of the office, each notary and each unit agree with counting b
     standing: true,
   };
   await server.ctx.db.insert(cases).values(rows);
-  await server.ctx.db
-    .insert(riskWarnings)
-    .values(
-      rows
-        .filter(row => row.warned)
-        .map(({ id, officeId, createdAt }) => ({
-          ...warning,
-          id,
-          caseId: id,
-          officeId,
-          raisedAt: createdAt,
-        })),
-    );
+  await server.ctx.db.insert(riskWarnings).values(
+    rows
+      .filter(row => row.warned)
+      .map(({ id, officeId, createdAt }) => ({
+        ...warning,
+        id,
+        caseId: id,
+        officeId,
+        raisedAt: createdAt,
+      })),
+  );
 
   const own = rows.filter(row => row.officeId === office.id);
   for (const [range, steps] of [
@@ -109,6 +109,7 @@ test('the figures of the office, each notary and each unit agree with counting b
       ...naiveFigures(own, range),
     });
     expect(stats.series).toHaveLength(steps);
+    expect(await readStatistics(server.ctx, seededTallies(rows), office.id, range)).toEqual(stats);
     expect(stats.notaries).toHaveLength(3);
     for (const notary of stats.notaries) {
       expect(notary).toMatchObject(
