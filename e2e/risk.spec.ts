@@ -1,4 +1,6 @@
+import { plantCase } from '../server/search/testing/plant-case';
 import { caseAt, expect, snap, test } from './harness';
+import { enterPin, signAndSeal } from './steps/signing';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -79,4 +81,26 @@ test("the manager's block shows in a clerk's check until it is released", async 
   await clerk.context().setOffline(true);
   await expect(clerk.getByText('Needs connection').first()).toBeVisible();
   await expect(button(clerk, 'Check again')).toBeDisabled();
+});
+
+test('the notary answers a warning that appears before sealing, and the signatures stand', async ({
+  server,
+  openAs,
+}) => {
+  const sale = await caseAt(server, 'signed');
+  const { office, fields, parties } = sale;
+  const page = await openAs(office.notary, `/cases/${sale.id}/signing`);
+  await expect(button(page, 'Sign and seal')).toBeEnabled();
+  const mortgage = { transaction: 'mortgage', fields, people: parties.slice(0, 1) };
+  const elsewhere = await server.office({ name: 'Văn phòng công chứng Khác' });
+  await server.ctx.db.transaction(tx => plantCase(server.ctx, tx, elsewhere, mortgage));
+
+  await button(page, 'Sign and seal').click();
+  await enterPin(page);
+  await expect(page.getByText('this asset was mortgaged')).toBeVisible();
+  await snap(page, 'risk-at-sealing');
+  await button(page, 'Justify').click();
+  await page.getByRole('textbox', { name: 'Justification' }).fill('The release is on the title.');
+  await button(page, 'Save the justification').click();
+  await signAndSeal(page);
 });
