@@ -22,6 +22,7 @@ const commands = {
     () => npm('run', 'test:screens', '--workspace', 'mobile'),
     () => npx('playwright', 'test'),
   ],
+  faults: [install, buildServer, runLongFaultTest],
   bench: [install, buildServer, () => npx('tsx', 'bench/main.ts', ...args)],
   phones: [install, generateAppFiles, exportPhoneBundles],
 };
@@ -30,6 +31,11 @@ const commands = {
 async function startDemo() {
   process.argv.splice(2, Infinity, 'demo', ...args);
   await import('../dist/notary.js');
+}
+
+function runLongFaultTest() {
+  process.env.FAULT_ROUNDS ??= '200';
+  npx('vitest', 'run', '--project', 'system', 'server/operations/faults');
 }
 
 function exportPhoneBundles() {

@@ -11,7 +11,7 @@ import {
 } from '../identity/testing/visitors';
 import { useTestServer } from '../testing/test-server';
 import { checkCode } from './check-code';
-import { networkOf } from './network-of';
+import { networkOf } from '../platform/network-of';
 import { codes } from './tables';
 
 const server = useTestServer();

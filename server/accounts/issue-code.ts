@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
 import { CODE_LIFETIME, codeToken, liveCode } from './check-code';
 import { lockToken } from './lock-token';
-import { networkOf } from './network-of';
+import { networkOf } from '../platform/network-of';
 import { phoneToken } from './people';
 import { randomCode } from './random-code';
 import { codes, type CodePurpose } from './tables';

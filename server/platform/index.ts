@@ -19,6 +19,6 @@ export const platformCapability: Capability = {
     forgetOldRequests,
     forgetCallCounts,
     { name: 'delete-loose-blobs', everyMs: 10 * MINUTE, run: deleteLooseBlobs },
-    { name: 'copy-out-journal', everyMs: 2 * SECOND, run: ({ journal }) => journal.copyOut() },
+    { name: 'copy-out-journal', everyMs: 2 * SECOND, run: ({ journal }) => journal.keepUp() },
   ],
 };

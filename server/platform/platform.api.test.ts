@@ -8,6 +8,7 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { useTestServer } from '../testing/test-server';
+import { PAGES_PER_MINUTE } from './http/limit-calls';
 import { route } from './http/route';
 import { defineJob, handleJob } from './jobs/job';
 import { newKey } from './keys/cipher';
@@ -140,4 +141,12 @@ it('describes every route in /openapi.json', async () => {
     requestBody: { content: { 'application/json': { schema: { required: ['text'] } } } },
     responses: { default: { content: { 'application/problem+json': {} } } },
   });
+});
+
+it("limits one network's requests for pages, and leaves it the API", async () => {
+  const status = async (url, host = 1) =>
+    (await server.app.inject({ url, remoteAddress: `2001:db8::${host}` })).statusCode;
+  await Promise.all(Array.from({ length: PAGES_PER_MINUTE }, () => status('/check')));
+  expect([await status('/check', 2), await status('/openapi.json', 3)]).toEqual([429, 429]);
+  expect(await status('/health')).toBe(200);
 });

@@ -8,7 +8,7 @@ export async function checkReadiness({ db, files, journal, log }: Context): Prom
   const checks: Record<string, () => Promise<unknown>> = {
     database: () => db.select().from(installation),
     files: () => files.blobs.get(SERVER_ID),
-    journal: () => journal.copyOut(),
+    journal: () => journal.keepUp(),
   };
   for (const [part, check] of Object.entries(checks)) {
     await check().catch((err: unknown) => {

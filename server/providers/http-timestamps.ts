@@ -9,7 +9,11 @@ import { openToken } from '../pades/verify/check-cms';
 const TIMEOUT = 10 * SECOND;
 
 /** The operator's RFC 3161 service. A token is used only if it answers this very request. */
-export function httpTimestampService(url: string, roots: Buffer[]): TimestampService {
+export function httpTimestampService(
+  url: string,
+  roots: Buffer[],
+  timeoutMs = TIMEOUT,
+): TimestampService {
   return {
     roots,
     async stamp(digest) {
@@ -21,7 +25,7 @@ export function httpTimestampService(url: string, roots: Buffer[]): TimestampSer
         headers: { 'content-type': 'application/timestamp-query' },
         body: new Uint8Array(sequence(integer(1), imprint, integer(nonce), wantsCertificate)),
         redirect: 'error',
-        signal: AbortSignal.timeout(TIMEOUT),
+        signal: AbortSignal.timeout(timeoutMs),
       });
       if (!response.ok) throw new Error(`The timestamp service answered ${response.status}`);
 

@@ -14,6 +14,7 @@ import type { z } from 'zod';
 import type { Capability } from '../capability';
 import type { Context } from '../context';
 import { sharedCallCounts } from './call-counts';
+import { limitPages } from './limit-calls';
 import { mountRoute, type Authenticate } from './mount-route';
 import { publishOpenApi } from './openapi';
 import { answerWithProblems } from './problems';
@@ -47,6 +48,7 @@ export async function createHttp(
     reply.header('cache-control', 'no-store');
   });
   if (options.trustProxy) app.addHook('onRequest', requireTls);
+  endConnectionsOnClose(app);
   // The route's pattern is logged, never the address that was asked for.
   app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
     const ms = Math.round(elapsedTime);
@@ -57,6 +59,7 @@ export async function createHttp(
   await app.register(multipart);
   const store = ctx.mode === 'serve' ? sharedCallCounts(ctx) : undefined;
   await app.register(rateLimit, { global: false, store });
+  limitPages(app, ctx);
   await publishOpenApi(app);
   for (const capability of capabilities) {
     for (const route of capability.routes ?? []) mountRoute(app, ctx, authenticate, route);
@@ -69,4 +72,11 @@ export async function createHttp(
 async function requireTls({ protocol, url }: FastifyRequest): Promise<void> {
   const isProbe = url === getHealth.path || url === getReadiness.path;
   if (protocol !== 'https' && !isProbe) throw new Problem('tls_required');
+}
+
+/** A connection that is busy when the server closes would else be kept alive, and hold it up. */
+function endConnectionsOnClose(app: FastifyInstance): void {
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
 }

@@ -1,12 +1,12 @@
 import type { Endpoint, FileReply } from '@notary/core/contract/endpoint';
 import { accessRefusal, type Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
-import { MINUTE, later } from '@notary/core/time';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { sha256 } from '../sha256';
 import { DEFAULT_PER_MINUTE } from './call-counts';
 import { runOnce } from './idempotency';
+import { limitCalls } from './limit-calls';
 import { describeRoute } from './openapi';
 import type { Route } from './route';
 
@@ -26,25 +26,18 @@ export function mountRoute(
   route: Route,
 ): void {
   const { endpoint } = route;
-  const countCall = app.createRateLimit({
-    max: endpoint.perMinute ?? DEFAULT_PER_MINUTE,
-    timeWindow: MINUTE,
-    keyGenerator: request => `${endpoint.method} ${endpoint.path} ${callerOf(request)}`,
-  });
+  const { method, path, perMinute = DEFAULT_PER_MINUTE } = endpoint;
+  const countCall = limitCalls(app, ctx, `${method} ${path}`, perMinute);
 
   app.route({
-    method: endpoint.method,
-    url: endpoint.path,
+    method,
+    url: path,
     schema: describeRoute(endpoint),
     // This runs before the body is read, so a refused upload costs nothing.
     async onRequest(request) {
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
       request.actor = token ? await authenticate(ctx, token) : null;
-      const count = await countCall(request);
-      if (!count.isAllowed && count.isExceeded) {
-        const retryAt = later(ctx.clock.now(), count.ttl).toISOString();
-        throw new Problem('rate_limited', { retryAt });
-      }
+      await countCall(request);
       const refusal = accessRefusal(endpoint.access, request.actor);
       if (refusal) throw new Problem(refusal);
     },
@@ -53,12 +46,6 @@ export function mountRoute(
       return 'file' in endpoint.reply ? sendFile(reply, result as FileReply) : result;
     },
   });
-}
-
-/** A stranger on an unknown device must not use up the calls of the account's owner. */
-function callerOf({ actor, ip }: FastifyRequest): string {
-  if (!actor) return ip;
-  return actor.deviceKnown ? actor.id : actor.deviceId;
 }
 
 async function handle(ctx: Context, route: Route, request: FastifyRequest): Promise<unknown> {

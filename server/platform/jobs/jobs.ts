@@ -35,7 +35,7 @@ export class Jobs {
     });
     boss.on('error', err => log.warn({ err }, 'queue upkeep failed'));
     await boss.start();
-    for (const { name } of handlers) await boss.createQueue(name, { name, ...QUEUE_POLICY });
+    await database.db.transaction(tx => createQueues(tx, handlers));
     return new Jobs(boss, database, keys.secret('job payloads'));
   }
 
@@ -78,6 +78,15 @@ export class Jobs {
 
   async close(): Promise<void> {
     await this.boss.stop({ graceful: false, wait: true });
+  }
+}
+
+/** Servers that start together would deadlock in pg-boss's own method, which takes no lock. */
+async function createQueues(tx: Tx, handlers: JobHandler[]): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('notary queues'))`);
+  const options = JSON.stringify({ policy: 'standard', ...QUEUE_POLICY });
+  for (const { name } of handlers) {
+    await tx.execute(sql`select pgboss.create_queue(${name}, ${options}::text::json)`);
   }
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Problem } from '@notary/core/problem';
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { only, type Db, type Tx } from '../database/database';
@@ -25,6 +26,7 @@ export class Journal {
   readonly #recordedIn = new WeakSet<Tx>();
   #copying: Promise<unknown> = Promise.resolve();
   #isReplaying = false;
+  #isBehind = false;
 
   /** Without a store, as in the demo, nothing is recorded. */
   constructor(
@@ -36,6 +38,7 @@ export class Journal {
 
   async record<Payload>(tx: Tx, { name }: EntryKind<Payload>, payload: Payload): Promise<void> {
     if (!this.store || this.#isReplaying) return;
+    if (this.#isBehind) throw new Problem('not_ready');
     const id = randomUUID();
     const entry = this.keys.server.encrypt(outbox.entry, id, { id, name, payload });
     await tx.insert(outbox).values({ id, entry });
@@ -66,17 +69,27 @@ export class Journal {
   async requireInStep(): Promise<void> {
     if (!this.store) return;
     await this.requireLastEntry();
-    await this.advance(async (tx, position) => {
-      const entry = await this.read(position);
-      if (entry && (await tx.$count(outbox, eq(outbox.id, entry.id))) === 0) throw behind();
-      if (position === 1) await this.record(tx, BEGUN, null);
-      return false;
-    });
+    await this.keepUp();
+    if ((await this.length()) === 0) await this.begin();
+  }
+
+  /**
+   * Copies out what waits, and notices a database that has gone back under a running server, as
+   * after a failover. Whatever would be journalled is refused from then on.
+   */
+  async keepUp(): Promise<void> {
+    if (this.store && (await this.read((await this.length()) + 1))) {
+      await this.advance(async (tx, position) => {
+        const entry = await this.read(position);
+        if (entry && (await tx.$count(outbox, eq(outbox.id, entry.id))) === 0) throw this.behind();
+        return false;
+      });
+    }
     await this.copyOut();
   }
 
   async requireLastEntry(): Promise<void> {
-    const { journalLength } = only(await this.db.select().from(installation));
+    const journalLength = await this.length();
     if (journalLength === 0 || (await this.read(journalLength))) return;
     throw new OperatorError(
       `The journal lacks entry ${journalLength}, which this database wrote. Set NOTARY_JOURNAL to the journal that it has been using.`,
@@ -86,9 +99,9 @@ export class Journal {
   /** Hands over each entry that the database has not seen, in order. It resumes after a kill. */
   async replay(apply: (entry: Entry) => Promise<void>): Promise<number> {
     this.#isReplaying = true;
-    let { journalLength } = only(await this.db.select().from(installation));
+    let position = await this.length();
     let applied = 0;
-    for (let entry; (entry = await this.read(++journalLength));) {
+    for (let entry; (entry = await this.read(++position));) {
       const { id } = entry;
       const hasHappened = (await this.db.$count(outbox, eq(outbox.id, id))) > 0;
       if (!hasHappened && entry.name !== BEGUN.name) await apply(entry).then(() => applied++);
@@ -99,11 +112,20 @@ export class Journal {
           .then(() => true),
       );
     }
-    await this.requireEnd(journalLength);
+    await this.requireEnd(position);
     this.#isReplaying = false;
+    await this.begin();
+    return applied;
+  }
+
+  /** With an entry of its own in it, a database can tell its journal from an empty place. */
+  private async begin(): Promise<void> {
     await this.db.transaction(tx => this.record(tx, BEGUN, null));
     await this.copyOut();
-    return applied;
+  }
+
+  private async length(): Promise<number> {
+    return only(await this.db.select().from(installation)).journalLength;
   }
 
   private async requireEnd(missing: number): Promise<void> {
@@ -136,7 +158,7 @@ export class Journal {
       .delete(outbox)
       .where(eq(outbox.id, (written ?? row).id))
       .returning({ id: outbox.id });
-    if (copied.length === 0) throw behind();
+    if (copied.length === 0) throw this.behind();
     if (!written)
       await this.write(position, this.keys.server.decrypt(outbox.entry, row.id, row.entry));
     return true;
@@ -162,10 +184,11 @@ export class Journal {
       );
     }
   }
-}
 
-function behind(): OperatorError {
-  return new OperatorError(
-    'The journal holds entries that this database has lost. Run "notary restore --replay-only", so that no number is used twice and erased data stays erased.',
-  );
+  private behind(): OperatorError {
+    this.#isBehind = true;
+    return new OperatorError(
+      'The journal holds entries that this database has lost. Run "notary restore --replay-only", so that no number is used twice and erased data stays erased.',
+    );
+  }
 }
