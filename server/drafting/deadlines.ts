@@ -49,12 +49,19 @@ export async function markComplex(
 
 /** Follows a change to the office's holidays. */
 export async function recountDeadlines(tx: Tx, officeId: string): Promise<void> {
+  const isOpen = and(eq(cases.officeId, officeId), inArray(cases.status, OPEN_STATUSES));
+  // Locked first, so that a case being marked complex is read as it ends up.
+  await tx
+    .select({ id: cases.id })
+    .from(cases)
+    .where(isOpen)
+    .orderBy(cases.id)
+    .for('no key update');
   const open = await tx
     .select({ id: cases.id, type: cases.type, dueOn: cases.dueOn, deadline: deadlines })
     .from(cases)
     .innerJoin(deadlines, eq(deadlines.caseId, cases.id))
-    .where(and(eq(cases.officeId, officeId), inArray(cases.status, OPEN_STATUSES)))
-    .orderBy(cases.id);
+    .where(isOpen);
   const byYear = new Map<number, Day[]>();
   for (const { id, type, dueOn, deadline } of open) {
     const year = vietnamYear(deadline.startedAt);

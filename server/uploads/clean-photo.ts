@@ -1,6 +1,7 @@
 import { MAX_PHOTO_PIXELS, photoSizeRefusal, type PhotoPurpose } from '@notary/core/photos';
 import { Problem, isProblem } from '@notary/core/problem';
 import sharp, { type Sharp } from 'sharp';
+import { decodeHeic } from './decode-heic';
 
 // Nothing but the photo formats is ever decoded: no SVG, PDF or TIFF.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -40,11 +41,4 @@ export async function cleanPhoto(untrusted: Buffer, purpose?: PhotoPurpose): Pro
 
 function decode(photo: Buffer): Sharp {
   return sharp(photo, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS });
-}
-
-/** sharp reads a HEIC's header but has no decoder for it. This one applies the turn itself. */
-async function decodeHeic(buffer: Buffer): Promise<Sharp> {
-  const { default: heicDecode } = await import('heic-decode');
-  const { data, width, height } = await heicDecode({ buffer });
-  return sharp(data, { raw: { width, height, channels: 4 } });
 }
