@@ -69,7 +69,11 @@ export function findParties(page: PageText, people: Person[]): Finding[] {
 }
 
 function findMarkers(page: PageText): Marker[] {
-  const labels = findLabels(page, Object.values(ROLES).flat());
+  // `Người bảo lãnh` and `người bạn` open within a letter of `người bán`.
+  const labels = findLabels(page, Object.values(ROLES).flat()).filter(
+    ({ phrase, last }) =>
+      phrase !== 'nguoi ban' || (/n\W*$/.test(last.folded) && !/ạ/i.test(last.text)),
+  );
   const isLetter = ({ phrase }: Label): boolean => BY_LETTER.includes(phrase);
   // In `Bên A (bên mua)` the word outranks the letter.
   const isExplained = (letter: Label): boolean =>
