@@ -338,6 +338,7 @@ CREATE TABLE "deletion_requests" (
 	"user_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"receipt_token" text NOT NULL,
+	"announced" boolean DEFAULT false NOT NULL,
 	"retained_until" date,
 	"last_manager" boolean DEFAULT false NOT NULL,
 	"shared_deeds" integer DEFAULT 0 NOT NULL,
