@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme, type TextStyle } from 'react-native';
 import { usePreferences } from '@/stores/preferences';
 
@@ -92,9 +93,16 @@ export const typography = {
   label: { fontSize: 12, lineHeight: 17, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;
 
-export function useTheme(): { colors: Colors; dark: boolean } {
+/** The root watches the appearance once, so that each text and icon need not. */
+export const IsDark = createContext(false);
+
+export function useChosenDark(): boolean {
   const system = useColorScheme();
   const chosen = usePreferences(({ appearance }) => appearance);
-  const isDark = (chosen === 'system' ? system : chosen) === 'dark';
+  return (chosen === 'system' ? system : chosen) === 'dark';
+}
+
+export function useTheme(): { colors: Colors; dark: boolean } {
+  const isDark = use(IsDark);
   return { colors: isDark ? dark : light, dark: isDark };
 }

@@ -1,9 +1,14 @@
 import { isProblem } from '@notary/core/problem';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
 
 /** The first part of a query's key: replies are reread after each command, files are not. */
 export const REPLIES = 'reply';
 export const FILES = 'file';
+/** The last part of a paged list's key. */
+export const PAGES = 'pages';
+
+/** A list is reread one page after another, so the cost of a reread grows with the scrolling. */
+const MOST_PAGES_REREAD = 5;
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -26,7 +31,26 @@ export const queryClient = new QueryClient({
 });
 
 export function rereadReplies(): Promise<void> {
+  shortenLongLists();
   return queryClient.invalidateQueries({ queryKey: [REPLIES] });
+}
+
+/** Cuts each paged list back to the pages that are worth rereading. The rest load again on scrolling. */
+export function shortenLongLists(): void {
+  queryClient.setQueriesData<InfiniteData<unknown>>(
+    { queryKey: [REPLIES], predicate: ({ queryKey }) => queryKey.at(-1) === PAGES },
+    data =>
+      isLong(data)
+        ? {
+            pages: data.pages.slice(0, MOST_PAGES_REREAD),
+            pageParams: data.pageParams.slice(0, MOST_PAGES_REREAD),
+          }
+        : undefined,
+  );
+}
+
+export function isLong<Data extends InfiniteData<unknown>>(data: Data | undefined): data is Data {
+  return data !== undefined && data.pages.length > MOST_PAGES_REREAD;
 }
 
 function isRefusal(error: unknown): boolean {

@@ -11,8 +11,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
 import { call } from './client';
-import { FILES, REPLIES } from './query-client';
+import { FILES, isLong, PAGES, REPLIES, shortenLongLists } from './query-client';
 
 export interface ReadOptions<Data> {
   enabled?: boolean;
@@ -55,8 +56,6 @@ export function usePagedEndpoint<E extends Endpoint>(
   type Page = Reply<E> & Paged<ItemOf<E>>;
   const part = endpoint.method === 'GET' ? 'query' : 'body';
   const given: Partial<Record<typeof part, object>> = input ?? {};
-  const itemsOf = (data?: InfiniteData<Page>): ItemOf<E>[] =>
-    data?.pages.flatMap(page => page.items) ?? [];
 
   const query = useInfiniteQuery({
     ...useSharedOptions(options),
@@ -68,10 +67,22 @@ export function usePagedEndpoint<E extends Endpoint>(
       }) as Promise<Page>,
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page) => page.nextCursor,
-    refetchInterval: ({ state }) => intervalOf(options, state.data && itemsOf(state.data)),
+    // Someone far down a list keeps their place, until they pull to refresh or change something.
+    staleTime: ({ state }) => (isLong(state.data) ? Infinity : 0),
+    refetchInterval: ({ state }) =>
+      !isLong(state.data) && intervalOf(options, state.data && itemsOf(state.data)),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
-  return { ...query, items: itemsOf(query.data) };
+  const refetch: typeof query.refetch = (...how) => {
+    shortenLongLists();
+    return query.refetch(...how);
+  };
+  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  return { ...query, refetch, items };
+}
+
+function itemsOf<Item>(data?: InfiniteData<Paged<Item>>): Item[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
 }
 
 /** Bytes that stay in memory only. */
@@ -98,7 +109,7 @@ export function keyOf(kind: string, { method, path }: Endpoint, input: unknown):
 }
 
 export function keyOfPages(endpoint: Endpoint, input: unknown): unknown[] {
-  return [...keyOf(REPLIES, endpoint, input), 'pages'];
+  return [...keyOf(REPLIES, endpoint, input), PAGES];
 }
 
 function useSharedOptions({

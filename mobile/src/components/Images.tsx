@@ -22,8 +22,13 @@ interface Props {
   fit?: 'cover' | 'contain';
 }
 
+/** Each lasts as long as its bytes, so a screen that opens again does not encode its images again. */
+const uris = new WeakMap<Uint8Array, string>();
+
 export function imageUri(bytes: Uint8Array): string {
-  return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+  const uri = uris.get(bytes) ?? `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+  uris.set(bytes, uri);
+  return uri;
 }
 
 export function useImageUri(bytes: Uint8Array | undefined): string | undefined {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useT } from '@/lang';
 import { space } from '@/theme';
@@ -48,9 +48,13 @@ export function ListScreen<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }): ReactElement => (
-          <View style={styles.row}>{renderItem(item, index)}</View>
+          <Cell item={item} index={index} draw={renderItem} />
         )}
-        initialNumToRender={20}
+        initialNumToRender={10}
+        // Few rows at a time, so that drawing them never takes a whole frame.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={list.hasNextPage && !list.isFetching && !list.error ? more : undefined}
@@ -79,6 +83,19 @@ export function ListScreen<Item>({
     </Frame>
   );
 }
+
+interface CellProps<Item> {
+  item: Item;
+  index: number;
+  draw: Props<Item>['renderItem'];
+}
+
+function PlainCell<Item>({ item, index, draw }: CellProps<Item>): ReactNode {
+  return <View style={styles.row}>{draw(item, index)}</View>;
+}
+
+/** Scrolling asks for every row again. A long list also keeps its `renderItem` the same. */
+const Cell = memo(PlainCell) as typeof PlainCell;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: space.xs },

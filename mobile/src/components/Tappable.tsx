@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH_TARGET } from '@/theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -18,11 +24,12 @@ export function Tappable({ label, role = 'button', onPress, style, ...rest }: Pr
       role={role}
       aria-label={label}
       onPress={() => void onPress?.()}
-      style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-        style,
-        pressed && { opacity: 0.6 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+});

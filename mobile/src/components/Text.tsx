@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typography, useTheme, type Tone } from '@/theme';
 
 const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
@@ -34,13 +34,21 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        typography[variant],
-        { color: color ?? (tone ? colors.tones[tone].text : plain), flexShrink: 1 },
-        center && { textAlign: 'center' },
-        bold && { fontWeight: '600' },
+        styles[variant],
+        styles.shrink,
+        { color: color ?? (tone ? colors.tones[tone].text : plain) },
+        center && styles.center,
+        bold && styles.bold,
         mono && { fontFamily: MONOSPACE, fontSize: Math.min(14, typography[variant].fontSize) },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  shrink: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  bold: { fontWeight: '600' },
+});

@@ -1,6 +1,7 @@
 export { PdfViewer } from '@/pdf/PdfViewer';
 export { toast } from '@/stores/toast';
 export { ConfirmSheet, ReasonSheet } from './AskSheets';
+export { BelowTheFold } from './BelowTheFold';
 export { Button } from './Button';
 export { Capture } from './camera/Capture';
 export { QrScanner } from './camera/QrScanner';

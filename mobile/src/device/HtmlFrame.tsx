@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
 import type { HtmlFrameProps } from './html-frame-props';
@@ -5,7 +6,9 @@ import type { HtmlFrameProps } from './html-frame-props';
 /** A WebView is not bound by the app's pins, so it gets its page as text and may load nothing. */
 export function HtmlFrame({ ref, title, html, onMessage }: HtmlFrameProps): ReactNode {
   const view = useRef<WebView>(null);
-  useImperativeHandle(ref, () => ({ post: text => view.current?.postMessage(text) }));
+  useImperativeHandle(ref, () => ({
+    post: message => view.current?.postMessage(JSON.stringify(message, bytesAsText)),
+  }));
   return (
     <WebView
       ref={view}
@@ -21,4 +24,8 @@ export function HtmlFrame({ ref, title, html, onMessage }: HtmlFrameProps): Reac
       style={{ backgroundColor: 'transparent' }}
     />
   );
+}
+
+function bytesAsText(_key: string, value: unknown): unknown {
+  return value instanceof Uint8Array ? fromByteArray(value) : value;
 }

@@ -5,7 +5,7 @@ import type { HtmlFrameProps } from './html-frame-props';
 export function HtmlFrame({ ref, title, html, onMessage }: HtmlFrameProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(ref, () => ({
-    post: text => frame.current?.contentWindow?.postMessage(text, '*'),
+    post: message => frame.current?.contentWindow?.postMessage(message, '*'),
   }));
 
   const receive = useEffectEvent(({ source, data }: MessageEvent) => {

@@ -1,7 +1,8 @@
 import type { Ref } from 'react';
 
 export interface FrameHandle {
-  post(text: string): void;
+  /** A browser's frame gets the object itself. A WebView gets its JSON, with bytes in base64. */
+  post(message: Record<string, string | number | Uint8Array>): void;
 }
 
 export interface HtmlFrameProps {

@@ -14,7 +14,7 @@ import { applySystemLook } from '@/device/system-look';
 import { useLanguage } from '@/lang';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { useTheme } from '@/theme';
+import { IsDark, useChosenDark, useTheme } from '@/theme';
 import { Guard } from './Guard';
 
 void SplashScreen.preventAutoHideAsync();
@@ -23,7 +23,8 @@ export function RootLayout(): ReactNode {
   const restored = useSession(session => session.restored);
   const [iconsLoaded, iconsFailed] = useFonts(Ionicons.font);
   useEffect(() => keepCatchingUp(), []);
-  return restored && (iconsLoaded || iconsFailed) ? <App /> : null;
+  const dark = useChosenDark();
+  return <IsDark value={dark}>{restored && (iconsLoaded || iconsFailed) ? <App /> : null}</IsDark>;
 }
 
 function App(): ReactNode {

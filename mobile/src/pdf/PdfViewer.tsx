@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { fromByteArray } from 'base64-js';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
@@ -31,12 +30,12 @@ function OpenPdf({ bytes, onLastPage }: PdfViewerProps): ReactNode {
   const [report, setReport] = useState<ViewerReport>();
   const [zoom, setZoom] = useState(ZOOM.least);
   const html = useQuery({ queryKey: ['pdf-viewer'], queryFn: loadViewerHtml, staleTime: Infinity });
-  const tell = (command: ViewerCommand): void => frame.current?.post(JSON.stringify(command));
+  const tell = (command: ViewerCommand): void => frame.current?.post(command);
 
   function hear(text: string): void {
     const heard = JSON.parse(text) as ViewerReport;
     setReport(heard);
-    if (heard.type === 'ready') tell({ type: 'open', base64: fromByteArray(bytes) });
+    if (heard.type === 'ready') tell({ type: 'open', pdf: bytes });
     if (heard.type === 'position' && heard.atEnd && !ended.current) {
       ended.current = true;
       onLastPage?.();

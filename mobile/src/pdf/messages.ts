@@ -1,6 +1,6 @@
-/** What the app tells the viewer page. */
+/** What the app tells the viewer page. In a WebView, the PDF arrives in base64. */
 export type ViewerCommand =
-  { type: 'open'; base64: string } | { type: 'zoom'; zoom: number } | { type: 'end' };
+  { type: 'open'; pdf: Uint8Array | string } | { type: 'zoom'; zoom: number } | { type: 'end' };
 
 /** What the viewer page tells the app. */
 export type ViewerReport =

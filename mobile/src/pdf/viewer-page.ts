@@ -29,8 +29,9 @@ function report(message: ViewerReport): void {
   else window.parent.postMessage(text, '*');
 }
 
-async function open(base64: string): Promise<void> {
-  const pdf = await getDocument({ data: toByteArray(base64), useWasm: false }).promise;
+async function open(file: Uint8Array | string): Promise<void> {
+  const data = typeof file === 'string' ? toByteArray(file) : file;
+  const pdf = await getDocument({ data, useWasm: false }).promise;
   const pages = await Promise.all(
     Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)),
   );
@@ -44,29 +45,41 @@ async function open(base64: string): Promise<void> {
   update();
 }
 
-/** Draws the pages near the window, frees the others, then tells where the reader is. */
+/** Draws the pages in the window and then those near it, and frees the others. */
 function update(): void {
   drawing = drawing
     .then(async () => {
       if (leaves.length === 0 || innerHeight === 0) return;
-      for (const leaf of leaves) {
-        const { top, bottom } = leaf.element.getBoundingClientRect();
-        if (bottom > -innerHeight && top < 2 * innerHeight) await draw(leaf);
-        else if (leaf.drawnWidth > 0) free(leaf);
+      const near = leavesWithin(innerHeight);
+      for (const leaf of leaves) if (leaf.drawnWidth > 0 && !near.includes(leaf)) free(leaf);
+      for (const leaf of leavesWithin(0)) {
+        await draw(leaf);
+        reportPosition();
       }
-      const scrolledOut = scroller.scrollTop + innerHeight >= scroller.scrollHeight - END_TOLERANCE;
-      const atEnd = scrolledOut && Boolean(leaves.at(-1)?.drawnWidth);
-      const passed = leaves.filter(
-        ({ element }) => element.getBoundingClientRect().top < innerHeight / 2,
-      ).length;
-      report({
-        type: 'position',
-        page: atEnd ? leaves.length : Math.max(1, passed),
-        pages: leaves.length,
-        atEnd,
-      });
+      for (const leaf of near) await draw(leaf);
     })
     .catch(() => report({ type: 'failed' }));
+}
+
+function leavesWithin(margin: number): Leaf[] {
+  return leaves.filter(({ element }) => {
+    const { top, bottom } = element.getBoundingClientRect();
+    return bottom > -margin && top < innerHeight + margin;
+  });
+}
+
+function reportPosition(): void {
+  const scrolledOut = scroller.scrollTop + innerHeight >= scroller.scrollHeight - END_TOLERANCE;
+  const atEnd = scrolledOut && Boolean(leaves.at(-1)?.drawnWidth);
+  const passed = leaves.filter(
+    ({ element }) => element.getBoundingClientRect().top < innerHeight / 2,
+  ).length;
+  report({
+    type: 'position',
+    page: atEnd ? leaves.length : Math.max(1, passed),
+    pages: leaves.length,
+    atEnd,
+  });
 }
 
 async function draw(leaf: Leaf): Promise<void> {
@@ -109,10 +122,10 @@ function zoomTo(zoom: number): void {
   update();
 }
 
-function obey({ data, source }: MessageEvent<string>): void {
+function obey({ data, source }: MessageEvent<string | ViewerCommand>): void {
   if (source && source !== window.parent) return;
-  const command = JSON.parse(data) as ViewerCommand;
-  if (command.type === 'open') open(command.base64).catch(() => report({ type: 'failed' }));
+  const command = typeof data === 'string' ? (JSON.parse(data) as ViewerCommand) : data;
+  if (command.type === 'open') open(command.pdf).catch(() => report({ type: 'failed' }));
   if (command.type === 'zoom') zoomTo(command.zoom);
   if (command.type === 'end') scrollTo(scrollX, scroller.scrollHeight);
 }

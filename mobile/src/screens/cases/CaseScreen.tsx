@@ -2,6 +2,7 @@ import type { CaseView } from '@notary/core/contract/case-view';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import {
+  BelowTheFold,
   CaseStatusChip,
   Hero,
   Loaded,
@@ -76,9 +77,11 @@ function CaseDetail({ view }: { view: CaseView }): ReactNode {
       {tab === 'details' ? (
         <>
           <PartiesSection view={view} />
-          <PagesSection view={view} />
-          <FieldsSection view={view} />
-          <OverviewSection view={view} />
+          <BelowTheFold>
+            <PagesSection view={view} />
+            <FieldsSection view={view} />
+            <OverviewSection view={view} />
+          </BelowTheFold>
         </>
       ) : (
         <>
@@ -86,7 +89,9 @@ function CaseDetail({ view }: { view: CaseView }): ReactNode {
           <TimelineSection view={view} />
         </>
       )}
-      <MoreActions view={view} />
+      <BelowTheFold>
+        <MoreActions view={view} />
+      </BelowTheFold>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { openCase, searchCases, type CaseSearch } from '@notary/core/contract/ca
 import { CaseStatus } from '@notary/core/model';
 import { SECOND } from '@notary/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useCommand, useOnline, usePagedEndpoint } from '@/api';
 import { Column, FilterChips, ListScreen, Row, SearchField, Select } from '@/components';
 import { useDebounced } from '@/hooks/use-debounced';
@@ -44,7 +44,7 @@ export function QueueScreen(): ReactNode {
     { body },
     { keepPrevious: true, persist: text === '', refetchInterval: 10 * SECOND },
   );
-  const { open, openingId } = useOpening();
+  const renderRow = useRowRenderer();
   const filtered = Boolean(text || body.status || body.type || body.assignedTo);
 
   return (
@@ -60,14 +60,7 @@ export function QueueScreen(): ReactNode {
       }
       list={list}
       keyOf={(item: CaseSummary) => item.id}
-      renderItem={(item, index) => (
-        <QueueRow
-          item={item}
-          index={index}
-          busy={item.id === openingId}
-          onPress={() => open(item)}
-        />
-      )}
+      renderItem={renderRow}
       empty={
         filtered
           ? {
@@ -87,18 +80,29 @@ export function QueueScreen(): ReactNode {
 }
 
 /** A clerk's tap takes a submitted case into review. A case that is not theirs to work on is shown. */
-function useOpening(): { open: (item: CaseSummary) => void; openingId: string | null } {
+function useRowRenderer(): (item: CaseSummary, index: number) => ReactNode {
   const reviews = useUser()?.role !== 'manager';
   const online = useOnline();
   const command = useCommand(openCase, {
     onSuccess: (_, { params }) => router.push(`/cases/${params.id}/workspace`),
   });
-  const open = ({ id, status }: CaseSummary): void => {
-    if (command.isPending) return;
-    if (reviews && online && status === 'submitted') command.mutate({ params: { id } });
-    else router.push(reviews && status === 'in_review' ? `/cases/${id}/workspace` : `/cases/${id}`);
-  };
-  return { open, openingId: command.isPending ? command.variables.params.id : null };
+  const { mutate } = command;
+  const openingId = command.isPending ? command.variables.params.id : null;
+  return useCallback(
+    (item, index) => {
+      const { id, status } = item;
+      const open = (): void => {
+        if (openingId) return;
+        if (reviews && online && status === 'submitted') mutate({ params: { id } });
+        else
+          router.push(
+            reviews && status === 'in_review' ? `/cases/${id}/workspace` : `/cases/${id}`,
+          );
+      };
+      return <QueueRow item={item} index={index} busy={id === openingId} onPress={open} />;
+    },
+    [mutate, online, openingId, reviews],
+  );
 }
 
 interface FiltersProps {

@@ -11,8 +11,8 @@ import { sha256 } from '@/device/digest';
 export interface OpenedDocument {
   file: FileReply;
   sha256: string;
-  /** Of the frozen content within these very bytes. A signer confirms it. */
-  contentSha256: string;
+  /** Of the frozen content within these very bytes. A signer confirms it, so a sealed deed has none. */
+  contentSha256: string | null;
 }
 
 /** With `holdStill`, another's signature does not reload the pages under someone who is reading. */
@@ -33,8 +33,9 @@ async function openDocument(document: Document): Promise<OpenedDocument> {
   const input = { params: { id: document.id } };
   try {
     const file = await openKeptFile(downloadDocument, input, document.sha256);
-    const content = file.bytes.slice(0, document.contentLength);
-    return { file, sha256: document.sha256, contentSha256: await sha256(content) };
+    const content = file.bytes.subarray(0, document.contentLength);
+    const contentSha256 = document.final ? null : await sha256(content);
+    return { file, sha256: document.sha256, contentSha256 };
   } catch (error) {
     if (document.final || !isProblem(error, 'integrity_failed')) throw error;
     // Someone may have signed since the hash was read, which is no cause for alarm.

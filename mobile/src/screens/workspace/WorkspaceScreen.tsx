@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
+  BelowTheFold,
   Button,
   CaseStatusChip,
   Hero,
@@ -81,10 +82,12 @@ function Work({ view, onPage, onViewCase }: WorkProps): ReactNode {
       {offerOf(view, 'editFields') ? (
         <>
           <ParticularsEditor view={view} />
-          <PagesSection view={view} />
-          <RecognitionCard view={view} />
-          <FieldsForm view={view} onPage={onPage} />
-          <NextSteps view={view} />
+          <BelowTheFold>
+            <PagesSection view={view} />
+            <RecognitionCard view={view} />
+            <FieldsForm view={view} onPage={onPage} />
+            <NextSteps view={view} />
+          </BelowTheFold>
         </>
       ) : (
         <Notice tone="info" message={t('workspace.notInReview')}>
