@@ -14,6 +14,8 @@ interface ConfirmProps {
   title: string;
   message?: string | null;
   confirmLabel: string;
+  /** In place of "Cancel", where that is also the name of what is being confirmed. */
+  dismissLabel?: string;
   destructive?: boolean;
   needsConnection?: boolean;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
@@ -92,7 +94,7 @@ function Question({
         needsConnection={props.needsConnection}
         onPress={props.onConfirm}
       />
-      <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
+      <Button label={props.dismissLabel ?? t('common.cancel')} variant="plain" onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,11 +1,12 @@
 import { wordingOf } from '@notary/core/problem';
 import type { Wording } from '@notary/core/wording';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connection';
 import { useWording } from '@/lang';
 import { radius, space, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { InNotice } from './surface';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -36,13 +37,14 @@ export function Button({
   const online = useOnline();
   const closed = props.needsConnection && !online ? wordingOf('offline') : props.closed;
   const reason = closed && typeof closed === 'object' ? say(closed) : closed;
+  const soft = use(InNotice) ? colors.groupedCard : colors.tones.info.soft;
   const off = Boolean(props.disabled || reason);
 
   const [ground, ink] = off
     ? [variant === 'plain' ? undefined : colors.tones.neutral.soft, colors.secondaryText]
     : {
         primary: [colors.button, colors.onPrimary],
-        secondary: [colors.tones.info.soft, colors.tones.info.text],
+        secondary: [soft, colors.tones.info.text],
         plain: [undefined, colors.primaryText],
         danger: [colors.tones.bad.soft, colors.tones.bad.text],
       }[variant];

@@ -6,6 +6,7 @@ import { useProblemText, useT, useWording } from '@/lang';
 import { radius, space, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { iconOfTone } from './Pills';
+import { InNotice } from './surface';
 import { Text } from './Text';
 
 interface Props {
@@ -47,7 +48,7 @@ export function Notice({
           ) : null}
         </View>
       </View>
-      {children}
+      <InNotice value>{children}</InNotice>
     </View>
   );
 }

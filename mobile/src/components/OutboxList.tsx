@@ -75,6 +75,7 @@ function BatchCard({ batch, inCase }: { batch: Batch; inCase: boolean }): ReactN
         title={t('shell.outbox.discardTitle')}
         message={t('shell.outbox.discardMessage')}
         confirmLabel={t('shell.outbox.discard')}
+        dismissLabel={t('common.back')}
         destructive
         onConfirm={() => discardBatch(batch)}
         onClose={() => setDiscarding(false)}

@@ -8,3 +8,6 @@ export function useSurfaceColor(): string {
   const { colors } = useTheme();
   return use(Ground) === 'plain' ? colors.card : colors.groupedCard;
 }
+
+/** True inside a notice, whose soft ground would swallow a soft button. */
+export const InNotice = createContext(false);

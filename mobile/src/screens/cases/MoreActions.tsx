@@ -38,6 +38,7 @@ export function MoreActions({ view }: { view: CaseView }): ReactNode {
     title: t('cases.action.cancel'),
     message: t('cases.action.cancelHint'),
     confirmLabel: t('cases.action.cancelConfirm'),
+    dismissLabel: t('common.back'),
     visible: asking === 'cancel',
     onClose: close,
   };
