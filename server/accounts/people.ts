@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database/database';
-import { isAnyOf, prepared, type Slots } from '../platform/database/prepared';
+import { prepared, type Query, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
+import type { WrappedKey } from '../platform/keys/master-keys';
 import { dataKeys } from '../platform/tables';
 import { users, type Personal } from './tables';
 
@@ -18,8 +19,11 @@ export async function readPeople(
   db: Db,
   ids: string[],
 ): Promise<Map<string, Person>> {
-  if (ids.length === 0) return new Map();
-  const rows = await selectPeople(db, { ids });
+  const [id] = ids;
+  if (id === undefined) return new Map();
+  const rows = await (ids.length > 1
+    ? selectPeople(db, inArray(users.id, ids))
+    : selectPerson(db, { id }));
   return new Map(
     rows.map(({ user: { personal, ...user }, wrapped }) => {
       const key = ctx.keys.unwrap(wrapped);
@@ -32,10 +36,20 @@ export async function readPerson(ctx: Context, db: Db, id: string): Promise<Pers
   return found([...(await readPeople(ctx, db, [id])).values()]);
 }
 
-const selectPeople = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
-  db
+interface Joined {
+  user: typeof users.$inferSelect;
+  wrapped: WrappedKey;
+}
+
+function selectPeople(db: Db, condition: SQL): Promise<Joined[]> & Query<Joined[]> {
+  return db
     .select({ user: users, wrapped: dataKeys })
     .from(users)
     .innerJoin(dataKeys, eq(dataKeys.ownerId, users.id))
-    .where(isAnyOf(users.id, ids)),
+    .where(condition);
+}
+
+/** PostgreSQL would plan a look-up by a list anew each time. */
+const selectPerson = prepared((db, { id }: Slots<{ id: string }>) =>
+  selectPeople(db, eq(users.id, id)),
 );

@@ -29,8 +29,13 @@ export function isOwnCheckpoint(ctx: Context, checkpoint: SignedCheckpoint): boo
   return stored.length === expected.length && timingSafeEqual(stored, expected);
 }
 
+/** Reading a key costs far more than signing with it. */
+const parsed = new WeakMap<Context['keys'], KeyObject>();
+
 /** Derived under the master key, so the database alone cannot sign, and rotation keeps it. */
-function privateKey(ctx: Context): KeyObject {
-  const key = Buffer.concat([PKCS8_PREFIX, ctx.keys.secret('ledger checkpoints')]);
-  return createPrivateKey({ key, format: 'der', type: 'pkcs8' });
+function privateKey({ keys }: Context): KeyObject {
+  const key = Buffer.concat([PKCS8_PREFIX, keys.secret('ledger checkpoints')]);
+  const object = parsed.get(keys) ?? createPrivateKey({ key, format: 'der', type: 'pkcs8' });
+  parsed.set(keys, object);
+  return object;
 }

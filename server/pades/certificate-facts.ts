@@ -1,5 +1,6 @@
-import { Certificate } from 'pkijs';
+import type { Certificate } from 'pkijs';
 import { OID } from './oids';
+import { parseCertificate } from './verify/parsed-certificate';
 
 /** What signing and issuing need to know of a certificate. Names and the serial number are DER. */
 export interface CertificateFacts {
@@ -12,12 +13,8 @@ export interface CertificateFacts {
   notAfter: Date;
 }
 
-const known = new WeakMap<Buffer, CertificateFacts>();
-
 export function factsOf(der: Buffer): CertificateFacts {
-  const facts = known.get(der) ?? readFacts(Certificate.fromBER(new Uint8Array(der)));
-  known.set(der, facts);
-  return facts;
+  return readFacts(parseCertificate(der).fields);
 }
 
 export function serialOf(certificate: Certificate): string {

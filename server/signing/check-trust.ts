@@ -31,7 +31,7 @@ export async function checkOutsideToken(
 /** False once an authority of the chain has expired, or was revoked by the issuer above it. */
 export async function isSoundNow(
   ctx: Context,
-  signer: Signer,
+  signer: Omit<Signer, 'key'>,
   purpose: Use['purpose'] = 'signature',
 ): Promise<boolean> {
   return chainFindings(signer, purpose, ctx.clock.now(), await outsideLists(ctx)).length === 0;
@@ -39,7 +39,7 @@ export async function isSoundNow(
 
 /** What a verifier would hold against the chain of one of this platform's certificates. */
 export function chainFindings(
-  { certificate, chain }: Signer,
+  { certificate, chain }: Omit<Signer, 'key'>,
   purpose: Use['purpose'],
   at: Date,
   lists: RevocationList[] = [],

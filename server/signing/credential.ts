@@ -12,9 +12,12 @@ export function toCredential(keyHandle: string, { certificate, chain }: Signer):
   };
 }
 
-export function toSigner(key: SigningKey, { certificate, chain }: StoredCredential): Signer {
+export function toSigner(key: SigningKey, credential: StoredCredential): Signer {
+  return { key, ...certificatesOf(credential) };
+}
+
+export function certificatesOf({ certificate, chain }: StoredCredential): Omit<Signer, 'key'> {
   return {
-    key,
     certificate: Buffer.from(certificate, 'base64'),
     chain: chain.map(issuer => Buffer.from(issuer, 'base64')),
   };

@@ -5,7 +5,9 @@ import { raiseAlerts } from '../alerts/raise-alerts';
 import { reviseCase } from '../cases/move-case';
 import { recordEvent } from '../cases/record-event';
 import { appendSignature } from '../pades/append-signature';
+import type { TimestampService } from '../pades/timestamp-service';
 import type { Context } from '../platform/context';
+import { inAdvance } from '../platform/in-advance';
 import { sha256 } from '../platform/sha256';
 import { timestampService } from './authority';
 import { toSignature } from './describe-signing';
@@ -15,20 +17,39 @@ import { receiptOf, refreshTurn, type Turn } from './open-turn';
 import { readRound } from './read-document';
 import { holdCertificates } from './signer-credential';
 
+type Groundwork = Promise<[pdf: Buffer, timestamps: TimestampService]>;
+
+/** The document is read while the PIN is checked. */
+export async function signAsParty(
+  ctx: Context,
+  turn: Turn,
+  unlock: () => Promise<CertifiedSigner>,
+): Promise<SignatureReceipt> {
+  const unlocking = unlock();
+  const groundwork = readGroundwork(ctx, turn);
+  return signInTurn(ctx, turn, await unlocking, groundwork);
+}
+
+function readGroundwork(ctx: Context, turn: Turn): Groundwork {
+  return inAdvance(Promise.all([readRound(ctx, ctx.db, turn), timestampService(ctx, ctx.db)]));
+}
+
 /**
  * A signature covers all those before it, so one that loses a race is made again on top of the
  * winner's. Each loss is another's win, which bounds the repeats by the number of parties.
  */
-export async function signAsParty(
+async function signInTurn(
   ctx: Context,
   turn: Turn,
   signer: CertifiedSigner,
+  groundwork: Groundwork,
 ): Promise<SignatureReceipt> {
   try {
-    return receiptOf(turn.own) ?? (await append(ctx, turn, signer));
+    return receiptOf(turn.own) ?? (await append(ctx, turn, signer, groundwork));
   } catch (error) {
     if (!isProblem(error, 'stale')) throw error;
-    return signAsParty(ctx, await refreshTurn(ctx, turn), signer);
+    const next = await refreshTurn(ctx, turn);
+    return signInTurn(ctx, next, signer, readGroundwork(ctx, next));
   }
 }
 
@@ -36,12 +57,10 @@ async function append(
   ctx: Context,
   turn: Turn,
   signer: CertifiedSigner,
+  groundwork: Groundwork,
 ): Promise<SignatureReceipt> {
   const { document, theCase, own } = turn;
-  const [pdf, timestamps] = await Promise.all([
-    readRound(ctx, ctx.db, turn),
-    timestampService(ctx, ctx.db),
-  ]);
+  const [pdf, timestamps] = await groundwork;
   const signedAt = ctx.clock.now();
   const added = await appendSignature(pdf, document.layout, {
     slot: own.slot,

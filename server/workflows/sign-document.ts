@@ -2,6 +2,7 @@ import type { SignatureReceipt } from '@notary/core/contract/signing';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import type { Context } from '../platform/context';
+import type { CertifiedSigner } from '../signing/issue-credential';
 import { openTurn, receiptOf } from '../signing/open-turn';
 import { signAsParty } from '../signing/sign-as-party';
 import { unlockSigner } from '../signing/unlock-signer';
@@ -18,8 +19,8 @@ export async function signDocument(
   if (contentSha256 && contentSha256 !== turn.document.contentSha256) {
     throw new Problem('content_changed');
   }
-  const signer = await unlockSigner(ctx, actor.id, pin);
-  return turn.own.role === 'party'
-    ? signAsParty(ctx, turn, signer)
-    : (receiptOf(turn.own) ?? sealCase(ctx, actor, turn, signer));
+  const unlock = (): Promise<CertifiedSigner> => unlockSigner(ctx, actor.id, pin);
+  if (turn.own.role === 'party') return signAsParty(ctx, turn, unlock);
+  const notary = await unlock();
+  return receiptOf(turn.own) ?? sealCase(ctx, actor, turn, notary);
 }

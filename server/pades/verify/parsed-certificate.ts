@@ -1,6 +1,7 @@
 import { X509Certificate } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { Certificate, type Extension, type RelativeDistinguishedNames } from 'pkijs';
-import { digestOf } from '../cms';
+import { sha256 } from '../../platform/sha256';
 
 /** pkijs reads a certificate's fields. OpenSSL, through Node, checks its issuer and signature. */
 export interface ParsedCertificate {
@@ -9,12 +10,10 @@ export interface ParsedCertificate {
 }
 
 /** Every signature and timestamp repeats its chain, and parsing is most of a check's cost. */
-const recent = new Map<string, ParsedCertificate>();
-const MAX_RECENT = 100;
+const recent = new LRUCache<string, ParsedCertificate>({ max: 100 });
 
 export function parseCertificate(der: Uint8Array): ParsedCertificate {
-  if (recent.size > MAX_RECENT) recent.clear();
-  const key = digestOf(der).toString('hex');
+  const key = sha256(der);
   const parsed = recent.get(key) ?? {
     fields: Certificate.fromBER(new Uint8Array(der)),
     x509: new X509Certificate(der),
