@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { SlotLayout } from '../../pades/layout';
 import { SlotReserver } from '../../pades/reserve-slots';
@@ -31,7 +32,7 @@ export interface Deed {
   officerName: string;
   /** Null for a draft. */
   check: CheckMark | null;
-  /** Each is called in its turn, so one photo at a time is in memory. */
+  /** Each is called in its turn, so only a few photos at a time are in memory. */
   pages: (() => Promise<PageImage>)[];
   specimen: boolean;
   createdAt: Date;
@@ -65,6 +66,8 @@ const STYLES: Partial<Record<Mark, Style>> = {
 };
 const THREE_LINES = 50;
 const WIDEST_COUNT = 888;
+/** Half of Node's worker threads, which other requests need too. */
+const PHOTOS_AT_ONCE = 2;
 
 /** Lays a filled template out as PDF/A-2b, with its signature fields reserved. */
 export async function writeDeed(deed: Deed): Promise<WrittenDeed> {
@@ -183,8 +186,11 @@ function motto(doc: Pdf, text: string): Piece {
 }
 
 async function embedPages({ doc, deed }: Sheet, label: string): Promise<void> {
-  for (const load of deed.pages) {
-    const { jpeg, width, height } = await load();
+  const images: AsyncIterable<PageImage> = Readable.from(deed.pages).map(
+    (load: Deed['pages'][number]) => load(),
+    { concurrency: PHOTOS_AT_ONCE },
+  );
+  for await (const { jpeg, width, height } of images) {
     const margin = 44;
     doc.addPage({ size: 'A4', layout: width > height ? 'landscape' : 'portrait', margin });
     const top = margin + (label ? 18 : 0);
