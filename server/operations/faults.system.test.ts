@@ -49,7 +49,7 @@ const saleAt = stage => readyCase(desk, stage, { office });
 /** Spares the test the minutes that a dead server's leases and claims take to run out. */
 async function recover() {
   await eventually(async () => {
-    const held = `select from pg_stat_activity where application_name = 'notary serve' and xact_start is not null`;
+    const held = `select from pg_stat_activity where application_name = 'notary serve'`;
     expect(await desk.query(held)).toEqual([]);
   });
   await desk.query(`

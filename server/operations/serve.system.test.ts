@@ -14,10 +14,12 @@ import { afterAll, beforeAll, describe, expect, inject, it, onTestFinished } fro
 import { sendSms } from '../accounts/send-sms';
 import { lanCertificate } from '../demo/lan-certificate';
 import { readSpecimen } from '../demo/specimens';
+import { deleteLooseBlobs, holdDeletions } from '../platform/files/delete-loose-blobs';
 import { dataKeys } from '../platform/tables';
 import { blankPhoto } from '../testing/cases';
 import { program } from '../testing/programs';
 import { startTestServer } from '../testing/test-server';
+import { addManager } from './manage-offices';
 import { tapDatabase } from './testing/database-tap';
 import { eventually, openProvince } from './testing/province';
 
@@ -107,6 +109,17 @@ describe('two servers behind a proxy', () => {
     );
   });
 
+  it('get a further manager for an office, but never one of another office', async () => {
+    const { clerk, unitCode } = await desk.office();
+    const manager = { managerIdNumber: clerk.idNumber, managerPhone: clerk.phone };
+    await expect(addManager(desk.ctx, { code: 'DN01', ...manager })).rejects.toThrow('No one can');
+    await addManager(desk.ctx, { code: unitCode, ...manager });
+    expect((await servers[1].call(clerk, getMe)).role).toBe('manager');
+    expect(await province.notary(['office', 'list'])).toMatch(
+      /^DN01\t48\tnotary_office\tVăn phòng/,
+    );
+  });
+
   it('keep a third off their port, and the master key from being changed', async () => {
     await expect(province.serve({ NOTARY_PORT: servers[0].port })).rejects.toThrow(
       'another program is using that port',
@@ -178,7 +191,7 @@ it('serves TLS itself', async () => {
   await kill();
 });
 
-it('refuses a photo that does not fit on the disk, and later clears its remains', async () => {
+it('refuses a photo that does not fit on the disk, and clears its remains when no backup runs', async () => {
   const server = await province.serve({}, ['sh', '-c', 'ulimit -f 64 && exec "$@"', 'sh']);
   onTestFinished(() => server.kill());
   const person = await desk.person();
@@ -192,6 +205,11 @@ it('refuses a photo that does not fit on the disk, and later clears its remains'
   const kept = (await desk.query('select from files')).length;
   expect(await blobs()).toHaveLength(kept + 1);
   await desk.query(`update loose_blobs set delete_at = now() - interval '1 second'`);
+  await desk.ctx.db.transaction(async backup => {
+    await holdDeletions(backup);
+    await deleteLooseBlobs(desk.ctx);
+    expect(await blobs()).toHaveLength(kept + 1);
+  });
   await desk.background.runDue();
   expect(await blobs()).toHaveLength(kept);
 });
@@ -216,7 +234,8 @@ it('finishes a key rotation that was killed, after which the old key starts noth
   await desk.ctx.db.insert(dataKeys).values(owners);
   const tap = await tapDatabase(province.settings.NOTARY_DATABASE_URL);
   const rotation = province.launch(['keys', 'rotate'], { NOTARY_DATABASE_URL: tap.url });
-  tap.watch({ from: /update "data_keys"/, at: 3, strike: () => rotation.kill() });
+  const secondBatch = /"owner_id" > /;
+  tap.watch({ from: secondBatch, at: 1, strike: () => rotation.kill() });
   expect(await rotation.exited).toEqual([null, 'SIGKILL']);
   tap.close();
   const masterIds = () => desk.query('select distinct master_id from data_keys');

@@ -31,9 +31,9 @@ export async function caseAt(server: TestServer, stage: Stage, details: Partial<
   const parties =
     details.parties ?? (await Promise.all(names.map(fullName => server.person({ fullName }))));
   const plan = {
-    pages: [await blankPhoto()],
-    witnessPhoto: await blankPhoto(640, 480),
     ...details,
+    pages: details.pages ?? [await blankPhoto()],
+    witnessPhoto: details.witnessPhoto ?? (await blankPhoto(640, 480)),
     transaction,
     office,
     parties,

@@ -8,7 +8,9 @@ export function answerWithProblems(app: FastifyInstance, ctx: Context): void {
   app.setErrorHandler((err, request, reply) => {
     const problem = toProblem(err);
     if (problem.status >= 500 || problem.code === 'integrity_failed') {
-      ctx.log.error({ err, route: request.routeOptions.url }, 'request failed');
+      // A full queue for an office's seal is load, not a fault.
+      const level = problem.code === 'signing_busy' ? 'warn' : 'error';
+      ctx.log[level]({ err, route: request.routeOptions.url }, 'request failed');
     }
     return send(ctx, request, reply, problem);
   });
