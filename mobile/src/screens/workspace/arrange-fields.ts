@@ -77,6 +77,6 @@ function offeredKeys(transaction: CaseView['transaction'], keys: string[]): stri
   return [
     ...assets.map(name => `${next(name)}.${name === 'land' ? 'serial' : 'plate'}`),
     ...ofEach('owner', ['fullName', 'idNumber']),
-    ...ofEach('card', ['idNumber', 'address', 'issuedOn', 'expiresOn']),
+    ...ofEach('card', ['idNumber', 'address', 'issuedOn', 'expiresOn', 'expiresOn']),
   ];
 }
