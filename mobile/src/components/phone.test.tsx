@@ -5,10 +5,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Linking, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/query-client';
-import { Capture, DateField, PdfViewer, Screen, Select } from '@/components';
+import { Capture, DateField, PdfViewer, Screen, Select, Sheet } from '@/components';
 import { HomeRedirect } from '@/navigation/Guard';
 import { RootLayout } from '@/navigation/RootLayout';
 import { TabsLayout } from '@/navigation/TabsLayout';
@@ -17,6 +18,10 @@ import { bytesOf, standInServer, storedText } from '@/testing/app';
 import { StartScreen } from '@/screens/start/StartScreen';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => undefined),
+  allowScreenCaptureAsync: jest.fn(async () => undefined),
+}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -39,8 +44,19 @@ const show = element =>
     </SafeAreaInsetsContext>,
   );
 
+test('a secret sheet opens only once screenshots are blocked, and lifts the block as it closes', async () => {
+  let blocked;
+  preventScreenCaptureAsync.mockReturnValueOnce(new Promise(resolve => (blocked = resolve)));
+  show(<Sheet visible secret title="PIN" onClose={jest.fn()} />);
+  expect(screen.queryByText('PIN')).toBeNull();
+  await act(async () => blocked());
+  expect(screen.getByText('PIN')).toBeOnTheScreen();
+  screen.unmount();
+  expect(allowScreenCaptureAsync).toHaveBeenCalledWith(preventScreenCaptureAsync.mock.lastCall[0]);
+});
+
 describe('the camera', () => {
-  const capture = (purpose, granted) => {
+  const capture = async (purpose, granted) => {
     useCameraPermissions.mockReturnValue([{ granted }, jest.fn(), jest.fn()]);
     show(
       <Capture
@@ -52,18 +68,19 @@ describe('the camera', () => {
         onClose={jest.fn()}
       />,
     );
+    await screen.findByText('Photo');
   };
 
-  test('when denied, says why it is needed and leads to the settings', () => {
-    capture('selfie', false);
+  test('when denied, says why it is needed and leads to the settings', async () => {
+    await capture('selfie', false);
     expect(screen.getByText(/needed to photograph your ID card/)).toBeOnTheScreen();
     fireEvent.press(screen.getByLabelText('Open settings'));
     expect(Linking.openSettings).toHaveBeenCalled();
     expect(screen.queryByLabelText('Choose from library')).toBeNull();
   });
 
-  test('offers the library for a page, a torch once ready, and no specimen outside a demo', () => {
-    capture('page', true);
+  test('offers the library for a page, a torch once ready, and no specimen outside a demo', async () => {
+    await capture('page', true);
     expect(screen.getByLabelText('Take photo')).toBeDisabled();
     act(() => screen.UNSAFE_getByType('CameraView').props.onCameraReady());
     fireEvent.press(screen.getByLabelText('Turn the torch on'));
