@@ -50,7 +50,6 @@ function OpenDocument({ document }: { document: Document }): ReactNode {
 
   return (
     <ResultScreen
-      wide
       title={t(view ? caseTitle(view) : 'signing.document.title')}
       subtitle={final ? view?.registryNumber : t(`signing.document.state.${state}`)}
       scroll={tab !== 'document'}

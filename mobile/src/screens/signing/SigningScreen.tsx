@@ -92,7 +92,6 @@ function Round({ view, document, onRefresh }: RoundProps): ReactNode {
 
   return (
     <ResultScreen
-      wide
       title={t('signing.title')}
       subtitle={view.feeVnd === null ? null : `${t('signing.fee')}: ${formatMoney(view.feeVnd)}`}
       scroll={tab === 'signatures'}
