@@ -11,6 +11,7 @@ const INSTALL = {
   initdb: 'apt-get install postgresql',
   pg_ctl: 'apt-get install postgresql',
   pg_dump: 'apt-get install postgresql',
+  psql: 'apt-get install postgresql',
   pdfsig: 'apt-get install poppler-utils',
   pdftotext: 'apt-get install poppler-utils',
   pdftoppm: 'apt-get install poppler-utils',
