@@ -5,7 +5,7 @@ import { webAppCapability } from '../server/platform/http/web-app';
 import { LocalAuthority } from '../server/providers/local-authority';
 import { LocalPopulation } from '../server/providers/local-population';
 import { LocalSms } from '../server/providers/local-sms';
-import { freePort } from '../server/testing/free-port';
+import { freePort } from '../server/platform/http/free-port';
 import { startLocalServer, type TestServer } from '../server/testing/local-server';
 import { program } from '../server/testing/programs';
 import { installFakeCamera } from './fake-camera';

@@ -23,7 +23,7 @@ const commands = {
     () => npx('playwright', 'test'),
   ],
   faults: [install, buildServer, runLongFaultTest],
-  bench: [install, buildServer, () => npx('tsx', 'bench/main.ts', ...args)],
+  bench: [install, buildServer, buildWebApp, () => npx('tsx', 'bench/main.ts', ...args)],
   phones: [install, generateAppFiles, exportPhoneBundles],
 };
 

@@ -81,18 +81,22 @@ export interface ScannedCard {
 }
 
 /** The card that one device is registering with. Its photos are still unused uploads. */
-export const cardScans = pgTable('card_scans', {
-  deviceId: uuid()
-    .primaryKey()
-    .references(() => devices.id, { onDelete: 'cascade' }),
-  frontRef: uuid()
-    .notNull()
-    .references(...ofFile),
-  backRef: uuid()
-    .notNull()
-    .references(...ofFile),
-  card: encrypted<ScannedCard>()().notNull(),
-});
+export const cardScans = pgTable(
+  'card_scans',
+  {
+    deviceId: uuid()
+      .primaryKey()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    frontRef: uuid()
+      .notNull()
+      .references(...ofFile),
+    backRef: uuid()
+      .notNull()
+      .references(...ofFile),
+    card: encrypted<ScannedCard>()().notNull(),
+  },
+  table => [index().on(table.frontRef), index().on(table.backRef)],
+);
 
 /** The code by which a notary finds the device of the person at the counter. */
 export const counterCodes = pgTable('counter_codes', {

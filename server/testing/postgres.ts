@@ -4,7 +4,7 @@ import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { freePort } from './free-port';
+import { freePort } from '../platform/http/free-port';
 import { program } from './programs';
 
 /** PostgreSQL refuses to run as root. */

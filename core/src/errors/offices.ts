@@ -18,7 +18,7 @@ export const officesErrors = {
   },
   assignee_not_eligible: {
     status: 422,
-    vi: 'Hãy chọn một chuyên viên hoặc công chứng viên đang làm việc tại đây.',
+    vi: 'Hãy chọn một thư ký nghiệp vụ hoặc công chứng viên đang làm việc tại đây.',
     en: 'Choose a clerk or notary who works at this office.',
   },
 } satisfies ErrorTable;

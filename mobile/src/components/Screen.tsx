@@ -27,7 +27,7 @@ export function SettingsScreen(props: Props): ReactNode {
 }
 
 /** One thing and its state. Without a title, its buttons float over the hero. */
-export function ResultScreen(props: Props): ReactNode {
+export function HeroScreen(props: Props): ReactNode {
   return <Page {...props} look="result" floating={!props.title && props.scroll !== false} />;
 }
 

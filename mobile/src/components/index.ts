@@ -21,7 +21,7 @@ export { CaseStatusChip, SpecimenPill, STATUS_LOOKS, StatusPill } from './Pills'
 export { Countdown, Progress, Steps } from './Progress';
 export { Card, Fact, Hero, MaskedId, Section } from './Result';
 export { Badge, RoundButton } from './RoundButton';
-export { ResultScreen, Screen, SettingsScreen } from './Screen';
+export { HeroScreen, Screen, SettingsScreen } from './Screen';
 export { Select } from './Select';
 export { Sheet, SheetOption } from './Sheet';
 export { SignOutButton } from './SignOutButton';

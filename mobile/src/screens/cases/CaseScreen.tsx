@@ -8,7 +8,7 @@ import {
   Loaded,
   OutboxList,
   PillTabs,
-  ResultScreen,
+  HeroScreen,
   StatusPill,
   Text,
 } from '@/components';
@@ -34,11 +34,11 @@ export function CaseScreen(): ReactNode {
   const query = useCaseView();
   useReadAlerts(useLocalSearchParams<{ id: string }>().id);
   return (
-    <ResultScreen onRefresh={query.refetch} footer={query.data && mainButtons(query.data)}>
+    <HeroScreen onRefresh={query.refetch} footer={query.data && mainButtons(query.data)}>
       <Loaded query={query}>
         {view => (view.invited ? <Invitation view={view} /> : <CaseDetail view={view} />)}
       </Loaded>
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   Loaded,
   Notice,
   PillTabs,
-  ResultScreen,
+  HeroScreen,
   SpecimenPill,
   StatusPill,
 } from '@/components';
@@ -31,9 +31,9 @@ export function DocumentScreen(): ReactNode {
   const query = useEndpoint(getDocument, { params: { id } });
   if (query.data) return <OpenDocument document={query.data} />;
   return (
-    <ResultScreen title={t('signing.document.title')}>
+    <HeroScreen title={t('signing.document.title')}>
       <Loaded query={query}>{() => null}</Loaded>
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 
@@ -49,7 +49,7 @@ function OpenDocument({ document }: { document: Document }): ReactNode {
   const tab = opened.data ? chosen : 'document';
 
   return (
-    <ResultScreen
+    <HeroScreen
       title={t(view ? caseTitle(view) : 'signing.document.title')}
       subtitle={final ? view?.registryNumber : t(`signing.document.state.${state}`)}
       scroll={tab !== 'document'}
@@ -71,7 +71,7 @@ function OpenDocument({ document }: { document: Document }): ReactNode {
       {tab === 'security' && opened.data && (
         <SecurityTab documentId={document.id} sha256={opened.data.sha256} />
       )}
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 

@@ -3,7 +3,7 @@ import { getChecklist, type CheckItem, type Checklist } from '@notary/core/contr
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { refreshAll, useEndpoint } from '@/api';
-import { Hero, Loaded, Notice, PillTabs, ResultScreen, StatusPill, Text } from '@/components';
+import { Hero, Loaded, Notice, PillTabs, HeroScreen, StatusPill, Text } from '@/components';
 import { useT } from '@/lang';
 import { caseTitle } from '@/screens/cases/case-title';
 import { useCaseView } from '@/screens/cases/use-case-view';
@@ -21,13 +21,13 @@ export function ChecklistScreen(): ReactNode {
   const checklist = useEndpoint(getChecklist, { params: { id } });
   const view = useCaseView();
   return (
-    <ResultScreen onRefresh={refreshAll}>
+    <HeroScreen onRefresh={refreshAll}>
       <Loaded query={checklist}>
         {data => (
           <Loaded query={view}>{theCase => <Rules checklist={data} view={theCase} />}</Loaded>
         )}
       </Loaded>
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 

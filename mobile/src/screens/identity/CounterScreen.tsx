@@ -7,7 +7,7 @@ import {
   DateField,
   NeedsConnection,
   ProblemNotice,
-  ResultScreen,
+  HeroScreen,
   SettingsScreen,
   Text,
   TextField,
@@ -41,11 +41,11 @@ export function CounterScreen(): ReactNode {
 
   if (outcome?.result === 'match') {
     return (
-      <ResultScreen
+      <HeroScreen
         footer={<Button label={t('identity.counter.next')} onPress={() => setOutcome(null)} />}
       >
         <OutcomeHero result="match" subtitle={t('identity.counter.verified')} />
-      </ResultScreen>
+      </HeroScreen>
     );
   }
   return (

@@ -10,7 +10,7 @@ import {
   Hero,
   NeedsConnection,
   ProblemNotice,
-  ResultScreen,
+  HeroScreen,
   SignOutButton,
 } from '@/components';
 import { useT } from '@/lang';
@@ -26,9 +26,9 @@ export function UnlockScreen(): ReactNode {
   const t = useT();
   if (!useUser()?.deviceKnown) return <Lock />;
   return (
-    <ResultScreen onBack={goHome} footer={<Button label={t('common.continue')} onPress={goHome} />}>
+    <HeroScreen onBack={goHome} footer={<Button label={t('common.continue')} onPress={goHome} />}>
       <Hero icon="lock-open-outline" tone="good" title={t('identity.unlock.done')} />
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 
@@ -47,7 +47,7 @@ function Lock(): ReactNode {
   }
 
   return (
-    <ResultScreen onRefresh={standing.refetch}>
+    <HeroScreen onRefresh={standing.refetch}>
       <Hero
         icon="lock-closed-outline"
         title={t('identity.unlock.title')}
@@ -90,6 +90,6 @@ function Lock(): ReactNode {
         onConfirm={() => api(disownAccount).then(refreshAll)}
         onClose={close}
       />
-    </ResultScreen>
+    </HeroScreen>
   );
 }

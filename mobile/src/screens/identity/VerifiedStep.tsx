@@ -1,7 +1,7 @@
 import type { User } from '@notary/core/contract/user';
 import { formatDay } from '@notary/core/time';
 import type { ReactNode } from 'react';
-import { Button, Card, Fact, MaskedId, ResultScreen, Section } from '@/components';
+import { Button, Card, Fact, MaskedId, HeroScreen, Section } from '@/components';
 import { useT } from '@/lang';
 import { goHome } from '@/navigation/go';
 import { OutcomeHero } from './OutcomeHero';
@@ -13,7 +13,7 @@ export function VerifiedStep({
 }): ReactNode {
   const t = useT();
   return (
-    <ResultScreen onBack={goHome} footer={<Button label={t('common.continue')} onPress={goHome} />}>
+    <HeroScreen onBack={goHome} footer={<Button label={t('common.continue')} onPress={goHome} />}>
       <OutcomeHero result="match" />
       <Section icon="person-outline" title={t('identity.outcome.details')}>
         <Card>
@@ -23,6 +23,6 @@ export function VerifiedStep({
           <Fact label={t('common.address')} value={address} />
         </Card>
       </Section>
-    </ResultScreen>
+    </HeroScreen>
   );
 }

@@ -15,7 +15,7 @@ import {
   Loaded,
   MaskedId,
   ReasonSheet,
-  ResultScreen,
+  HeroScreen,
   Section,
 } from '@/components';
 import { useT } from '@/lang';
@@ -31,7 +31,7 @@ export function BlockedEntryScreen(): ReactNode {
   const mayRelease = useUser()?.role === 'manager' && query.data?.state === 'in_force';
 
   return (
-    <ResultScreen
+    <HeroScreen
       onRefresh={query.refetch}
       footer={
         mayRelease && (
@@ -54,7 +54,7 @@ export function BlockedEntryScreen(): ReactNode {
         onConfirm={reason => release.mutateAsync({ params: { id }, body: { reason } })}
         onClose={() => setReleasing(false)}
       />
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 

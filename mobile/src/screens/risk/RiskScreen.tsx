@@ -16,7 +16,7 @@ import {
   Notice,
   PillTabs,
   ProblemNotice,
-  ResultScreen,
+  HeroScreen,
   Section,
   Text,
   TextField,
@@ -40,9 +40,9 @@ export function RiskScreen(): ReactNode {
   const view = useEndpoint(getCase, { params: { id: params.id } });
   if (report.data && view.data) return <RiskCheck report={report.data} view={view.data} />;
   return (
-    <ResultScreen>
+    <HeroScreen>
       <Loaded query={report}>{() => <Loaded query={view}>{() => null}</Loaded>}</Loaded>
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 
@@ -89,7 +89,7 @@ function RiskCheck({ report, view }: { report: RiskReport; view: CaseView }): Re
   );
 
   return (
-    <ResultScreen onRefresh={refreshAll} footer={settled ? forwardButton : runButton}>
+    <HeroScreen onRefresh={refreshAll} footer={settled ? forwardButton : runButton}>
       <RiskHero report={report} />
       <NeedsConnection />
       <ProblemNotice error={form.problem} />
@@ -137,6 +137,6 @@ function RiskCheck({ report, view }: { report: RiskReport; view: CaseView }): Re
         </Text>
       )}
       {settled && runButton}
-    </ResultScreen>
+    </HeroScreen>
   );
 }

@@ -8,7 +8,7 @@ import {
   Loaded,
   NeedsConnection,
   PillTabs,
-  ResultScreen,
+  HeroScreen,
   toast,
 } from '@/components';
 import { tapFeedback } from '@/device/haptics';
@@ -35,7 +35,7 @@ export function SigningScreen(): ReactNode {
     return <Round key={document.id} view={view} document={document} onRefresh={query.refetch} />;
   }
   return (
-    <ResultScreen title={t('signing.title')} onRefresh={query.refetch}>
+    <HeroScreen title={t('signing.title')} onRefresh={query.refetch}>
       <Loaded query={query}>
         {({ id }) => (
           <EmptyState
@@ -49,7 +49,7 @@ export function SigningScreen(): ReactNode {
           />
         )}
       </Loaded>
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 
@@ -91,7 +91,7 @@ function Round({ view, document, onRefresh }: RoundProps): ReactNode {
   );
 
   return (
-    <ResultScreen
+    <HeroScreen
       title={t('signing.title')}
       subtitle={view.feeVnd === null ? null : `${t('signing.fee')}: ${formatMoney(view.feeVnd)}`}
       scroll={tab === 'signatures'}
@@ -136,6 +136,6 @@ function Round({ view, document, onRefresh }: RoundProps): ReactNode {
           onClose={() => setAsking(null)}
         />
       )}
-    </ResultScreen>
+    </HeroScreen>
   );
 }

@@ -3,7 +3,7 @@ import { isProblem } from '@notary/core/problem';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useEndpoint } from '@/api';
-import { EmptyState, ErrorState, ResultScreen, RoundButton, Spinner } from '@/components';
+import { EmptyState, ErrorState, HeroScreen, RoundButton, Spinner } from '@/components';
 import { useProblemText, useT } from '@/lang';
 import { useChosenFile } from './chosen-file';
 import { DeedResult } from './DeedResult';
@@ -22,7 +22,7 @@ export function CheckScreen(): ReactNode {
     <RoundButton icon="share-outline" label={t('common.share')} onPress={() => setSharing(true)} />
   );
   return (
-    <ResultScreen onRefresh={refetch} actions={deed && share}>
+    <HeroScreen onRefresh={refetch} actions={deed && share}>
       {deed ? (
         <>
           <DeedResult key={code} deed={deed} />
@@ -38,7 +38,7 @@ export function CheckScreen(): ReactNode {
       ) : (
         <Spinner label={t('verify.checking')} />
       )}
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 

@@ -10,7 +10,7 @@ import {
   Loaded,
   Notice,
   OutboxList,
-  ResultScreen,
+  HeroScreen,
   RoundButton,
 } from '@/components';
 import { useT } from '@/lang';
@@ -37,7 +37,7 @@ export function WorkspaceScreen(): ReactNode {
   const viewCase = (): void => router.navigate(`/cases/${id}`);
 
   return (
-    <ResultScreen
+    <HeroScreen
       title={t('workspace.title')}
       wide={wide}
       scroll={!wide}
@@ -60,7 +60,7 @@ export function WorkspaceScreen(): ReactNode {
           );
         }}
       </Loaded>
-    </ResultScreen>
+    </HeroScreen>
   );
 }
 

@@ -1,1 +1,0 @@
-export { freePort } from '../platform/http/free-port';
