@@ -114,6 +114,21 @@ describe('encryption', () => {
     expect(() => key.decrypt(users.personal, randomUUID(), personal)).toThrow('integrity_failed');
   });
 
+  it("does not run a job with another job's payload, and runs it once its own is back", async () => {
+    const { call } = await server.person();
+    for (const text of ['one', 'two']) await call(addNote, { body: { text } });
+    const swap = () =>
+      server.database.executeSql(
+        `update pgboss.job a set data = b.data, start_after = 'epoch' from pgboss.job b
+         where a.name = $1 and b.name = $1 and a.id <> b.id`,
+        [noteJob.name],
+      );
+    await swap();
+    expect(await storedNotes()).toEqual([]);
+    await swap();
+    expect((await storedNotes()).sort()).toEqual(['one', 'two']);
+  });
+
   it('keeps a file unreadable on disk, and notices a changed byte', async () => {
     const { files, keys, db } = server.ctx;
     const file = await files.stage(Buffer.from('plain words'));

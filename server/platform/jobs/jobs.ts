@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SECOND } from '@notary/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
@@ -40,13 +41,14 @@ export class Jobs {
   }
 
   async enqueue<Payload>(tx: Tx, { name }: Job<Payload>, payload: Payload): Promise<void> {
-    const sealed = encryptBytes(this.key, name, Buffer.from(JSON.stringify(payload)));
+    const id = randomUUID();
+    const sealed = encryptBytes(this.key, `${name}:${id}`, Buffer.from(JSON.stringify(payload)));
     const db: PgBoss.Db = {
       executeSql: async (text, values) =>
         (await tx.execute(withValues(text, values))) as { rows: unknown[] },
     };
-    const id = await this.boss.send(name, { sealed: sealed.toString('base64') }, { db });
-    if (id === null) throw new Error(`No handler is registered for the job ${name}`);
+    const sent = await this.boss.send(name, { sealed: sealed.toString('base64') }, { id, db });
+    if (sent === null) throw new Error(`No handler is registered for the job ${name}`);
   }
 
   /** Runs the handler's next job, if one waits. A job that throws is put back for later. */
@@ -60,7 +62,8 @@ export class Jobs {
         .catch((err: unknown) => ctx.log.warn({ err, job: name }, 'job not renewed'));
     }, RENEW_EVERY);
     try {
-      const payload = decryptBytes(this.key, name, Buffer.from(job.data.sealed, 'base64'));
+      const sealed = Buffer.from(job.data.sealed, 'base64');
+      const payload = decryptBytes(this.key, `${name}:${job.id}`, sealed);
       await handler.run(ctx, JSON.parse(payload.toString()));
       await this.boss.deleteJob(name, job.id);
     } catch (err) {
