@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { ERRORS, isErrorCode, type ErrorCode } from './errors/codes';
 import { fillWording, WordingValues, type Language, type Wording } from './wording';
 
-export const ErrorCodeSchema = z.enum(Object.keys(ERRORS) as [ErrorCode, ...ErrorCode[]]);
-
 /** An error reply, as RFC 9457 describes. */
 export const ProblemDocument = z.object({
   type: z.string(),

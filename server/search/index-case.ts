@@ -41,12 +41,6 @@ export async function indexCase(
   return { subject, pageHashes, fingerprint: row.fingerprint };
 }
 
-/** For erasure: no search finds the case afterwards. */
-export async function forgetCase(tx: Tx, caseId: string): Promise<void> {
-  await tx.delete(caseIndex).where(eq(caseIndex.caseId, caseId));
-  await setMarks(tx, { caseId, tokens: [] });
-}
-
 const selectPageHashes = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
   db.select({ sha256: pages.sha256 }).from(pages).where(eq(pages.caseId, caseId)),
 );

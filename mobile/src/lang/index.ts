@@ -39,10 +39,6 @@ export function useT(): TFunction {
   return useTranslation().t;
 }
 
-export function currentLanguage(): Language {
-  return usePreferences.getState().language ?? deviceLanguage;
-}
-
 export function useLanguage(): Language {
   return usePreferences(({ language }) => language ?? deviceLanguage);
 }

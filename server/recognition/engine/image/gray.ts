@@ -29,10 +29,6 @@ export async function decodeGray(image: Buffer, longestSide: number): Promise<Gr
   return { pixels: data, width: info.width, height: info.height };
 }
 
-export function wholeOf({ width, height }: Gray): Box {
-  return { x: width / 2, y: height / 2, angle: 0, width, height };
-}
-
 /** The point that lies `along` and `across` from the centre of a box, in the box's directions. */
 export function pointIn(box: Box, along: number, across: number): Point {
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
