@@ -2,9 +2,15 @@ import { DEMO_PIN } from '@notary/core/contract/demo';
 import { setPin } from '@notary/core/contract/signing';
 import { TRANSACTIONS } from '@notary/core/cases/transactions';
 import sharp from 'sharp';
-import { advanceCase, takeCase, type CasePlan, type Stage } from '../demo/case-steps';
+import {
+  advanceCase,
+  takeCase,
+  type CasePlan,
+  type Participant,
+  type Stage,
+} from '../demo/case-steps';
 import { specimenFields } from '../demo/specimen-fields';
-import type { TestServer } from './test-server';
+import type { TestServer } from './local-server';
 
 let serial = 100;
 const withPin = new WeakSet();
@@ -28,8 +34,9 @@ export async function caseAt(server: TestServer, stage: Stage, details: Partial<
   const transaction = details.transaction ?? 'land_sale';
   const office = details.office ?? (await server.office());
   const names = ['ĐẶNG VĂN ĐỨC', 'VŨ THỊ HOÀ'].slice(0, TRANSACTIONS[transaction].sides.length);
+  const newParty = (fullName: string): Promise<Participant> => server.person({ fullName });
   const parties =
-    details.parties ?? (await Promise.all(names.map(fullName => server.person({ fullName }))));
+    details.parties ?? ((await Promise.all(names.map(newParty))) as CasePlan['parties']);
   const plan = {
     ...details,
     pages: details.pages ?? [await blankPhoto()],

@@ -3,9 +3,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '@notary/core/client';
+import type { Identity } from '@notary/core/contract/user';
+import type { Role } from '@notary/core/model';
 import { startSession } from '../accounts/start-session';
 import { createServer, type ServerParts } from '../create-server';
-import { enrol } from '../demo/enrol';
+import { enrol, type Enrolment } from '../demo/enrol';
 import { inProcess } from '../demo/transports';
 import { createOffice } from '../offices/create-office';
 import { MovableClock } from '../platform/clock';
@@ -28,7 +30,10 @@ export async function startLocalServer(overrides: Partial<ServerParts>, postgres
   // A log never holds an error's message, but a failing test should show it.
   const faults: unknown[] = [];
   const logError = log.error.bind(log);
-  log.error = (entry, message) => (faults.push(entry.err), logError(entry, message));
+  log.error = (entry: unknown, message?: string) => {
+    faults.push((entry as { err?: unknown }).err);
+    logError(entry, message);
+  };
 
   const parts = {
     mode: 'demo' as const,
@@ -47,19 +52,20 @@ export async function startLocalServer(overrides: Partial<ServerParts>, postgres
   const server = await createServer(parts);
   const { ctx, app } = server;
   let serial = 0;
-  const digits = length => String(++serial).padStart(length, '0');
+  const digits = (length: number) => String(++serial).padStart(length, '0');
   const address = () => `127.1.${++serial >> 8}.${serial & 255}`;
 
   /** A client with this token, or signed out, calling from an address of its own. */
   const client = (accessToken?: string) => createClient(inProcess(app, accessToken, address()));
 
   /** A verified specimen person on a known device, whose client outlasts moves of the clock. */
-  async function person({ role, officeId, unit, phone = `09${digits(8)}`, ...details } = {}) {
+  async function person(wanted: Partial<Omit<Enrolment, 'identity'> & Identity> = {}) {
+    const { role, officeId, unit, phone = `09${digits(8)}`, ...details } = wanted;
     const identity = {
       idNumber: `000080${digits(6)}`,
       fullName: 'NGUYỄN VĂN MẪU',
       dateOfBirth: '1980-05-17',
-      sex: 'male',
+      sex: 'male' as const,
       address: '1 Phố Mẫu, phường Hoàn Kiếm, thành phố Hà Nội',
       issuedOn: '2022-03-01',
       expiresOn: '2090-05-17',
@@ -68,7 +74,7 @@ export async function startLocalServer(overrides: Partial<ServerParts>, postgres
     const id = await enrol(ctx, { phone, identity, role, officeId, unit });
     const deviceKey = randomBytes(32).toString('hex');
     const from = address();
-    let session;
+    let session: ReturnType<typeof startSession>;
     let signedInAt = NaN;
     const accessToken = async () => {
       if (!(Math.abs(ctx.clock.now().getTime() - signedInAt) < 5 * 60_000)) {
@@ -95,7 +101,8 @@ export async function startLocalServer(overrides: Partial<ServerParts>, postgres
         ...details,
       }),
     );
-    const staff = (role, fullName) => person({ role, fullName, officeId: created.id });
+    const staff = (role: Role, fullName: string) =>
+      person({ role, fullName, officeId: created.id });
     return {
       ...created,
       clerk: await staff('clerk', 'LÊ THỊ THƯ'),

@@ -4,13 +4,21 @@ import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import type {} from 'vitest';
+import type { TestProject } from 'vitest/node';
 import { freePort } from '../platform/http/free-port';
 import { program } from './programs';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl?: string;
+  }
+}
 
 /** PostgreSQL refuses to run as root. */
 function unprivilegedUser() {
   if (process.getuid?.() !== 0) return {};
-  const id = flag => Number(execFileSync('id', [flag, 'postgres']));
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
   return { uid: id('-u'), gid: id('-g') };
 }
 
@@ -20,10 +28,10 @@ export async function startPostgres(settings = '-c fsync=off') {
   const user = unprivilegedUser();
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const port = await freePort();
-  const run = (name, ...args) =>
+  const run = (name: 'initdb' | 'pg_ctl', ...args: string[]) =>
     execFileSync(program(name), ['-D', join(folder, 'data'), ...args], { ...user, cwd: folder });
   const options = `-h 127.0.0.1 -p ${port} -k ${folder} -c max_connections=300 ${settings}`;
-  const control = (...args) =>
+  const control = (...args: string[]) =>
     run('pg_ctl', '-w', '-l', join(folder, 'log'), '-o', options, ...args);
 
   run('initdb', '-U', 'notary', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
@@ -48,7 +56,7 @@ export async function createDatabase(url: string): Promise<string> {
 }
 
 /** Vitest's global set-up for the system tests. */
-export default async function setUp(project) {
+export default async function setUp(project: TestProject) {
   const postgres = await startPostgres();
   project.provide('postgresUrl', postgres.url);
   return postgres.stop;

@@ -5,7 +5,7 @@ import { delimiter, join } from 'node:path';
 const CONDA_PREFIX = join(homedir(), '.cache/notary-tools');
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
-const conda = name => `micromamba create -p ${CONDA_PREFIX} -c conda-forge ${name}`;
+const conda = (name: string) => `micromamba create -p ${CONDA_PREFIX} -c conda-forge ${name}`;
 const INSTALL = {
   chromium: 'apt-get install chromium',
   initdb: 'apt-get install postgresql',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
+import type { Logger } from 'pino';
 import { openPglite } from '../platform/database/pglite';
 import { openPostgres } from '../platform/database/postgres';
 import { packagePath } from '../platform/package-path';
@@ -9,7 +10,7 @@ import { sha256 } from '../platform/sha256';
 import { createDatabase } from './postgres';
 
 /** An empty database: on the PostgreSQL server given, or else on PGlite, in memory. */
-export async function openTestDatabase(log, postgresUrl?: string) {
+export async function openTestDatabase(log: Logger, postgresUrl?: string) {
   if (!postgresUrl) return openPglite({ loadDataDir: await emptyCluster() });
   const url = await createDatabase(postgresUrl);
   return { ...(await openPostgres(url, log)), url };
