@@ -10,6 +10,8 @@ import { isAnyOf, prepared, rowsOf, type Slots } from '../platform/database/prep
 import { caseIndex, caseMarks } from './tables';
 import { assetTokens, officeTokens, pageTokens } from './tokens';
 
+type CaseKey = Pick<LoadedCase, 'id' | 'officeId' | 'key'>;
+
 export interface IndexedCase {
   subject: Subject;
   pageHashes: string[];
@@ -20,25 +22,38 @@ export interface IndexedCase {
 export async function indexCase(
   ctx: Context,
   tx: Tx,
-  { id: caseId, officeId, key }: Pick<LoadedCase, 'id' | 'officeId' | 'key'>,
+  theCase: CaseKey,
   facts: CaseFacts,
 ): Promise<IndexedCase> {
-  const subject = subjectOf(facts);
+  const caseId = theCase.id;
   const pageRows = await selectPageHashes(tx, { caseId });
   const pageHashes = pageRows.map(page => page.sha256).sort();
+  const { subject, row, marks } = indexEntryOf(ctx, theCase, facts, pageHashes);
+  await storeRow(tx, row);
+  await setMarks(tx, { caseId, tokens: marks });
+  return { subject, pageHashes, fingerprint: row.fingerprint };
+}
+
+/** What the index holds for a case. The pages' hashes come sorted. */
+export function indexEntryOf(
+  ctx: Context,
+  { id: caseId, officeId, key }: CaseKey,
+  facts: CaseFacts,
+  pageHashes: string[],
+): { subject: Subject; row: typeof caseIndex.$inferSelect; marks: string[] } {
+  const subject = subjectOf(facts);
   const idNumbers = subject.people.map(person => person.idNumber);
   const terms = termsOf({ idNumbers, assets: subject.assets, ...wordsOf(facts) });
 
   const row = {
+    caseId,
     // Sorted, so that a token's place tells nothing of what it stands for.
     terms: officeTokens(ctx, officeId, terms).sort(),
     subject: key.encrypt(caseIndex.subject, caseId, subject),
     fingerprint: ctx.keys.token('case content', JSON.stringify([caseId, subject, pageHashes])),
   };
-  await storeRow(tx, { caseId, ...row });
-  const tokens = [...assetTokens(ctx, subject.assets), ...pageTokens(ctx, pageHashes)];
-  await setMarks(tx, { caseId, tokens });
-  return { subject, pageHashes, fingerprint: row.fingerprint };
+  const marks = [...assetTokens(ctx, subject.assets), ...pageTokens(ctx, pageHashes)];
+  return { subject, row, marks };
 }
 
 const selectPageHashes = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
