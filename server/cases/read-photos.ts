@@ -3,10 +3,10 @@ import type { FileReply } from '@notary/core/contract/endpoint';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq } from 'drizzle-orm';
-import sharp from 'sharp';
 import { logPaperView } from '../offices/paper-views';
 import type { Context } from '../platform/context';
 import { found } from '../platform/database/database';
+import { openPhoto } from '../platform/open-photo';
 import { findParty, type PartRef } from './edit-parties';
 import { accessCase } from './load-case';
 import { logCaseView } from './log-view';
@@ -26,7 +26,7 @@ export async function readPageImage(
   await logCaseView(ctx, ctx.db, actor, theCase, 'pages');
   const photo = await ctx.files.read(ctx.db, page.fileRef);
   const bytes =
-    size === 'full' ? photo : await sharp(photo).resize(THUMBNAIL_WIDTH).jpeg().toBuffer();
+    size === 'full' ? photo : await openPhoto(photo).resize(THUMBNAIL_WIDTH).jpeg().toBuffer();
   return { bytes, contentType: 'image/jpeg' };
 }
 

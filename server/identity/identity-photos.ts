@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
-import sharp from 'sharp';
 import type { Context } from '../platform/context';
 import type { Db, Tx } from '../platform/database/database';
 import type { StagedFile } from '../platform/files/files';
+import { openPhoto } from '../platform/open-photo';
 import { identityPhotos, type IdentityPhotoKind } from './tables';
 
 /** Enough to compare two faces. */
@@ -30,7 +30,7 @@ export async function stageIdentityPhotos(
   const stage = async (kind: IdentityPhotoKind): Promise<StagedFile | null> => {
     const photo = await readIdentityPhoto(ctx, ctx.db, userId, kind);
     if (!photo) return null;
-    const copy = sharp(photo).resize(COPY_SIDE, COPY_SIDE, {
+    const copy = openPhoto(photo).resize(COPY_SIDE, COPY_SIDE, {
       fit: 'inside',
       withoutEnlargement: true,
     });

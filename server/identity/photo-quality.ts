@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { openPhoto } from '../platform/open-photo';
 
 /** Photos are judged at one size, so that the limits hold for any camera. */
 const SIDE = 1000;
@@ -22,7 +22,7 @@ export async function cardPhotoFault(
 
 /** Percentiles, not means: the desk around a card may be dark and plain. */
 async function measurePhoto(photo: Buffer): Promise<PhotoMeasures> {
-  const { data, info } = await sharp(photo)
+  const { data, info } = await openPhoto(photo)
     .resize(SIDE, SIDE, { fit: 'inside' })
     .greyscale()
     .raw()

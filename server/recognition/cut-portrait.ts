@@ -1,5 +1,6 @@
 import type { Region } from '@notary/core/contract/case-view';
 import sharp from 'sharp';
+import { openPhoto } from '../platform/open-photo';
 import type { PageReading, Recognizer } from './recognizer';
 
 interface Size {
@@ -16,7 +17,7 @@ const PORTRAIT = { width: 1.2, height: 1.6, aboveNumber: 0.4 };
 /** The portrait on a card's front, set upright. Where it cannot be placed, the whole card. */
 export async function cutPortrait(recognizer: Recognizer, card: Buffer): Promise<Buffer> {
   const reading = await recognizer.readPage(card, { urgent: true });
-  const upright = await sharp(card).rotate(reading.turn).toBuffer({ resolveWithObject: true });
+  const upright = await openPhoto(card).rotate(reading.turn).toBuffer({ resolveWithObject: true });
   const place = portraitPlace(reading, upright.info);
   return place ? sharp(upright.data).extract(place).jpeg({ quality: 90 }).toBuffer() : upright.data;
 }

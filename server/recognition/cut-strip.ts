@@ -3,12 +3,12 @@ import type { FileReply } from '@notary/core/contract/endpoint';
 import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq } from 'drizzle-orm';
-import sharp from 'sharp';
 import { accessCaseAsStaff } from '../cases/load-case';
 import { logCaseView } from '../cases/log-view';
 import { extractedFields, pages } from '../cases/tables';
 import type { Context } from '../platform/context';
 import { found } from '../platform/database/database';
+import { openPhoto } from '../platform/open-photo';
 import { pageReadings } from './tables';
 
 const STRIP_WIDTH = 900;
@@ -37,7 +37,7 @@ export async function cutStrip(
   if (!region || !reading) throw new Problem('not_found');
   await logCaseView(ctx, db, actor, theCase, 'pages');
 
-  const page = sharp(await ctx.files.read(db, fileRef));
+  const page = openPhoto(await ctx.files.read(db, fileRef));
   const bytes = await page
     .extract(withMargin(region, await page.metadata()))
     .resize(STRIP_WIDTH, STRIP_WIDTH, { fit: 'inside', withoutEnlargement: true })

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { openPhoto } from '../../platform/open-photo';
 
 export const MAX_PAGE_BYTES = 400 * 1024;
 
@@ -20,7 +21,7 @@ export interface PageImage {
 
 /** A page's photo as a deed embeds it: turned upright, at most 2000 px and 400 KB. */
 export async function shrinkPage(photo: Buffer, turn = 0): Promise<PageImage> {
-  const { data: pixels, info } = await fitted(sharp(photo).autoOrient().rotate(turn), STEPS[0].side)
+  const { data: pixels, info } = await fitted(openPhoto(photo).rotate(turn), STEPS[0].side)
     .toColourspace('srgb')
     .removeAlpha()
     .raw()

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { openPhoto } from '../../../platform/open-photo';
 
 export interface Gray {
   pixels: Uint8Array;
@@ -21,7 +21,7 @@ export interface Box extends Point {
 export const WHITE = 255;
 
 export async function decodeGray(image: Buffer, longestSide: number): Promise<Gray> {
-  const { data, info } = await sharp(image)
+  const { data, info } = await openPhoto(image)
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .extractChannel('green')
     .raw()
