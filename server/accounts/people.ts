@@ -1,7 +1,7 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database/database';
-import { prepared, type Query, type Slots } from '../platform/database/prepared';
+import { isAnyOf, prepared, type Query, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
 import type { WrappedKey } from '../platform/keys/master-keys';
 import { dataKeys } from '../platform/tables';
@@ -21,9 +21,7 @@ export async function readPeople(
 ): Promise<Map<string, Person>> {
   const [id] = ids;
   if (id === undefined) return new Map();
-  const rows = await (ids.length > 1
-    ? selectPeople(db, inArray(users.id, ids))
-    : selectPerson(db, { id }));
+  const rows = await (ids.length > 1 ? selectSeveral(db, { ids }) : selectPerson(db, { id }));
   return new Map(
     rows.map(({ user: { personal, ...user }, wrapped }) => {
       const key = ctx.keys.unwrap(wrapped);
@@ -52,4 +50,8 @@ function selectPeople(db: Db, condition: SQL): Promise<Joined[]> & Query<Joined[
 /** PostgreSQL would plan a look-up by a list anew each time. */
 const selectPerson = prepared((db, { id }: Slots<{ id: string }>) =>
   selectPeople(db, eq(users.id, id)),
+);
+
+const selectSeveral = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  selectPeople(db, isAnyOf(users.id, ids)),
 );

@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { prepared, rowsOf, type Slots } from '../platform/database/prepared';
 import { alerts } from './tables';
 
 type NewAlert = Pick<typeof alerts.$inferInsert, 'kind' | 'caseId' | 'status'>;
@@ -8,12 +9,23 @@ type NewAlert = Pick<typeof alerts.$inferInsert, 'kind' | 'caseId' | 'status'>;
 export async function raiseAlerts(
   ctx: Context,
   tx: Tx,
-  userIds: (string | null)[],
-  alert: NewAlert,
+  recipients: (string | null)[],
+  { kind, caseId, status = null }: NewAlert,
 ): Promise<void> {
-  const createdAt = ctx.clock.now();
-  const rows = [...new Set(userIds)]
-    .filter(userId => userId !== null)
-    .map(userId => ({ ...alert, id: randomUUID(), userId, createdAt }));
-  if (rows.length > 0) await tx.insert(alerts).values(rows);
+  const userIds = [...new Set(recipients)].filter(userId => userId !== null);
+  if (userIds.length === 0) return;
+  await insertAlerts(tx, { userIds, kind, caseId, status, createdAt: ctx.clock.now() });
 }
+
+type Alerts = Required<NewAlert> & { userIds: string[]; createdAt: Date };
+
+const insertAlerts = prepared((db, { userIds, ...shared }: Slots<Alerts>) =>
+  db
+    .insert(alerts)
+    .select(
+      rowsOf(alerts, shared, {
+        id: sql`gen_random_uuid()`,
+        userId: sql`unnest(${userIds}::uuid[])`,
+      }),
+    ),
+);

@@ -5,6 +5,7 @@ import { Problem } from '@notary/core/problem';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { found, type Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { claimUpload } from '../uploads/claim-upload';
 import type { LoadedCase } from './load-case';
 import { loadPages } from './load-facts';
@@ -23,7 +24,7 @@ export async function appendPage(
   theCase: LoadedCase,
   photo: Photo,
 ): Promise<{ id: string }> {
-  const count = await tx.$count(pages, eq(pages.caseId, theCase.id));
+  const count = (await loadPages(tx, theCase.id)).length;
   if (count >= MAX_PAGES) throw new Problem('too_many_pages');
   return insertPage(ctx, tx, theCase, photo, count + 1);
 }
@@ -75,7 +76,7 @@ async function insertPage(
   const claim = { ...photo, purpose: 'page' } as const;
   const { fileRef, sha256 } = await claimUpload(ctx, tx, claim, theCase.key);
   const id = randomUUID();
-  await tx.insert(pages).values({ id, caseId: theCase.id, order, fileRef, sha256 });
+  await insertRow(tx, { id, caseId: theCase.id, order, fileRef, sha256 });
   return { id };
 }
 
@@ -98,3 +99,7 @@ async function deletePage(
   await ctx.files.destroy(tx, [page.fileRef]);
   return page.order;
 }
+
+const insertRow = prepared((db, page: Slots<typeof pages.$inferSelect>) =>
+  db.insert(pages).values(page),
+);

@@ -35,7 +35,10 @@ export interface AccessedCase extends LoadedCase {
 
 /** Checks no access: for jobs and for reading other cases on the server's own behalf. */
 export async function loadCase(ctx: Context, db: Db, id: string): Promise<LoadedCase> {
-  const rows = await selectCase(db, { id });
+  return toCase(ctx, await selectCase(db, { id, readerId: null }));
+}
+
+function toCase(ctx: Context, rows: Awaited<ReturnType<typeof selectCase>>): LoadedCase {
   const { row, office, wrapped } = found(rows);
   const key = ctx.keys.unwrap(wrapped);
   const { notes, ...columns } = row;
@@ -70,7 +73,7 @@ export async function accessCase(
   id: string,
   action?: CaseAction,
 ): Promise<AccessedCase> {
-  const theCase = permit(await admit(db, actor, await loadCase(ctx, db, id)), action);
+  const theCase = permit(await admit(ctx, db, actor, id), action);
   await logCaseView(ctx, db, actor, theCase, 'case');
   return theCase;
 }
@@ -95,9 +98,8 @@ export async function lockCaseFor(
   id: string,
   action: CaseAction,
 ): Promise<AccessedCase> {
-  const theCase = permit(await admit(tx, actor, await lockCase(ctx, tx, id)), action);
-  await logCaseView(ctx, tx, actor, theCase, 'case');
-  return theCase;
+  found(await lockRow(tx, { id }));
+  return accessCase(ctx, tx, actor, id, action);
 }
 
 /** For an action that only a party or an invitee may take. */
@@ -112,8 +114,9 @@ export function requireRevision(theCase: LoadedCase, revision: number | undefine
 }
 
 /** Lets invitees in too, who may know of the case but not read its content. */
-export async function admit(db: Db, actor: Actor, theCase: LoadedCase): Promise<AccessedCase> {
-  const [self] = await selectTokens(db, { id: actor.id });
+export async function admit(ctx: Context, db: Db, actor: Actor, id: string): Promise<AccessedCase> {
+  const rows = await selectCase(db, { id, readerId: actor.id });
+  const [theCase, self] = [toCase(ctx, rows), rows[0]?.reader];
   const named = theCase.parties.find(party => party.idToken === self?.idToken);
   const isOwn = named?.userId ? named.userId === actor.id : named?.phoneToken === self?.phoneToken;
   const ownParty = named && isOwn ? named : null;
@@ -133,24 +136,25 @@ function permit(theCase: AccessedCase, action: CaseAction | undefined): Accessed
   return theCase;
 }
 
-const selectCase = prepared((db, { id }: Slots<{ id: string }>) =>
-  db
-    .select({ row: cases, office: offices, wrapped: dataKeys, party: parties })
-    .from(cases)
-    .innerJoin(offices, eq(offices.id, cases.officeId))
-    .innerJoin(dataKeys, eq(dataKeys.ownerId, cases.id))
-    .leftJoin(parties, eq(parties.caseId, cases.id))
-    .where(eq(cases.id, id))
-    .orderBy(parties.position),
+const selectCase = prepared(
+  (db, { id, readerId }: Slots<{ id: string; readerId: string | null }>) =>
+    db
+      .select({
+        row: cases,
+        office: offices,
+        wrapped: dataKeys,
+        party: parties,
+        reader: { id: users.id, idToken: users.idToken, phoneToken: users.phoneToken },
+      })
+      .from(cases)
+      .innerJoin(offices, eq(offices.id, cases.officeId))
+      .innerJoin(dataKeys, eq(dataKeys.ownerId, cases.id))
+      .leftJoin(parties, eq(parties.caseId, cases.id))
+      .leftJoin(users, eq(users.id, readerId))
+      .where(eq(cases.id, id))
+      .orderBy(parties.position),
 );
 
 const lockRow = prepared((db, { id }: Slots<{ id: string }>) =>
   db.select({ id: cases.id }).from(cases).where(eq(cases.id, id)).for('no key update'),
-);
-
-const selectTokens = prepared((db, { id }: Slots<{ id: string }>) =>
-  db
-    .select({ idToken: users.idToken, phoneToken: users.phoneToken })
-    .from(users)
-    .where(eq(users.id, id)),
 );

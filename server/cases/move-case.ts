@@ -12,6 +12,8 @@ import { cases } from './tables';
 
 export type CaseChanges = Partial<Omit<typeof cases.$inferInsert, 'id' | 'status' | 'revision'>>;
 
+export const NEXT_REVISION = sql`${cases.revision} + 1`;
+
 /** Changes a locked case's columns, and makes edits against its earlier revision stale. */
 export async function reviseCase(tx: Tx, caseId: string, changes?: CaseChanges): Promise<void> {
   await (changes ? revise(tx, caseId, changes) : reviseOnly(tx, { caseId }));
@@ -24,7 +26,7 @@ function revise(
 ): Promise<unknown> & Query<unknown> {
   return db
     .update(cases)
-    .set({ ...changes, revision: sql`${cases.revision} + 1` })
+    .set({ ...changes, revision: NEXT_REVISION })
     .where(eq(cases.id, id));
 }
 

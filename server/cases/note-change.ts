@@ -1,25 +1,29 @@
 import { and, eq } from 'drizzle-orm';
 import { documents } from '../drafting/tables';
 import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/database';
+import { found, type Tx } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { indexCase } from '../search/index-case';
 import { loadCase } from './load-case';
 import { loadFacts } from './load-facts';
-import { reviseCase } from './move-case';
+import { NEXT_REVISION } from './move-case';
+import { cases } from './tables';
 
 /** Follows any change to a locked case's parties, pages or fields: the draft no longer holds. */
 export async function noteContentChange(ctx: Context, tx: Tx, caseId: string): Promise<void> {
-  await reviseCase(tx, caseId);
-  await voidDraft(tx, { caseId });
-  const theCase = await loadCase(ctx, tx, caseId);
+  const { submittedAt } = found(await outdate(tx, { caseId }));
   // A draft is its creator's alone, so no search may find it.
-  if (theCase.submittedAt !== null) await indexCase(ctx, tx, theCase, await loadFacts(tx, theCase));
+  if (submittedAt === null) return;
+  const theCase = await loadCase(ctx, tx, caseId);
+  await indexCase(ctx, tx, theCase, await loadFacts(tx, theCase));
 }
 
-const voidDraft = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
-  db
-    .update(documents)
-    .set({ state: 'void' })
-    .where(and(eq(documents.caseId, caseId), eq(documents.state, 'draft'))),
-);
+const outdate = prepared((db, { caseId }: Slots<{ caseId: string }>) => {
+  const isDraft = and(eq(documents.caseId, caseId), eq(documents.state, 'draft'));
+  return db
+    .with(db.$with('voided').as(db.update(documents).set({ state: 'void' }).where(isDraft)))
+    .update(cases)
+    .set({ revision: NEXT_REVISION })
+    .where(eq(cases.id, caseId))
+    .returning({ submittedAt: cases.submittedAt });
+});

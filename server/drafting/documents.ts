@@ -5,6 +5,7 @@ import { cases } from '../cases/tables';
 import type { SlotLayout } from '../pades/layout';
 import type { Context } from '../platform/context';
 import { only, type Db, type Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { StagedFile } from '../platform/files/files';
 import { documents, type Arrangement } from './tables';
 
@@ -72,8 +73,7 @@ export async function keepDocument(
 }
 
 export async function hasDraft(db: Db, caseId: string): Promise<boolean> {
-  const isDraft = and(eq(documents.caseId, caseId), eq(documents.state, 'draft'));
-  return (await db.$count(documents, isDraft)) > 0;
+  return (await selectDraft(db, { caseId })).length > 0;
 }
 
 /** That of the frozen or final document, or null before forwarding. */
@@ -81,10 +81,7 @@ export async function loadArrangement(
   db: Db,
   { id, key }: Pick<LoadedCase, 'id' | 'key'>,
 ): Promise<(Arrangement & { documentId: string }) | null> {
-  const [row] = await db
-    .select({ documentId: documents.id, stored: documents.arrangement })
-    .from(documents)
-    .where(and(eq(documents.caseId, id), inArray(documents.state, ['frozen', 'final'])));
+  const [row] = await selectArrangement(db, { id });
   if (!row?.stored) return null;
   const { documentId, stored } = row;
   return { ...key.decrypt(documents.arrangement, documentId, stored), documentId };
@@ -101,3 +98,17 @@ export async function correctedDeed(
     ? { bookNumber, registryNumber, notarizedAt }
     : null;
 }
+
+const selectDraft = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(eq(documents.caseId, caseId), eq(documents.state, 'draft'))),
+);
+
+const selectArrangement = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select({ documentId: documents.id, stored: documents.arrangement })
+    .from(documents)
+    .where(and(eq(documents.caseId, id), inArray(documents.state, ['frozen', 'final']))),
+);

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { isOwnCheckpoint, signCheckpoint } from './ledger-key';
 import { ledgers } from './tables';
 
@@ -14,13 +15,7 @@ export async function signedCheckpoint(
   db: Db,
   officeId: string,
 ): Promise<SignedCheckpoint> {
-  const { ledger } = found(
-    await db
-      .select({ id: offices.id, ledger: ledgers })
-      .from(offices)
-      .leftJoin(ledgers, eq(ledgers.officeId, offices.id))
-      .where(eq(offices.id, officeId)),
-  );
+  const { ledger } = found(await selectLedger(db, { officeId }));
   if (!ledger) return emptyCheckpoint(ctx, officeId);
   const checkpoint = { ...ledger, issuedAt: ledger.issuedAt.toISOString() };
   if (!isOwnCheckpoint(ctx, checkpoint)) throw new Problem('integrity_failed');
@@ -32,3 +27,11 @@ export function emptyCheckpoint(ctx: Context, officeId: string): SignedCheckpoin
   const issuedAt = new Date(0).toISOString();
   return signCheckpoint(ctx, { officeId, size: 0, rootHash: EMPTY_ROOT, issuedAt });
 }
+
+const selectLedger = prepared((db, { officeId }: Slots<{ officeId: string }>) =>
+  db
+    .select({ id: offices.id, ledger: ledgers })
+    .from(offices)
+    .leftJoin(ledgers, eq(ledgers.officeId, offices.id))
+    .where(eq(offices.id, officeId)),
+);

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
 import { pages } from '../cases/tables';
 import type { Db } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { PageReading } from './recognizer';
 import { pageReadings } from './tables';
 
@@ -33,15 +34,23 @@ export async function loadProgress(db: Db, theCase: CaseKey): Promise<PageProgre
 }
 
 async function loadStates(db: Db, { id, key }: CaseKey): Promise<PageState[]> {
-  const rows = await db
-    .select({ page: pages, state: pageReadings.state, reading: pageReadings.reading })
-    .from(pages)
-    .leftJoin(pageReadings, eq(pageReadings.fileRef, pages.fileRef))
-    .where(eq(pages.caseId, id))
-    .orderBy(pages.order);
+  const rows = await selectStates(db, { id });
   return rows.map(({ page, state, reading }) => ({
     pageId: page.id,
     state: state ?? 'waiting',
     reading: reading && key.decrypt(pageReadings.reading, page.fileRef, reading),
   }));
 }
+
+const selectStates = prepared((db, { id }: Slots<{ id: string }>) =>
+  db
+    .select({
+      page: { id: pages.id, fileRef: pages.fileRef },
+      state: pageReadings.state,
+      reading: pageReadings.reading,
+    })
+    .from(pages)
+    .leftJoin(pageReadings, eq(pageReadings.fileRef, pages.fileRef))
+    .where(eq(pages.caseId, id))
+    .orderBy(pages.order),
+);

@@ -1,5 +1,6 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { pageReadings } from './tables';
 
 const underWay = new Map<string, Promise<void>>();
@@ -14,16 +15,27 @@ export function readPage(ctx: Context, fileRef: string): Promise<void> {
 
 async function readAndStore(ctx: Context, fileRef: string): Promise<void> {
   const { db } = ctx;
-  const unread = and(eq(pageReadings.fileRef, fileRef), ne(pageReadings.state, 'read'));
-  const [page] = await db.select({ caseId: pageReadings.caseId }).from(pageReadings).where(unread);
+  const [page] = await selectUnread(db, { fileRef });
   if (!page) return;
   try {
     const read = await ctx.recognizer.readPage(await ctx.files.read(db, fileRef));
     const key = await ctx.keys.open(db, page.caseId);
     const reading = key.encrypt(pageReadings.reading, fileRef, read);
-    await db.update(pageReadings).set({ state: 'read', reading }).where(unread);
+    await storeReading(db, { fileRef, reading });
   } catch (err) {
     ctx.log.warn({ err, fileRef }, 'page could not be read');
-    await db.update(pageReadings).set({ state: 'failed' }).where(unread);
+    await db.update(pageReadings).set({ state: 'failed' }).where(unread(fileRef));
   }
 }
+
+const unread = (fileRef: string | SQL): SQL | undefined =>
+  and(eq(pageReadings.fileRef, fileRef), ne(pageReadings.state, 'read'));
+
+const selectUnread = prepared((db, { fileRef }: Slots<{ fileRef: string }>) =>
+  db.select({ caseId: pageReadings.caseId }).from(pageReadings).where(unread(fileRef)),
+);
+
+const storeReading = prepared(
+  (db, { fileRef, reading }: Slots<{ fileRef: string; reading: Buffer }>) =>
+    db.update(pageReadings).set({ state: 'read', reading }).where(unread(fileRef)),
+);

@@ -1,12 +1,14 @@
 import { isSealed } from '@notary/core/cases/status';
 import type { SearchTerms, Searched } from '@notary/core/contract/risk';
 import type { Asset } from '@notary/core/formats/assets';
+import { isProblem } from '@notary/core/problem';
 import { assessRisk } from '@notary/core/risk/assess-risk';
 import { subjectOfSearch } from '@notary/core/risk/subject';
 import { lockCase, type LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { onTitlePhotos } from '../recognition/title-photos';
 import { indexCase } from '../search/index-case';
 import { storedRecords } from '../search/stored-records';
@@ -66,15 +68,8 @@ export async function checkRisk(
     pageCount: pageHashes.length,
     terms,
   };
-  const check = {
-    fingerprint,
-    checkedAt,
-    searched: key.encrypt(riskChecks.searched, caseId, searched),
-  };
-  await tx
-    .insert(riskChecks)
-    .values({ caseId, ...check })
-    .onConflictDoUpdate({ target: riskChecks.caseId, set: check });
+  const stored = key.encrypt(riskChecks.searched, caseId, searched);
+  await storeCheck(tx, { caseId, fingerprint, checkedAt, searched: stored });
   return standingOf(findings.length > 0 ? await loadWarnings(tx, theCase) : [], true);
 }
 
@@ -87,6 +82,21 @@ export function recheckRisk(ctx: Context, caseId: string): Promise<RiskStanding>
   });
 }
 
+/** For a step that checks the risk in its own transaction, whose refusal rolls the check back. */
+export async function keepingWarnings<T>(
+  ctx: Context,
+  caseId: string,
+  step: () => Promise<T>,
+): Promise<T> {
+  try {
+    return await step();
+  } catch (error) {
+    // Staff have to see a new warning in order to answer it.
+    if (isProblem(error, 'warnings_unjustified')) await recheckRisk(ctx, caseId);
+    throw error;
+  }
+}
+
 async function lastTerms(tx: Tx, { id, key }: LoadedCase): Promise<SearchTerms> {
   const check = await loadCheck(tx, id);
   if (!check) return { partyIds: [], assetIds: [], keywords: [] };
@@ -96,3 +106,10 @@ async function lastTerms(tx: Tx, { id, key }: LoadedCase): Promise<SearchTerms> 
 function isAmong({ keys }: Asset, assets: Asset[]): boolean {
   return assets.some(asset => keys.every(key => asset.keys.includes(key)));
 }
+
+const storeCheck = prepared((db, { caseId, ...check }: Slots<typeof riskChecks.$inferSelect>) =>
+  db
+    .insert(riskChecks)
+    .values({ caseId, ...check })
+    .onConflictDoUpdate({ target: riskChecks.caseId, set: check }),
+);

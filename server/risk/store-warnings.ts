@@ -5,6 +5,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { riskWarnings, type WarningDetails } from './tables';
 
 /** Replaces a locked case's warnings. One that fired before keeps its id and its justification. */
@@ -15,7 +16,7 @@ export async function storeWarnings(
   findings: Finding[],
 ): Promise<void> {
   const { id: caseId, officeId, key } = theCase;
-  const earlier = await tx.select().from(riskWarnings).where(eq(riskWarnings.caseId, caseId));
+  const earlier = await selectAll(tx, { caseId });
   await dropOutdatedJustifications(tx, theCase, earlier);
   const ids = new Map(earlier.map(({ identity, id }) => [identity, id]));
   const raisedAt = ctx.clock.now();
@@ -61,3 +62,7 @@ export function detailsOf({ wording, record, entryId }: Finding, officeId: strin
     matchedEntryId: entryId ?? null,
   };
 }
+
+const selectAll = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
+  db.select().from(riskWarnings).where(eq(riskWarnings.caseId, caseId)),
+);

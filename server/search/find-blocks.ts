@@ -4,10 +4,12 @@ import { entryState, identifiedBy } from '@notary/core/risk/blocked-list-rules';
 import { subjectOf, type Subject } from '@notary/core/risk/subject';
 import { termsOf } from '@notary/core/risk/terms';
 import { vietnamDay } from '@notary/core/time';
-import { and, arrayOverlaps, eq, or } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
+import { prepared, type Query, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
+import { type WrappedKey } from '../platform/keys/master-keys';
 import { dataKeys } from '../platform/tables';
 import { blockedEntries } from '../risk/tables';
 import { holdsText, officeTokens } from './tokens';
@@ -36,16 +38,10 @@ export async function findEntries(
   const idNumbers = people.map(person => person.idNumber);
   const names = people.flatMap(person => person.fullName ?? []);
   const tokens = officeTokens(ctx, officeId, termsOf({ idNumbers, assets, names, keywords: [] }));
-  const concerned = or(
-    tokens.length > 0 ? arrayOverlaps(blockedEntries.terms, tokens) : undefined,
-    ...keywords.map(keyword => holdsText(ctx, blockedEntries.terms, officeId, keyword)),
-  );
-  if (!concerned) return [];
-  const rows = await db
-    .select({ row: blockedEntries, wrapped: dataKeys })
-    .from(blockedEntries)
-    .innerJoin(dataKeys, eq(dataKeys.ownerId, blockedEntries.officeId))
-    .where(and(eq(blockedEntries.officeId, officeId), concerned));
+  const named = keywords.map(keyword => holdsText(ctx, blockedEntries.terms, officeId, keyword));
+  const rows = await (named.length > 0
+    ? selectEntries(db, officeId, sql.param(tokens).getSQL(), named)
+    : selectByTokens(db, { officeId, tokens }));
   return rows
     .map(({ row, wrapped }) => openEntry(ctx, ctx.keys.unwrap(wrapped), row))
     .filter(entry => entry.state === 'in_force');
@@ -67,3 +63,27 @@ export function openEntry(
     createdAt: createdAt.toISOString(),
   };
 }
+
+interface Joined {
+  row: typeof blockedEntries.$inferSelect;
+  wrapped: WrappedKey;
+}
+
+function selectEntries(
+  db: Db,
+  officeId: string | SQL,
+  tokens: SQL,
+  named: SQL[],
+): Promise<Joined[]> & Query<Joined[]> {
+  const concerned = or(arrayOverlaps(blockedEntries.terms, tokens), ...named);
+  return db
+    .select({ row: blockedEntries, wrapped: dataKeys })
+    .from(blockedEntries)
+    .innerJoin(dataKeys, eq(dataKeys.ownerId, blockedEntries.officeId))
+    .where(and(eq(blockedEntries.officeId, officeId), concerned));
+}
+
+const selectByTokens = prepared(
+  (db, { officeId, tokens }: Slots<{ officeId: string; tokens: string[] }>) =>
+    selectEntries(db, officeId, tokens, []),
+);

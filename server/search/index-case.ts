@@ -3,7 +3,7 @@ import { subjectOf, wordsOf, type Subject } from '@notary/core/risk/subject';
 import { termsOf } from '@notary/core/risk/terms';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { LoadedCase } from '../cases/load-case';
-import { pages } from '../cases/tables';
+import { type StoredFacts } from '../cases/load-facts';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
 import { isAnyOf, prepared, rowsOf, type Slots } from '../platform/database/prepared';
@@ -23,14 +23,11 @@ export async function indexCase(
   ctx: Context,
   tx: Tx,
   theCase: CaseKey,
-  facts: CaseFacts,
+  facts: StoredFacts,
 ): Promise<IndexedCase> {
-  const caseId = theCase.id;
-  const pageRows = await selectPageHashes(tx, { caseId });
-  const pageHashes = pageRows.map(page => page.sha256).sort();
+  const pageHashes = facts.pageHashes.toSorted();
   const { subject, row, marks } = indexEntryOf(ctx, theCase, facts, pageHashes);
-  await storeRow(tx, row);
-  await setMarks(tx, { caseId, tokens: marks });
+  await storeEntry(tx, { ...row, marks });
   return { subject, pageHashes, fingerprint: row.fingerprint };
 }
 
@@ -56,26 +53,17 @@ export function indexEntryOf(
   return { subject, row, marks };
 }
 
-const selectPageHashes = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
-  db.select({ sha256: pages.sha256 }).from(pages).where(eq(pages.caseId, caseId)),
-);
+type Entry = typeof caseIndex.$inferSelect & { marks: string[] };
 
-const storeRow = prepared(
-  (db, { caseId, terms, subject, fingerprint }: Slots<typeof caseIndex.$inferSelect>) =>
-    db
-      .insert(caseIndex)
-      .values({ caseId, terms, subject, fingerprint })
-      .onConflictDoUpdate({ target: caseIndex.caseId, set: { terms, subject, fingerprint } }),
-);
-
-const setMarks = prepared((db, marks: Slots<{ caseId: string; tokens: string[] }>) => {
-  const outdated = and(
-    eq(caseMarks.caseId, marks.caseId),
-    not(isAnyOf(caseMarks.token, marks.tokens)),
-  );
+const storeEntry = prepared((db, { caseId, marks, ...row }: Slots<Entry>) => {
+  const outdated = and(eq(caseMarks.caseId, caseId), not(isAnyOf(caseMarks.token, marks)));
+  const marked = rowsOf(caseMarks, { caseId }, { token: sql`unnest(${marks}::text[])` });
   return db
-    .with(db.$with('outdated').as(db.delete(caseMarks).where(outdated)))
-    .insert(caseMarks)
-    .select(rowsOf(caseMarks, marks, { token: sql`unnest(${marks.tokens}::text[])` }))
-    .onConflictDoNothing();
+    .with(
+      db.$with('outdated').as(db.delete(caseMarks).where(outdated)),
+      db.$with('marked').as(db.insert(caseMarks).select(marked).onConflictDoNothing()),
+    )
+    .insert(caseIndex)
+    .values({ caseId, ...row })
+    .onConflictDoUpdate({ target: caseIndex.caseId, set: row });
 });

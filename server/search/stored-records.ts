@@ -11,6 +11,7 @@ import {
   and,
   arrayContains,
   arrayOverlaps,
+  count,
   eq,
   inArray,
   isNotNull,
@@ -22,7 +23,8 @@ import {
 import { cases } from '../cases/tables';
 import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/database/database';
+import { only, type Db } from '../platform/database/database';
+import { isAnyOf, prepared, type Slots } from '../platform/database/prepared';
 import { dataKeys } from '../platform/tables';
 import { findEntries } from './find-blocks';
 import { narrowCases } from './narrow-cases';
@@ -36,7 +38,7 @@ interface Probe {
   ids: SQL;
 }
 
-/** The risk search over the encrypted database, in at most three statements whatever is asked. */
+/** The risk search over the encrypted database, in at most four statements whatever is asked. */
 export function storedRecords(ctx: Context, db: Db): RiskRecords {
   return {
     async find(query) {
@@ -69,9 +71,15 @@ async function probesFor(ctx: Context, db: Db, query: RiskQuery): Promise<Probe[
     db,
     asked.map(({ held }) => held),
   );
+  const [assets, pages] = [assetTokens(ctx, subject.assets), pageTokens(ctx, pageHashes)];
+  const byMarks = (): Probe[] => [
+    { finds: 'asset', term: '', ids: select(marked(assets)) },
+    { finds: 'page', term: '', ids: newest(marked(pages), strangers) },
+  ];
+  // Most cases share nothing with another, and planning a probe costs more than finding that out.
+  const { shared } = only(await countShared(db, { caseId, tokens: [...assets, ...pages] }));
   return [
-    { finds: 'asset', term: '', ids: select(marked(assetTokens(ctx, subject.assets))) },
-    { finds: 'page', term: '', ids: newest(marked(pageTokens(ctx, pageHashes)), strangers) },
+    ...(shared > 0 ? byMarks() : []),
     ...asked.map(({ finds, term }, index) => ({
       finds,
       term,
@@ -105,6 +113,7 @@ function termsAsked(
 }
 
 async function runProbes(ctx: Context, db: Db, probes: Probe[]): Promise<(Probe & Hit)[]> {
+  if (probes.length === 0) return [];
   const numbered = probes.map(
     ({ ids }, index) => sql`select ${index}::int as probe, id from (${ids}) as found`,
   );
@@ -140,3 +149,11 @@ async function runProbes(ctx: Context, db: Db, probes: Probe[]): Promise<(Probe 
     return { ...probe, record };
   });
 }
+
+const countShared = prepared((db, asked: Slots<{ caseId: string | null; tokens: string[] }>) => {
+  const ofAnother = sql`${caseMarks.caseId} is distinct from ${asked.caseId}`;
+  return db
+    .select({ shared: count() })
+    .from(caseMarks)
+    .where(and(isAnyOf(caseMarks.token, asked.tokens), ofAnother));
+});

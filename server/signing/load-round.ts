@@ -1,10 +1,11 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
 import { documents } from '../drafting/tables';
+import { type SlotLayout } from '../pades/layout';
 import { found, type Db } from '../platform/database/database';
 import { prepared, type Query, type Slots } from '../platform/database/prepared';
 import { signatures } from './tables';
 
-export type DocumentRow = typeof documents.$inferSelect;
+export type DocumentRow = Omit<typeof documents.$inferSelect, 'layout'>;
 export type SignatureRow = typeof signatures.$inferSelect;
 
 /** A document with its signatures, parties first. A draft has none. */
@@ -22,9 +23,16 @@ export async function loadStandingRound(db: Db, caseId: string): Promise<Round |
   return toRounds(await selectStanding(db, { caseId })).at(-1);
 }
 
+/** It is large, and only signing needs it. */
+export async function loadLayout(db: Db, documentId: string): Promise<SlotLayout> {
+  return found(await selectLayout(db, { documentId })).layout;
+}
+
 export async function findRounds(db: Db, condition: SQL | undefined): Promise<Round[]> {
   return toRounds(await selectRounds(db, condition));
 }
+
+const { layout, ...documentColumns } = getTableColumns(documents);
 
 interface Joined {
   document: DocumentRow;
@@ -34,7 +42,7 @@ interface Joined {
 /** One statement reads both tables, so a document's hash always matches its signatures. */
 function selectRounds(db: Db, condition: SQL | undefined): Promise<Joined[]> & Query<Joined[]> {
   return db
-    .select({ document: documents, signature: signatures })
+    .select({ document: documentColumns, signature: signatures })
     .from(documents)
     .leftJoin(signatures, eq(signatures.documentId, documents.id))
     .where(condition)
@@ -47,6 +55,10 @@ const selectById = prepared((db, { documentId }: Slots<{ documentId: string }>) 
 
 const selectStanding = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
   selectRounds(db, and(eq(documents.caseId, caseId), ne(documents.state, 'void'))),
+);
+
+const selectLayout = prepared((db, { documentId }: Slots<{ documentId: string }>) =>
+  db.select({ layout }).from(documents).where(eq(documents.id, documentId)),
 );
 
 function toRounds(rows: Joined[]): Round[] {

@@ -4,6 +4,7 @@ import type { Signer } from '../pades/signing-key';
 import type { Context } from '../platform/context';
 import { timestampService, validationData } from './authority';
 import { toSignature } from './describe-signing';
+import { loadLayout } from './load-round';
 import type { Turn } from './open-turn';
 
 export interface Sealing {
@@ -20,11 +21,12 @@ export interface Sealing {
  */
 export async function sealPdf(
   ctx: Context,
-  { document: { layout }, theCase, own }: Turn,
+  { document, theCase, own }: Turn,
   signedByParties: Buffer,
   { notary, officeSeal, sealedAt: signedAt, registryNumber, blanks }: Sealing,
 ): Promise<Buffer> {
   const { office, key } = theCase;
+  const layout = await loadLayout(ctx.db, document.id);
   const timestamps = await timestampService(ctx, ctx.db);
   const title = office.type === 'notary_office' ? 'Công chứng viên' : 'Người thực hiện chứng thực';
   const { signerName } = toSignature(key, own);

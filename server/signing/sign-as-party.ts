@@ -5,6 +5,7 @@ import { raiseAlerts } from '../alerts/raise-alerts';
 import { reviseCase } from '../cases/move-case';
 import { recordEvent } from '../cases/record-event';
 import { appendSignature } from '../pades/append-signature';
+import { type SlotLayout } from '../pades/layout';
 import type { TimestampService } from '../pades/timestamp-service';
 import type { Context } from '../platform/context';
 import { inAdvance } from '../platform/in-advance';
@@ -13,11 +14,12 @@ import { timestampService } from './authority';
 import { toSignature } from './describe-signing';
 import type { CertifiedSigner } from './issue-credential';
 import { commitWith, keepSignature } from './keep-signature';
+import { loadLayout } from './load-round';
 import { receiptOf, refreshTurn, type Turn } from './open-turn';
 import { readRound } from './read-document';
 import { holdCertificates } from './signer-credential';
 
-type Groundwork = Promise<[pdf: Buffer, timestamps: TimestampService]>;
+type Groundwork = Promise<[pdf: Buffer, layout: SlotLayout, timestamps: TimestampService]>;
 
 /** The document is read while the PIN is checked. */
 export async function signAsParty(
@@ -31,7 +33,13 @@ export async function signAsParty(
 }
 
 function readGroundwork(ctx: Context, turn: Turn): Groundwork {
-  return inAdvance(Promise.all([readRound(ctx, ctx.db, turn), timestampService(ctx, ctx.db)]));
+  return inAdvance(
+    Promise.all([
+      readRound(ctx, ctx.db, turn),
+      loadLayout(ctx.db, turn.document.id),
+      timestampService(ctx, ctx.db),
+    ]),
+  );
 }
 
 /**
@@ -59,10 +67,10 @@ async function append(
   signer: CertifiedSigner,
   groundwork: Groundwork,
 ): Promise<SignatureReceipt> {
-  const { document, theCase, own } = turn;
-  const [pdf, timestamps] = await groundwork;
+  const { theCase, own } = turn;
+  const [pdf, layout, timestamps] = await groundwork;
   const signedAt = ctx.clock.now();
-  const added = await appendSignature(pdf, document.layout, {
+  const added = await appendSignature(pdf, layout, {
     slot: own.slot,
     signer,
     timestamps,

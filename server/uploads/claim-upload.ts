@@ -3,6 +3,7 @@ import { Problem } from '@notary/core/problem';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db, Tx } from '../platform/database/database';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { DataKey } from '../platform/keys/data-key';
 import { files } from '../platform/tables';
 import { uploads } from './tables';
@@ -19,16 +20,12 @@ export interface Upload {
   createdAt: Date;
 }
 
-const matching = ({ userId, fileRef, purpose }: UploadClaim): SQL | undefined =>
+const matching = ({ userId, fileRef, purpose }: Slots<UploadClaim>): SQL | undefined =>
   and(eq(uploads.fileRef, fileRef), eq(uploads.userId, userId), eq(uploads.purpose, purpose));
 
 /** The user's own unused photo. Someone else's `fileRef` is refused like an unknown one. */
 export async function findUpload(db: Db, claim: UploadClaim): Promise<Upload> {
-  const [upload] = await db
-    .select({ fileRef: uploads.fileRef, sha256: files.sha256, createdAt: uploads.createdAt })
-    .from(uploads)
-    .innerJoin(files, eq(files.id, uploads.fileRef))
-    .where(matching(claim));
+  const [upload] = await selectUpload(db, claim);
   if (!upload) throw new Problem('upload_unknown');
   return upload;
 }
@@ -41,8 +38,20 @@ export async function claimUpload(
   owner?: DataKey,
 ): Promise<Upload> {
   const upload = await findUpload(tx, claim);
-  const taken = await tx.delete(uploads).where(matching(claim)).returning();
+  const taken = await deleteUpload(tx, claim);
   if (taken.length === 0) throw new Problem('upload_unknown');
   if (owner) await ctx.files.transfer(tx, claim.fileRef, owner);
   return upload;
 }
+
+const selectUpload = prepared((db, claim: Slots<UploadClaim>) =>
+  db
+    .select({ fileRef: uploads.fileRef, sha256: files.sha256, createdAt: uploads.createdAt })
+    .from(uploads)
+    .innerJoin(files, eq(files.id, uploads.fileRef))
+    .where(matching(claim)),
+);
+
+const deleteUpload = prepared((db, claim: Slots<UploadClaim>) =>
+  db.delete(uploads).where(matching(claim)).returning({ fileRef: uploads.fileRef }),
+);

@@ -1,7 +1,7 @@
 import type { Forwarding } from '@notary/core/contract/drafting';
 import type { Done } from '@notary/core/contract/shapes';
 import type { Actor } from '@notary/core/policy';
-import { isProblem, type Problem } from '@notary/core/problem';
+import type { Problem } from '@notary/core/problem';
 import { accessCase, lockCaseFor, requireRevision } from '../cases/load-case';
 import { moveCase } from '../cases/move-case';
 import { arrange, holdNotary } from '../drafting/arrange';
@@ -9,7 +9,7 @@ import { keepDocument } from '../drafting/documents';
 import { requireDeedFacts } from '../drafting/draft-gate';
 import { stageDocument } from '../drafting/stage-document';
 import type { Context } from '../platform/context';
-import { checkRisk, recheckRisk } from '../risk/check-risk';
+import { checkRisk, keepingWarnings, recheckRisk } from '../risk/check-risk';
 import { lockAssets } from '../risk/lock-assets';
 import { openRound } from '../signing/round';
 import { forwardGate } from './forward-gate';
@@ -25,12 +25,13 @@ export async function forwardCase(
   const seen = await accessCase(ctx, ctx.db, actor, caseId, 'forward');
   requireRevision(seen, request.revision);
   const arrangement = await arrange(ctx, seen, request);
-  await recheckRisk(ctx, caseId);
-  refuse(await forwardGate(ctx, ctx.db, seen, undefined, notaryId));
+  const gate = (): Promise<Problem | null> => forwardGate(ctx, ctx.db, seen, undefined, notaryId);
+  // This spares rendering a deed in vain. A refusal must not rest on an outdated check.
+  if (await gate()) refuse(await recheckRisk(ctx, caseId).then(gate));
   const staged = await stageDocument(ctx, seen, await requireDeedFacts(ctx.db, seen), arrangement);
 
-  try {
-    return await ctx.commit(async tx => {
+  return keepingWarnings(ctx, caseId, () =>
+    ctx.commit(async tx => {
       await holdNotary(tx, seen.officeId, notaryId);
       const theCase = await lockCaseFor(ctx, tx, actor, caseId, 'forward');
       requireRevision(theCase, seen.revision);
@@ -44,12 +45,8 @@ export async function forwardCase(
       await moveCase(ctx, tx, theCase, 'awaiting_signatures', event, assigned);
       await openRound(ctx, tx, { ...theCase, ...assigned }, document);
       return {};
-    });
-  } catch (error) {
-    // The refusal rolled back the warning that caused it, and the clerk must see that warning.
-    if (isProblem(error, 'warnings_unjustified')) await recheckRisk(ctx, caseId);
-    throw error;
-  }
+    }),
+  );
 }
 
 export function refuse(refusal: Problem | null): void {

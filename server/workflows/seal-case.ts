@@ -1,6 +1,5 @@
 import type { SignatureReceipt } from '@notary/core/contract/signing';
 import type { Actor } from '@notary/core/policy';
-import { isProblem } from '@notary/core/problem';
 import { lockCaseFor, type LoadedCase } from '../cases/load-case';
 import { moveCase } from '../cases/move-case';
 import { legalRefusal } from '../drafting/checklist';
@@ -10,7 +9,7 @@ import { appendToLedger } from '../integrity/append-to-ledger';
 import type { Context } from '../platform/context';
 import type { Tx } from '../platform/database/database';
 import { sha256 } from '../platform/sha256';
-import { checkRisk, recheckRisk } from '../risk/check-risk';
+import { checkRisk, keepingWarnings } from '../risk/check-risk';
 import { lockAssets } from '../risk/lock-assets';
 import { riskRefusal } from '../risk/risk-standing';
 import type { CertifiedSigner } from '../signing/issue-credential';
@@ -38,14 +37,15 @@ interface SealedDeed extends MadeSignature, Numbers {
  * Decree 104/2025, article 52: the notary validates the parties' signatures and signs, then the
  * office numbers the deed, signs it and enters it in the book.
  */
-export async function sealCase(
+export function sealCase(
   ctx: Context,
   actor: Actor,
   opened: Turn,
   notary: CertifiedSigner,
 ): Promise<SignatureReceipt> {
-  try {
-    return await withSealingLease(ctx, opened.theCase.officeId, async lease => {
+  const { id, officeId } = opened.theCase;
+  return keepingWarnings(ctx, id, () =>
+    withSealingLease(ctx, officeId, async lease => {
       const turn = await refreshTurn(ctx, opened);
       const earlier = receiptOf(turn.own);
       if (earlier) return endLease(ctx.db, lease).then(() => earlier);
@@ -55,12 +55,8 @@ export async function sealCase(
         const theCase = await confirmNothingChanged(ctx, tx, actor, lease, turn, deed);
         return enterDeed(ctx, tx, theCase, turn, deed);
       });
-    });
-  } catch (error) {
-    // The refusal rolled the new warning back. The notary has to see it in order to answer it.
-    if (isProblem(error, 'warnings_unjustified')) await recheckRisk(ctx, opened.theCase.id);
-    throw error;
-  }
+    }),
+  );
 }
 
 /**

@@ -10,7 +10,7 @@ import { Problem } from '@notary/core/problem';
 import { turnRefusal, unsignedParties } from '@notary/core/signing/round';
 import { readPerson } from '../accounts/people';
 import { describeContent } from '../cases/describe-case';
-import { admit, loadCase, type AccessedCase } from '../cases/load-case';
+import { admit, type AccessedCase } from '../cases/load-case';
 import { toFacts } from '../cases/load-facts';
 import { logCaseView } from '../cases/log-view';
 import { summarizeCase } from '../cases/summarize-case';
@@ -24,7 +24,7 @@ import { changeNotaryGate, forwardGate } from './forward-gate';
 type Gates = Partial<Record<CaseAction, Problem | null>>;
 
 export async function viewCase(ctx: Context, actor: Actor, id: string): Promise<CaseView> {
-  const theCase = await admit(ctx.db, actor, await loadCase(ctx, ctx.db, id));
+  const theCase = await admit(ctx, ctx.db, actor, id);
   const outline = outlineOf(theCase, ctx.clock.now());
   if (outline.viewer === 'invitee') return outline;
 

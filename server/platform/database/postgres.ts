@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { sha256 } from '../sha256';
 import { MIGRATIONS, type Database, type Db } from './database';
 
 export async function openPostgres(
@@ -22,7 +23,9 @@ export async function openPostgres(
   await migrateAlone(pool);
   return {
     db: Object.assign(drizzleOn(pool), { transaction: transactionsOn(pool) }),
-    executeSql: (text, values) => pool.query(text, values),
+    // The queue polls with a few fixed statements, which are planned once if they have a name.
+    executeSql: (text, values) =>
+      pool.query({ text, values, name: values?.length ? sha256(text).slice(0, 32) : undefined }),
     close: () => pool.end(),
   };
 }

@@ -38,8 +38,10 @@ function slotsFor<Values extends object>(values: Values): Slots<Values> {
 /** `inArray` for a slot that holds a list. */
 export const isAnyOf = (column: Column, list: SQL): SQL => sql`(${column} = any(${list}))`;
 
-/** For `insert().select()`, where a column in `own` may `unnest` a list into several rows. */
+/** For `insert().select()`. A column in `own` may `unnest` a list into rows. Others are null. */
 export function rowsOf(table: Table, shared: Record<string, SQL>, own: Record<string, SQL>): SQL {
-  const values = Object.keys(getTableColumns(table)).map(name => own[name] ?? shared[name]);
+  const values = Object.keys(getTableColumns(table)).map(
+    name => own[name] ?? shared[name] ?? sql`null`,
+  );
   return sql`select ${sql.join(values, sql`, `)}`;
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '@notary/core/problem';
 import { DAY, later, type Clock } from '@notary/core/time';
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { found, type Db, type Tx } from '../database/database';
-import { prepared, type Slots } from '../database/prepared';
+import { prepared, rowsOf, type Slots } from '../database/prepared';
 import { defineJob } from '../jobs/job';
 import type { Jobs } from '../jobs/jobs';
 import { decryptBytes, encryptBytes, newKey } from '../keys/cipher';
@@ -46,10 +46,9 @@ export class Files {
   }
 
   async keep(tx: Tx, file: StagedFile, owner: DataKey): Promise<void> {
-    const claimed = await claimLoose(tx, file);
-    if (claimed.length === 0) throw new Problem('stale');
     const key = owner.encrypt(files.key, file.id, file.key.toString('base64'));
-    await insertFile(tx, { ...file, key, ownerId: owner.ownerId });
+    const kept = await keepLoose(tx, { ...file, key, ownerId: owner.ownerId });
+    if (kept.length === 0) throw new Problem('stale');
   }
 
   /** Checks no access. Throws `integrity_failed` unless the bytes are exactly those stored. */
@@ -66,7 +65,7 @@ export class Files {
   async transfer(tx: Tx, id: string, owner: DataKey): Promise<void> {
     const file = found([await this.open(tx, id)].filter(opened => opened !== null));
     const key = owner.encrypt(files.key, id, file.key.toString('base64'));
-    await tx.update(files).set({ key, ownerId: owner.ownerId }).where(eq(files.id, id));
+    await setOwner(tx, { id, key, ownerId: owner.ownerId });
   }
 
   async destroy(tx: Tx, ids: string[]): Promise<void> {
@@ -96,12 +95,21 @@ const insertLoose = prepared((db, blob: Slots<typeof looseBlobs.$inferSelect>) =
   db.insert(looseBlobs).values(blob),
 );
 
-const claimLoose = prepared((db, { id }: Slots<{ id: string }>) =>
-  db.delete(looseBlobs).where(eq(looseBlobs.id, id)).returning({ id: looseBlobs.id }),
-);
+type FileRow = typeof files.$inferSelect;
 
-const insertFile = prepared((db, file: Slots<typeof files.$inferSelect>) =>
-  db.insert(files).values(file),
+/** A blob that is no longer loose has been swept away, and gets no row. */
+const keepLoose = prepared((db, file: Slots<FileRow>) => {
+  const loose = db.delete(looseBlobs).where(eq(looseBlobs.id, file.id)).returning();
+  const claimed = db.$with('claimed').as(loose);
+  return db
+    .with(claimed)
+    .insert(files)
+    .select(sql`${rowsOf(files, file, {})} from ${claimed}`)
+    .returning({ id: files.id });
+});
+
+const setOwner = prepared((db, { id, ...owner }: Slots<Pick<FileRow, 'id' | 'key' | 'ownerId'>>) =>
+  db.update(files).set(owner).where(eq(files.id, id)),
 );
 
 const selectFile = prepared((db, { id }: Slots<{ id: string }>) =>

@@ -4,6 +4,7 @@ import { lt, sql } from 'drizzle-orm';
 import type { Sweep } from '../capability';
 import type { Context } from '../context';
 import { only } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { callCounts } from '../tables';
 
 export const DEFAULT_PER_MINUTE = 600;
@@ -67,24 +68,29 @@ async function report({ db, keys, clock }: Context, key: string, tally: Tally): 
   const now = clock.now();
   const calls = tally.unreported;
   tally.unreported = 0;
-  const isOver = sql`${callCounts.endsAt} <= ${now.toISOString()}`;
-  const shared = only(
-    await db
-      .insert(callCounts)
-      .values({ keyToken: keys.token('caller', key), calls, endsAt: later(now, MINUTE) })
-      .onConflictDoUpdate({
-        target: callCounts.keyToken,
-        set: {
-          calls: sql`excluded.calls + case when ${isOver} then 0 else ${callCounts.calls} end`,
-          endsAt: sql`case when ${isOver} then excluded.ends_at else ${callCounts.endsAt} end`,
-        },
-      })
-      .returning(),
-  );
+  const keyToken = keys.token('caller', key);
+  const shared = only(await addCalls(db, { keyToken, calls, endsAt: later(now, MINUTE), now }));
   tally.calls = Math.max(tally.calls, shared.calls);
   tally.endsAt = shared.endsAt;
   return shared.calls;
 }
+
+type Calls = typeof callCounts.$inferSelect & { now: Date };
+
+const addCalls = prepared((db, { now, ...row }: Slots<Calls>) => {
+  const isOver = sql`${callCounts.endsAt} <= ${now}`;
+  return db
+    .insert(callCounts)
+    .values(row)
+    .onConflictDoUpdate({
+      target: callCounts.keyToken,
+      set: {
+        calls: sql`excluded.calls + case when ${isOver} then 0 else ${callCounts.calls} end`,
+        endsAt: sql`case when ${isOver} then excluded.ends_at else ${callCounts.endsAt} end`,
+      },
+    })
+    .returning();
+});
 
 export const forgetCallCounts: Sweep = {
   name: 'forget-call-counts',

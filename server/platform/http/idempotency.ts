@@ -1,10 +1,12 @@
 import { Problem } from '@notary/core/problem';
 import { DAY, HOUR, later } from '@notary/core/time';
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Sweep } from '../capability';
 import type { Context } from '../context';
-import { prepared, type Slots } from '../database/prepared';
-import { idempotencyRecords as records } from '../tables';
+import { found } from '../database/database';
+import { prepared, rowsOf, type Slots } from '../database/prepared';
+import { type DataKey } from '../keys/data-key';
+import { dataKeys, idempotencyRecords as records } from '../tables';
 
 /** Long enough for a phone that stays offline for weeks to send its queue again. */
 const KEPT_FOR = 30 * DAY;
@@ -25,28 +27,27 @@ export async function runOnce(
   const keyToken = ctx.keys.token('idempotency', `${userId} ${key}`);
   const id = { userId, keyToken };
 
-  const replay = async (): Promise<{ reply: unknown } | undefined> => {
-    const [record] = await selectRecord(ctx.db, id);
-    if (!record?.outcome) return undefined;
-    const userKey = await ctx.keys.open(ctx.db, userId);
-    const outcome = userKey.decrypt(records.outcome, keyToken, record.outcome);
-    if (outcome.request !== request) throw new Problem('idempotency_key_reused');
-    return outcome;
+  const recall = async (): Promise<{ userKey: DataKey; earlier?: { reply: unknown } }> => {
+    const { wrapped, outcome } = found(await selectRecord(ctx.db, id));
+    const userKey = ctx.keys.unwrap(wrapped);
+    if (!outcome) return { userKey };
+    const earlier = userKey.decrypt(records.outcome, keyToken, outcome);
+    if (earlier.request !== request) throw new Problem('idempotency_key_reused');
+    return { userKey, earlier };
   };
+
+  const { userKey, earlier } = await recall();
+  if (earlier) return earlier.reply;
 
   const commit: Context['commit'] = work =>
     ctx.commit(async tx => {
-      // A twin of this request waits here until this transaction ends, and then fails.
-      await insertRecord(tx, { ...id, createdAt: ctx.clock.now() });
-      const userKey = await ctx.keys.open(tx, userId);
       const reply = await work(tx);
       const outcome = userKey.encrypt(records.outcome, keyToken, { request, reply });
-      await setOutcome(tx, { ...id, outcome });
+      // A twin of this request waits here until this transaction ends, and is then rolled back.
+      await insertRecord(tx, { ...id, outcome, createdAt: ctx.clock.now() });
       return reply;
     });
 
-  const earlier = await replay();
-  if (earlier) return earlier.reply;
   let committed = false;
   try {
     return await handle({
@@ -54,7 +55,7 @@ export async function runOnce(
       commit: work => commit(work).then(reply => ((committed = true), reply)),
     });
   } catch (error) {
-    const twin = committed ? undefined : await replay();
+    const twin = committed ? undefined : (await recall()).earlier;
     if (twin) return twin.reply;
     throw error;
   }
@@ -65,19 +66,21 @@ interface RecordId {
   keyToken: string;
 }
 
-const thisRecord = ({ userId, keyToken }: Slots<RecordId>): SQL | undefined =>
-  and(eq(records.userId, userId), eq(records.keyToken, keyToken));
-
-const selectRecord = prepared((db, id: Slots<RecordId>) =>
-  db.select().from(records).where(thisRecord(id)),
+const selectRecord = prepared((db, { userId, keyToken }: Slots<RecordId>) =>
+  db
+    .select({ wrapped: dataKeys, outcome: records.outcome })
+    .from(dataKeys)
+    .leftJoin(records, and(eq(records.userId, userId), eq(records.keyToken, keyToken)))
+    .where(eq(dataKeys.ownerId, userId)),
 );
 
-const insertRecord = prepared((db, record: Slots<RecordId & { createdAt: Date }>) =>
-  db.insert(records).values(record),
-);
-
-const setOutcome = prepared((db, record: Slots<RecordId & { outcome: Buffer }>) =>
-  db.update(records).set({ outcome: record.outcome }).where(thisRecord(record)),
+/** Nothing is recorded for someone who has just been erased. */
+const insertRecord = prepared((db, record: Slots<typeof records.$inferSelect>) =>
+  db
+    .insert(records)
+    .select(
+      sql`${rowsOf(records, record, {})} from ${dataKeys} where ${eq(dataKeys.ownerId, record.userId)}`,
+    ),
 );
 
 export const forgetOldRequests: Sweep = {

@@ -1,14 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '@notary/core/problem';
-import { desc, eq, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { only, type Db, type Tx } from '../database/database';
 import type { BlobStore } from '../files/blob-store';
 import { decryptBytes, encryptBytes } from '../keys/cipher';
 import type { Keyring } from '../keys/keyring';
 import { OperatorError } from '../operator-error';
-import { installation, journalOutbox as outbox } from '../tables';
+import { journalOutbox as outbox } from '../tables';
 import type { Entry, EntryKind } from './entry';
+import {
+  addWaiting,
+  advance,
+  firstWaiting,
+  isWaiting,
+  journalLength,
+  markNext,
+  removeWaiting,
+} from './outbox';
 
 const BEGUN: EntryKind<null> = { name: 'begun' };
 
@@ -41,7 +49,7 @@ export class Journal {
     if (this.#isBehind) throw new Problem('not_ready');
     const id = randomUUID();
     const entry = this.keys.server.encrypt(outbox.entry, id, { id, name, payload });
-    await tx.insert(outbox).values({ id, entry });
+    await addWaiting(tx, { id, entry });
     this.#recordedIn.add(tx);
   }
 
@@ -60,7 +68,7 @@ export class Journal {
   /** Copies take turns, so that a store that hangs holds one connection only. */
   copyOut(): Promise<void> {
     const copy = async (): Promise<void> => {
-      while (this.store && (await this.db.$count(outbox)) > 0) await this.advance(this.copyNext);
+      while (this.store && (await firstWaiting(this.db))) await advance(this.db, this.copyNext);
     };
     return (this.#copying = this.#copying.then(copy, copy));
   }
@@ -70,7 +78,7 @@ export class Journal {
     if (!this.store) return;
     await this.requireLastEntry();
     await this.keepUp();
-    if ((await this.length()) === 0) await this.begin();
+    if ((await journalLength(this.db)) === 0) await this.begin();
   }
 
   /**
@@ -78,10 +86,10 @@ export class Journal {
    * after a failover. Whatever would be journalled is refused from then on.
    */
   async keepUp(): Promise<void> {
-    if (this.store && (await this.read((await this.length()) + 1))) {
-      await this.advance(async (tx, position) => {
+    if (this.store && (await this.read((await journalLength(this.db)) + 1))) {
+      await advance(this.db, async (tx, position) => {
         const entry = await this.read(position);
-        if (entry && (await tx.$count(outbox, eq(outbox.id, entry.id))) === 0) throw this.behind();
+        if (entry && !(await isWaiting(tx, entry.id))) throw this.behind();
         return false;
       });
     }
@@ -89,28 +97,23 @@ export class Journal {
   }
 
   async requireLastEntry(): Promise<void> {
-    const journalLength = await this.length();
-    if (journalLength === 0 || (await this.read(journalLength))) return;
+    const length = await journalLength(this.db);
+    if (length === 0 || (await this.read(length))) return;
     throw new OperatorError(
-      `The journal lacks entry ${journalLength}, which this database wrote. Set NOTARY_JOURNAL to the journal that it has been using.`,
+      `The journal lacks entry ${length}, which this database wrote. Set NOTARY_JOURNAL to the journal that it has been using.`,
     );
   }
 
   /** Hands over each entry that the database has not seen, in order. It resumes after a kill. */
   async replay(apply: (entry: Entry) => Promise<void>): Promise<number> {
     this.#isReplaying = true;
-    let position = await this.length();
+    let position = await journalLength(this.db);
     let applied = 0;
     for (let entry; (entry = await this.read(++position));) {
       const { id } = entry;
-      const hasHappened = (await this.db.$count(outbox, eq(outbox.id, id))) > 0;
+      const hasHappened = await isWaiting(this.db, id);
       if (!hasHappened && entry.name !== BEGUN.name) await apply(entry).then(() => applied++);
-      await this.advance(tx =>
-        tx
-          .delete(outbox)
-          .where(eq(outbox.id, id))
-          .then(() => true),
-      );
+      await advance(this.db, tx => removeWaiting(tx, id).then(() => true));
     }
     await this.requireEnd(position);
     this.#isReplaying = false;
@@ -124,10 +127,6 @@ export class Journal {
     await this.copyOut();
   }
 
-  private async length(): Promise<number> {
-    return only(await this.db.select().from(installation)).journalLength;
-  }
-
   private async requireEnd(missing: number): Promise<void> {
     for (let position = missing + 1; position <= missing + GAP_SEARCH; position++) {
       if (!(await this.store?.get(nameOf(position)))) continue;
@@ -137,28 +136,15 @@ export class Journal {
     }
   }
 
-  /** One step at a time across all servers. `step` tells whether it dealt with that position. */
-  private advance(step: (tx: Tx, position: number) => Promise<boolean>): Promise<void> {
-    return this.db.transaction(async tx => {
-      const { journalLength } = only(await tx.select().from(installation).for('no key update'));
-      if (!(await step(tx, journalLength + 1))) return;
-      await tx.update(installation).set({ journalLength: sql`${installation.journalLength} + 1` });
-    });
-  }
-
   private readonly copyNext = async (tx: Tx, position: number): Promise<boolean> => {
-    const [row] = await tx.select().from(outbox).orderBy(desc(outbox.isNext), outbox.turn).limit(1);
+    const row = await firstWaiting(tx);
     if (!row?.isNext) {
-      if (row) await tx.update(outbox).set({ isNext: true }).where(eq(outbox.id, row.id));
+      if (row) await markNext(tx, row);
       return false;
     }
     // A server may have died after writing this position, and before saying so.
     const written = await this.read(position);
-    const copied = await tx
-      .delete(outbox)
-      .where(eq(outbox.id, (written ?? row).id))
-      .returning({ id: outbox.id });
-    if (copied.length === 0) throw this.behind();
+    if (!(await removeWaiting(tx, (written ?? row).id))) throw this.behind();
     if (!written)
       await this.write(position, this.keys.server.decrypt(outbox.entry, row.id, row.entry));
     return true;

@@ -35,6 +35,7 @@ export async function plantCase(ctx, tx, office, details) {
     transaction,
     office,
     pageCount: 0,
+    pageHashes: [],
     parties: people.map(({ idNumber, fullName }, index) => ({
       idNumber,
       capacity: sides[Math.min(index, sides.length - 1)],
