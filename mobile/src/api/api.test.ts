@@ -199,6 +199,12 @@ describe('a kept document', () => {
     expect(await app.vault.list('document.')).toEqual([]);
   });
 
+  test('whose download is cut short needs a connection, and raises no alarm', async () => {
+    server.line = once(({ path }) => path !== '/health', 'cuts reply');
+    await expect(open()).rejects.toMatchObject({ code: 'offline' });
+    expect([...(await open()).bytes]).toEqual([...server.document]);
+  });
+
   test('fails its check when the copy on the phone was altered', async () => {
     await open();
     await goOffline();

@@ -32,6 +32,7 @@ export async function send(
       signal: patience.signal,
     });
     const body = await response.arrayBuffer();
+    if (isCutShort(body, response.headers)) throw new Error('The reply was cut short');
     return {
       ok: response.ok,
       status: response.status,
@@ -44,6 +45,13 @@ export async function send(
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** When the line drops during a reply, Android's fetch returns what came as if it were all. */
+function isCutShort(body: ArrayBuffer, headers: Headers): boolean {
+  return (
+    !headers.has('content-encoding') && body.byteLength < Number(headers.get('content-length'))
+  );
 }
 
 function timeoutFor({ method, upload, reply }: Endpoint): number {

@@ -86,8 +86,11 @@ async function encrypt(name: string, bytes: Uint8Array): Promise<Uint8Array> {
   return combined;
 }
 
-function decrypt(name: string, sealed: Uint8Array): Promise<Uint8Array> {
-  return aesDecryptAsync(AESSealedData.fromCombined(sealed), openKey(), boundTo(name));
+async function decrypt(name: string, combined: Uint8Array): Promise<Uint8Array> {
+  const sealed = AESSealedData.fromCombined(combined);
+  const bytes = await aesDecryptAsync(sealed, openKey(), boundTo(name));
+  // On Android 8 and earlier, zeros as long as the tag follow the plain text.
+  return bytes.subarray(0, sealed.combinedSize - sealed.ivSize - sealed.tagSize);
 }
 
 function boundTo(name: string): { additionalData: Uint8Array } {

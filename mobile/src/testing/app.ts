@@ -46,7 +46,8 @@ export function refusal(code) {
 
 /**
  * Replaces fetch with a server that has the real one's tokens and idempotency keys, and no rules.
- * `line` decides each request's fate: 'down', 'loses reply', a refusal, or nothing to let it pass.
+ * `line` decides each request's fate: 'down', 'loses reply', 'cuts reply' (half of it arrives, with
+ * no error, as on Android), a refusal, or nothing to let it pass.
  */
 export function standInServer() {
   const replies = new Map();
@@ -113,7 +114,7 @@ export function standInServer() {
     server.requests.push(request);
     const fate = await server.line(request);
     const reply = fate === 'down' || fate instanceof Problem ? fate : answer(request);
-    if (typeof fate === 'string') throw new TypeError('Network request failed');
+    if (fate === 'down' || fate === 'loses reply') throw new TypeError('Network request failed');
 
     const status = reply instanceof Problem ? reply.status : 200;
     const content =
@@ -123,8 +124,9 @@ export function standInServer() {
     return {
       ok: status === 200,
       status,
-      headers: new Map(),
-      arrayBuffer: async () => content.slice().buffer,
+      headers: new Map([['content-length', String(content.length)]]),
+      arrayBuffer: async () =>
+        content.slice(0, fate === 'cuts reply' ? content.length / 2 : undefined).buffer,
     };
   };
   return server;

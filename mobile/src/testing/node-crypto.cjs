@@ -1,5 +1,6 @@
 // expo-crypto on Node's own primitives. jest-expo's mock digests everything to zeros.
 const crypto = require('node:crypto');
+const { Platform } = require('react-native');
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -16,7 +17,14 @@ module.exports = {
     generate: async () => keyOf(crypto.randomBytes(32)),
     import: async (text, encoding) => keyOf(Buffer.from(text, encoding)),
   },
-  AESSealedData: { fromCombined: bytes => ({ combined: async () => bytes }) },
+  AESSealedData: {
+    fromCombined: bytes => ({
+      combined: async () => bytes,
+      combinedSize: bytes.length,
+      ivSize: IV_BYTES,
+      tagSize: TAG_BYTES,
+    }),
+  },
 
   async aesEncryptAsync(plaintext, key, { additionalData }) {
     const iv = crypto.randomBytes(IV_BYTES);
@@ -34,8 +42,9 @@ module.exports = {
     const bytes = await sealed.combined();
     const decipher = crypto.createDecipheriv('aes-256-gcm', key.bytes, bytes.subarray(0, IV_BYTES));
     decipher.setAAD(additionalData).setAuthTag(bytes.subarray(-TAG_BYTES));
-    return Uint8Array.from(
-      Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]),
-    );
+    const plain = [decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()];
+    // The module returns its whole output buffer, which Android 8 sizes for the tag as well.
+    const spare = Buffer.alloc(Platform.OS === 'android' ? TAG_BYTES : 0);
+    return Uint8Array.from(Buffer.concat([...plain, spare]));
   },
 };
