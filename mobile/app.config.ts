@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BLUE = '#0069B4';
 const APP_ID = process.env.NOTARY_APP_ID ?? 'vn.notary.app';
+const NAME = { vi: 'Công chứng số', en: 'Digital Notary' };
 const CAMERA_REASON = {
   vi: 'Máy ảnh dùng để chụp thẻ căn cước, khuôn mặt, giấy tờ và quét mã trên văn bản.',
   en: 'The camera photographs your ID card, your face and your papers, and scans the code on a deed.',
@@ -12,6 +13,15 @@ const PHOTOS_REASON = {
   en: 'You can pick photos of your papers from your library.',
 };
 
+const systemTexts = (language: keyof typeof NAME): Record<'ios' | 'android', object> => ({
+  ios: {
+    CFBundleDisplayName: NAME[language],
+    NSCameraUsageDescription: CAMERA_REASON[language],
+    NSPhotoLibraryUsageDescription: PHOTOS_REASON[language],
+  },
+  android: { app_name: NAME[language] },
+});
+
 /** The settings are described in docs/phone-app.md. The pinning plugin checks them at prebuild. */
 const server = {
   apiUrl: (process.env.NOTARY_API_URL ?? 'http://127.0.0.1:8080').trim().replace(/\/+$/, ''),
@@ -20,24 +30,17 @@ const server = {
 };
 
 export default {
-  name: 'Công chứng số',
+  name: NAME.vi,
   slug: 'notary',
   scheme: 'notary',
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: {
-    en: {
-      ios: {
-        CFBundleDisplayName: 'Digital Notary',
-        NSCameraUsageDescription: CAMERA_REASON.en,
-        NSPhotoLibraryUsageDescription: PHOTOS_REASON.en,
-      },
-      android: { app_name: 'Digital Notary' },
-    },
-  },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  // For a language with no texts of its own, iOS takes the English ones before the defaults.
+  locales: { vi: systemTexts('vi'), en: systemTexts('en') },
+  // The PDF viewer needs Safari 18.
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, deploymentTarget: '18.0' },
   android: {
     package: APP_ID,
     allowBackup: false,

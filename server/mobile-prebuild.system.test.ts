@@ -30,7 +30,7 @@ async function prebuild(settings, platform = 'all') {
 
     const paths = await readdir(join(root, 'mobile'), { recursive: true });
     const wanted = paths.filter(path =>
-      /^(android|ios)\/.*\.(xml|plist|entitlements|properties|json)$/.test(path),
+      /^(android|ios)\/.*\.(xml|plist|entitlements|properties|json|strings)$/.test(path),
     );
     const texts = await Promise.all(
       wanted.map(path => readFile(join(root, 'mobile', path), 'utf8')),
@@ -105,10 +105,22 @@ describe('a production build', () => {
     expect(generated('/Info.plist')).not.toContain('NSMicrophoneUsageDescription');
   });
 
-  test('has no Android backup, push entitlement or scanner metrics', () => {
+  test('asks an iPhone for the camera in its own language', () => {
+    expect(generated('vi.lproj/InfoPlist.strings')).toContain('Máy ảnh dùng để chụp');
+    expect(generated('en.lproj/InfoPlist.strings')).toContain('The camera photographs');
+  });
+
+  test('installs only on an iOS whose WebView can run the PDF viewer', () => {
+    expect(JSON.parse(generated('Podfile.properties.json'))['ios.deploymentTarget']).toBe('18.0');
+  });
+
+  test('has no Android backup, push entitlement, or link from the scanner or WebView to Google', () => {
     const manifest = generated('main/AndroidManifest.xml');
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toMatch(/TransportBackendDiscovery" tools:node="remove"/);
+    expect(manifest).toMatch(/vision.DEPENDENCIES" tools:node="remove"/);
+    expect(manifest).toContain('WebView.MetricsOptOut" android:value="true"');
+    expect(manifest).toContain('WebView.EnableSafeBrowsing" android:value="false"');
     expect(generated('.entitlements')).not.toContain('aps-environment');
   });
 });
