@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/api/connection';
+import { SystemBack } from '@/device/SystemBack';
 import { useT } from '@/lang';
 import { goBack } from '@/navigation/go';
 import { InTabs } from '@/navigation/in-tabs';
@@ -115,6 +116,7 @@ export function Frame({
           </View>
         ) : null}
       </Ground>
+      {props.onBack && <SystemBack onPress={props.onBack} />}
       {props.unsaved !== undefined && <LeaveGuard unsaved={props.unsaved} />}
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/lang';
 import { overlay, radius, space, TABLET_WIDTH, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Modal } from './Modal';
 import { RoundButton } from './RoundButton';
 import { Ground } from './surface';
 import { Tappable } from './Tappable';
@@ -37,13 +37,7 @@ interface Props {
 export function Sheet({ visible, secret, ...props }: Props): ReactNode {
   if (!visible) return null;
   const modal = (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
       <Panel {...props} />
       <ToastHost />
     </Modal>

@@ -12,6 +12,9 @@ import { Text } from '@/components/Text';
 import { useLanguage, useT } from '@/lang';
 import type { DateInputProps } from './date-input-props';
 
+/** Given a latest day and no earliest, Android's picker turns back any day before 1970. */
+const EARLIEST: Day = '1900-01-01';
+
 // A day has no zone. Noon on the phone's own calendar is that day wherever the phone is.
 const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 const dayOf = (date: Date): Day =>
@@ -23,7 +26,7 @@ export function DateInput({
   label,
   value,
   onChange,
-  min,
+  min = EARLIEST,
   max,
   invalid,
 }: DateInputProps): ReactNode {
@@ -33,7 +36,7 @@ export function DateInput({
   const box = useFieldBox({ tone: invalid ? 'bad' : undefined });
   const shown = value ? formatDay(value) : t('shell.chooseDate');
   const range = {
-    minimumDate: min ? noonOf(min) : undefined,
+    minimumDate: noonOf(min),
     maximumDate: max ? noonOf(max) : undefined,
   };
 

@@ -8,6 +8,7 @@ import { Problem } from '@notary/core/problem';
 import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { discardLeftover } from './leftovers';
 
 interface Size {
@@ -15,13 +16,14 @@ interface Size {
   height: number;
 }
 
-export interface Photo extends Size {
+export interface Photo {
   bytes: Uint8Array;
 }
 
 /** An A4 page at about 240 dpi: enough for small print and a card's QR code. */
 const LONG_SIDE = 2800;
 const JPEG_QUALITY = 0.88;
+const PICKER_CLOSING_MS = 600;
 
 /** Checks a picture's own size, shrinks it to a JPEG in memory, and deletes the files it used. */
 export async function preparePhoto(uri: string, purpose: PhotoPurpose): Promise<Photo> {
@@ -47,7 +49,7 @@ export async function preparePhoto(uri: string, purpose: PhotoPurpose): Promise<
     if (bytes.length > MAX_PHOTO_BYTES) {
       throw new Problem('file_too_large', { values: { megabytes: MAX_PHOTO_BYTES / 2 ** 20 } });
     }
-    return { bytes, width: saved.width, height: saved.height };
+    return { bytes };
   } finally {
     context.release();
     discardLeftover(uri);
@@ -61,6 +63,8 @@ export async function pickPictures(multiple: boolean): Promise<string[]> {
     allowsMultipleSelection: multiple,
     orderedSelection: true,
   });
+  // iOS answers while its picker is still closing. A camera closed under it would stay, blank.
+  if (Platform.OS === 'ios') await new Promise(resolve => setTimeout(resolve, PICKER_CLOSING_MS));
   return assets?.map(({ uri }) => uri) ?? [];
 }
 

@@ -1,32 +1,41 @@
 import type { FileReply } from '@notary/core/contract/endpoint';
-import { Directory } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { writeHandover } from './handover';
+import { whenModalsHaveClosed } from './modal-turns';
 
 const Cancelled = z.object({ code: z.literal('ERR_PICKER_CANCELLED') });
 
-export async function shareFile({
-  bytes,
-  contentType,
-  fileName = 'document',
-}: FileReply): Promise<void> {
-  const file = writeHandover(fileName, bytes);
-  await shareAsync(file.uri, { mimeType: contentType });
-  // Android returns while the other app may still be reading, so its copy waits for the sweep.
-  if (Platform.OS === 'ios') file.delete();
+/** A sheet that calls this must close when it resolves: on iOS, sharing only starts then. */
+export async function shareFile(file: FileReply): Promise<void> {
+  const { uri } = writeReadableCopy(file);
+  const share = (): Promise<void> => shareAsync(uri, { mimeType: file.contentType });
+  // iOS also answers when one way of sharing is cancelled, with its sheet still up.
+  if (Platform.OS === 'ios') whenModalsHaveClosed(share);
+  else await share();
 }
 
-/** False if the user backed out. On iOS, "Save to Files" is part of the share sheet. */
-export async function saveFile(file: FileReply): Promise<boolean> {
-  if (Platform.OS === 'ios') return shareFile(file).then(() => true);
+/** On iOS, "Save to Files" is part of the share sheet. */
+export async function saveFile(file: FileReply): Promise<void> {
+  if (Platform.OS === 'ios') return shareFile(file);
   try {
     const folder = await Directory.pickDirectoryAsync();
-    folder.createFile(file.fileName ?? 'document', file.contentType).write(file.bytes);
-    return true;
+    folder.createFile(safeName(file), file.contentType).write(file.bytes);
   } catch (error) {
-    if (Cancelled.safeParse(error).success) return false;
-    throw error;
+    if (!Cancelled.safeParse(error).success) throw error;
   }
+}
+
+/** Another app may read it long after the share sheet has answered, so it waits for the sweep. */
+function writeReadableCopy(file: FileReply): File {
+  const folder = new Directory(Paths.cache, 'Handover');
+  folder.create({ idempotent: true });
+  const copy = new File(folder, safeName(file));
+  copy.write(file.bytes);
+  return copy;
+}
+
+function safeName({ fileName = 'document' }: FileReply): string {
+  return fileName.replace(/[^\w.-]+/g, '-');
 }

@@ -13,6 +13,4 @@ export async function shareFile({
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
 }
 
-export function saveFile(file: FileReply): Promise<boolean> {
-  return shareFile(file).then(() => true);
-}
+export const saveFile = shareFile;

@@ -4,6 +4,13 @@
 globalThis.phone = { keychain: new Map(), records: new Map(), files: new Map() };
 beforeEach(() => Object.values(globalThis.phone).forEach(store => store.clear()));
 
+// What Node has and a phone's Hermes lacks.
+delete globalThis.crypto;
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  Reflect.deleteProperty(Intl, name);
+
 // jest-expo leaves Node's FormData in place, which treats a part differently from a phone's.
 const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
 globalThis.FormData = installFormDataPatch(

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Viewfinder } from '@/device/Viewfinder';
 import type { CameraState, ViewfinderProps } from '@/device/viewfinder-props';
 import { useT } from '@/lang';
 import { overlay, radius, space, TOUCH_TARGET } from '@/theme';
+import { Modal } from '../Modal';
 import { RoundButton } from '../RoundButton';
 import { Text } from '../Text';
 import { ToastHost } from '../Toast';
@@ -56,12 +57,7 @@ export function CameraStage({
     );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.stage}>
         <StatusBar style="light" />
         <Viewfinder

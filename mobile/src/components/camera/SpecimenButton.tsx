@@ -1,12 +1,10 @@
 import { getSpecimen, type Specimen } from '@notary/core/contract/demo';
 import { useState, type ReactNode } from 'react';
-import { Image } from 'react-native';
 import { api } from '@/api/client';
 import { useIsDemo } from '@/api/connection';
 import type { Photo } from '@/device/photos';
 import { useT } from '@/lang';
 import { Button } from '../Button';
-import { imageUri } from '../Images';
 import { Sheet, SheetOption } from '../Sheet';
 
 const SUBJECTS = {
@@ -63,7 +61,5 @@ export function SpecimenButton({ specimens, disabled, onChoose }: Props): ReactN
 
 export async function fetchSpecimen(name: Specimen): Promise<Photo> {
   const { bytes } = await api(getSpecimen, { params: { name } });
-  return new Promise((resolve, reject) => {
-    Image.getSize(imageUri(bytes), (width, height) => resolve({ bytes, width, height }), reject);
-  });
+  return { bytes };
 }

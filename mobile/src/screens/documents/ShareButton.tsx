@@ -8,7 +8,6 @@ import { useT } from '@/lang';
 export function ShareButton({ file }: { file: FileReply }): ReactNode {
   const t = useT();
   const [open, setOpen] = useState(false);
-  // The sheet stays until the system's own has gone: iOS shows nothing over one that is closing.
   const handOver = useMutation({
     mutationFn: (way: (file: FileReply) => Promise<unknown>) => way(file),
     onSuccess: () => setOpen(false),
