@@ -88,10 +88,14 @@ export default {
       },
     ],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BLUE }],
-    // The inspector sends requests through a session of its own, which pins do not cover.
     [
       'expo-build-properties',
-      { android: { networkInspector: false }, ios: { networkInspector: false } },
+      {
+        // The inspector sends requests through a session of its own, which pins do not cover.
+        android: { networkInspector: false },
+        // Built with Xcode 27, an app without scenes is stopped at launch.
+        ios: { networkInspector: false, enableSceneSupport: true },
+      },
     ],
   ],
 } satisfies ExpoConfig;

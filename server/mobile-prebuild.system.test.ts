@@ -105,6 +105,12 @@ describe('a production build', () => {
     expect(generated('/Info.plist')).not.toContain('NSMicrophoneUsageDescription');
   });
 
+  test('starts in a scene, as iOS 27 demands', () => {
+    expect(generated('/Info.plist')).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+  });
+
   test('asks an iPhone for the camera in its own language', () => {
     expect(generated('vi.lproj/InfoPlist.strings')).toContain('Máy ảnh dùng để chụp');
     expect(generated('en.lproj/InfoPlist.strings')).toContain('The camera photographs');
