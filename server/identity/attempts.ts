@@ -14,7 +14,7 @@ import type { PopulationQuery } from '../providers/population';
 import { claimUpload } from '../uploads/claim-upload';
 import { askPopulation } from './ask-population';
 import { chargeClaim } from './claims';
-import { refuseIfWithdrawn } from './consents';
+import { requireFaceConsent } from './consents';
 import { identityChecks as checks } from './tables';
 
 /** Well past the provider's timeout. An attempt whose server died is free again after this. */
@@ -75,7 +75,7 @@ async function reserve(
 ): Promise<{ id: string; selfie: Buffer; ownIdNumber?: string }> {
   const { person } = await lockCaller(ctx, tx, caller);
   await refuseIfNoAttemptLeft(ctx, tx, caller);
-  await refuseIfWithdrawn(tx, caller);
+  await requireFaceConsent(ctx, tx, caller);
   const claimToken = person.identity ? null : await chargeClaim(ctx, tx, idNumber);
   const now = ctx.clock.now();
   const userId = caller.id;

@@ -37,8 +37,12 @@ export async function requireConsent(db: Db, caller: Caller): Promise<void> {
   if (!(await hasConsented(db, caller))) throw new Problem('consent_required');
 }
 
-/** A bare API client may gather consent itself, but it cannot override a withdrawal. */
-export async function refuseIfWithdrawn(db: Db, caller: Caller): Promise<void> {
+/**
+ * A real server compares no face without a consent that it can prove. The demo, whose people are
+ * specimens, also takes a request that no consent came before, but not one after a withdrawal.
+ */
+export async function requireFaceConsent({ mode }: Context, db: Db, caller: Caller): Promise<void> {
   const withdrawn = and(eq(consents.userId, caller.id), isNotNull(consents.withdrawnAt));
-  if ((await db.$count(consents, withdrawn)) > 0) await requireConsent(db, caller);
+  if (mode === 'demo' && (await db.$count(consents, withdrawn)) === 0) return;
+  await requireConsent(db, caller);
 }

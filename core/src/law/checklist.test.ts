@@ -144,6 +144,20 @@ test('leaving the province out of an address does not get round the bar', () => 
   expect(lawRefusal(items).code).toBe('forward_rule_open');
 });
 
+test('a card whose expiry nobody recorded is named to the notary, until the case holds its date', () => {
+  const parties = [seller, party('buyer', 2, { expiresOn: null })];
+  const items = checklist(sale({}, { parties }));
+  expect(items.find(item => item.rule === 'valid-card')).toMatchObject({
+    state: 'open',
+    blocking: false,
+    finding: { en: expect.stringContaining('expiry for: NGƯỜI MẪU 2.') },
+  });
+  const until = day =>
+    sale({ 'card.idNumber': parties[1].idNumber, 'card.expiresOn': day }, { parties });
+  expect(stateOf(until('2040-01-05'), 'valid-card')).toBe('met');
+  expect(stateOf(until('2027-01-05'), 'valid-card')).toBe('barred');
+});
+
 test('a lone seller is open until a spouse or a marital statement is added, and is not barred', () => {
   expect(stateOf(sale(), 'spouse')).toBe('open');
   expect(stateOf(sale({ maritalStatement: 'Độc thân' }), 'spouse')).toBe('met');

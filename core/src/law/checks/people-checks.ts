@@ -1,5 +1,6 @@
 import { TRANSACTIONS } from '../../cases/transactions';
 import type { Transaction } from '../../model';
+import type { Day } from '../../time';
 import { AGE_OF_MAJORITY } from '../figures';
 import { cardDetails, isAssistant, isReady } from '../people';
 import { anniversary } from '../retention';
@@ -32,18 +33,24 @@ export const validCard: Check = {
   },
   article: law('42'),
   judge(facts) {
-    const expired = namesOf(
-      facts.parties.filter(party => {
-        const { expiresOn } = cardDetails(facts, party);
-        return !isAssistant(party) && expiresOn !== null && expiresOn < facts.today;
-      }),
-    );
-    return expired
-      ? barred(
-          `Thẻ đã hết hạn: ${expired}. Nếu đã có thẻ mới, hãy thêm ảnh thẻ vào hồ sơ và nhận dạng lại.`,
-          `The card has expired: ${expired}. If there is a new one, add its photo as a page and run recognition.`,
+    const signers = facts.parties.filter(party => !isAssistant(party));
+    const whoseExpiry = (is: (expiresOn: Day | null) => boolean): string =>
+      namesOf(signers.filter(party => is(cardDetails(facts, party).expiresOn)));
+    const expired = whoseExpiry(day => day !== null && day < facts.today);
+    if (expired) {
+      return barred(
+        `Thẻ đã hết hạn: ${expired}. Nếu đã có thẻ mới, hãy thêm ảnh thẻ vào hồ sơ và nhận dạng lại.`,
+        `The card has expired: ${expired}. If there is a new one, add its photo as a page and run recognition.`,
+      );
+    }
+    // No card was photographed, its date was unreadable or not copied, or it has no end.
+    const unchecked = whoseExpiry(day => day === null);
+    return unchecked
+      ? open(
+          `Hệ thống chưa kiểm tra được thời hạn thẻ căn cước của: ${unchecked}. Hãy xem bản chính thẻ và không cho ký nếu thẻ đã hết hạn.`,
+          `The system has not checked the card's expiry for: ${unchecked}. Look at the original card, and do not let them sign if it has expired.`,
         )
-      : met('Không có thẻ nào ghi nhận là hết hạn.', 'No card is recorded as expired.');
+      : met('Mọi thẻ đều còn hạn.', 'Every card is in date.');
   },
 };
 
