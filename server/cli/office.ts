@@ -1,15 +1,18 @@
 import { Command } from 'commander';
-import type { ManagerOptions, OfficeOptions } from '../operations/manage-offices';
+import type { ManagerOptions, OfficeCode, OfficeOptions } from '../operations/manage-offices';
 import { settingsOption, type RecordsOptions } from './settings-option';
 import { withSetUpRecords } from './with-records';
 
-export const officeCommand = new Command('office').description('add and list offices');
+export const officeCommand = new Command('office').description('add and list offices, and replace their seals');
 
-const withManager = (name: string): Command =>
+const withCode = (name: string): Command =>
   officeCommand
     .command(name)
     .addOption(settingsOption())
-    .requiredOption('--code <code>', 'the unit code that starts its registry numbers, such as HN01')
+    .requiredOption('--code <code>', 'the unit code that starts its registry numbers, such as HN01');
+
+const withManager = (name: string): Command =>
+  withCode(name)
     .requiredOption('--manager-id-number <number>', 'of a person who is verified in the app')
     .requiredOption('--manager-phone <phone>', 'the number with which they sign in');
 
@@ -31,6 +34,14 @@ withManager('manager')
     const { addManager } = await import('../operations/manage-offices');
     const manager = await withSetUpRecords(options.settings, ctx => addManager(ctx, options));
     console.log(`${manager} is now a manager of the office.`);
+  });
+
+withCode('replace-seal')
+  .description("revoke an office's seal, and issue a new one")
+  .action(async (options: OfficeCode & RecordsOptions) => {
+    const { replaceSeal } = await import('../operations/manage-offices');
+    const serial = await withSetUpRecords(options.settings, ctx => replaceSeal(ctx, options));
+    console.log(`The office now seals with certificate ${serial}. Its earlier seals are revoked.`);
   });
 
 officeCommand

@@ -238,6 +238,18 @@ describe('the audit', () => {
       'deeds',
       () => `update signatures set signed_at = signed_at - interval '1 day' where slot = 'party-1'`,
     ],
+    ...[
+      ['a capacity edited on a deed', () => `update parties set capacity = 'witness' where ${ofCase(first)}`],
+      ['swapped sides', () => `update parties set capacity = case position when 1 then 'buyer' else 'seller' end where ${ofCase(open)}`],
+      ['an edited transaction', () => `update cases set transaction = 'gift' where id = '${open.id}'`],
+      ['a party removed before sealing', () => `delete from parties where ${ofCase(open)} and position = 2`],
+      ['a page removed before sealing', () => `delete from pages where ${ofCase(open)}`],
+      ['a removed price', () => `delete from extracted_fields where ${ofCase(open)} and key = 'priceVnd'`],
+      ['an edited verification', () => `update parties set verification = 'pending' where ${ofCase(open)}`],
+      ['a deed hidden from the risk check', () => `delete from case_marks where ${ofCase(first)}`],
+    ].map(([name, edit]) => [name, 'contents', edit]),
+    ['a removed open round', 'deeds', () => [`delete from signatures where document_id = '${open.document.id}'`, `delete from documents where ${ofCase(open)}`]],
+    ['a signer dropped from an open round', 'deeds', () => `delete from signatures where document_id = '${open.document.id}' and position = 0`],
     ['a removed witnessing', 'deeds', () => 'delete from witnessings'],
     [
       'an edited registry number',

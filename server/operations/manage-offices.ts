@@ -9,11 +9,17 @@ import { users } from '../accounts/tables';
 import { createOffice } from '../offices/create-office';
 import { offices } from '../offices/tables';
 import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/database';
+import type { Db, Tx } from '../platform/database/database';
 import { OperatorError } from '../platform/operator-error';
+import { openOfficeSeal } from '../signing/office-seal';
+import { revokeCertificates } from '../signing/revoke-certificates';
+import { endLease, withSealingLease } from '../signing/sealing-lease';
 
-export interface ManagerOptions {
+export interface OfficeCode {
   code: string;
+}
+
+export interface ManagerOptions extends OfficeCode {
   managerIdNumber: string;
   managerPhone: string;
 }
@@ -38,15 +44,27 @@ export function addOffice(ctx: Context, options: OfficeOptions): Promise<string>
 
 /** For an office that has lost its managers. Its own managers appoint all other staff. */
 export function addManager(ctx: Context, options: ManagerOptions): Promise<string> {
-  return ctx.commit(async tx => {
-    const [office] = await tx
-      .select()
-      .from(offices)
-      .where(eq(offices.unitCode, unitCodeOf(options)));
-    if (!office)
-      throw new OperatorError('No office has that code. "notary office list" shows them.');
-    return appoint(ctx, tx, office, options);
+  return ctx.commit(async tx => appoint(ctx, tx, await findOffice(tx, options), options));
+}
+
+/**
+ * Revokes every seal that the office has had, and returns the new certificate's serial. The
+ * revocation commits first and waits for no sealing, so it stands even if no new seal can be made.
+ */
+export async function replaceSeal(ctx: Context, options: OfficeCode): Promise<string> {
+  const office = await findOffice(ctx.db, options);
+  await ctx.commit(tx => revokeCertificates(ctx, tx, office.id));
+  return withSealingLease(ctx, office.id, async lease => {
+    const { serial } = await openOfficeSeal(ctx, lease, office);
+    await endLease(ctx.db, lease);
+    return serial;
   });
+}
+
+async function findOffice(db: Db, options: OfficeCode): Promise<Office> {
+  const [office] = await db.select().from(offices).where(eq(offices.unitCode, unitCodeOf(options)));
+  if (!office) throw new OperatorError('No office has that code. "notary office list" shows them.');
+  return office;
 }
 
 /** A manager is a person who has passed eKYC in the app, so there is no password to hand out. */
@@ -102,7 +120,7 @@ function officeDetails(options: OfficeOptions): Omit<Office, 'id'> {
   };
 }
 
-function unitCodeOf({ code }: ManagerOptions): string {
+function unitCodeOf({ code }: OfficeCode): string {
   const unitCode = code.trim().toUpperCase();
   if (/^[A-Z][A-Z0-9]{1,9}$/.test(unitCode)) return unitCode;
   throw new OperatorError('--code is a letter and 1 to 9 more letters or digits, such as HN01.');

@@ -5,15 +5,17 @@ import { get } from 'node:https';
 import { promisify } from 'node:util';
 import { getMe, requestCode, verifyCode } from '@notary/core/contract/accounts';
 import { listDemoAccounts } from '@notary/core/contract/demo';
+import { EKYC_CONSENT_VERSION, giveConsent, unlockDevice, verifyIdentity } from '@notary/core/contract/identity';
 import { checkDeed } from '@notary/core/contract/integrity';
 import { listOffices } from '@notary/core/contract/offices';
 import { getHealth } from '@notary/core/contract/service';
-import { getRootCertificate } from '@notary/core/contract/signing';
+import { getRevocationList, getRootCertificate } from '@notary/core/contract/signing';
 import { uploadPhoto } from '@notary/core/contract/uploads';
 import { afterAll, beforeAll, describe, expect, inject, it, onTestFinished } from 'vitest';
 import { sendSms } from '../accounts/send-sms';
 import { lanCertificate } from '../demo/lan-certificate';
 import { readSpecimen } from '../demo/specimens';
+import { uploadSelfie } from '../identity/testing/visitors';
 import { deleteLooseBlobs, holdDeletions } from '../platform/files/delete-loose-blobs';
 import { dataKeys } from '../platform/tables';
 import { blankPhoto } from '../testing/cases';
@@ -73,6 +75,21 @@ describe('two servers behind a proxy', () => {
     ]);
   });
 
+  it('compare no face before the consent to it is recorded', async () => {
+    const person = await desk.person();
+    const call = servers[0].client(await person.accessToken());
+    const selfieRef = await uploadSelfie(call);
+    const { idNumber, fullName, dateOfBirth } = person;
+    const verify = () => call(verifyIdentity, { body: { idNumber, fullName, dateOfBirth, selfieRef } });
+    const refused = { code: 'consent_required' };
+    await expect(verify()).rejects.toMatchObject(refused);
+    await expect(call(unlockDevice, { body: { selfieRef } })).rejects.toMatchObject(refused);
+    expect(await desk.query('select from identity_checks')).toEqual([]);
+
+    await call(giveConsent, { body: { purpose: 'ekyc', version: EKYC_CONSENT_VERSION } });
+    expect(await verify()).toEqual({ result: 'match' });
+  });
+
   it("share a caller's rate limit", async () => {
     const send = turn =>
       servers[turn % 2]
@@ -118,6 +135,16 @@ describe('two servers behind a proxy', () => {
     expect(await province.notary(['office', 'list'])).toMatch(
       /^DN01\t48\tnotary_office\tVăn phòng/,
     );
+  });
+
+  it("have an office's seal replaced while they run", async () => {
+    const replace = code => province.notary(['office', 'replace-seal', '--code', code]);
+    await expect(replace('DN02')).rejects.toMatchObject(refusal('No office has that code'));
+    const [serial] = (await replace('dn01')).match(/[\dA-F]{16,}/);
+    expect(await replace('DN01')).not.toContain(serial);
+    const [params] = await desk.query('select max(generation) as generation from authorities');
+    const list = await servers[0].client()(getRevocationList, { params });
+    expect(Buffer.from(list.bytes).toString('hex').toUpperCase()).toContain(serial);
   });
 
   it('keep a third off their port, and the master key from being changed', async () => {

@@ -7,6 +7,7 @@ import { markVerified } from '../accounts/create-account';
 import { readPerson } from '../accounts/people';
 import { users } from '../accounts/tables';
 import { advanceCase } from '../demo/case-steps';
+import { replaceSeal } from '../operations/manage-offices';
 import { useTestServer } from '../testing/test-server';
 import { certificates } from './tables';
 import { reset, stateOf, tryPin } from './testing/pins';
@@ -90,6 +91,21 @@ describe('a certificate', () => {
     await reset(server, seller, { pin: DEMO_PIN });
     await unsigned.advance('sealed');
     expect((await unsigned.verify()).verdict).toBe('valid');
+  });
+
+  it("of an office, once replaced, seals no more, while its deeds and open rounds stand", async () => {
+    const before = await roundAt(server, 'sealed');
+    const { office } = before;
+    const waiting = await roundAt(server, 'signed', { office });
+    const sealOf = async deed => (await deed.verify()).signatures.at(-1).certSerial;
+    server.clock.advance(MINUTE);
+    const serial = await replaceSeal(server.ctx, { code: office.unitCode });
+
+    const list = await server.client()(api.getRevocationList, { params: { generation: 1 } });
+    expect(Buffer.from(list.bytes).toString('hex').toUpperCase()).toContain(await sealOf(before));
+    await waiting.advance('sealed');
+    expect(await sealOf(waiting)).toBe(serial);
+    for (const deed of [before, waiting]) expect((await deed.verify()).verdict).toBe('valid');
   });
 
   it('renews itself near its end, cannot sign once expired, and leaves old deeds valid', async () => {

@@ -111,7 +111,7 @@ function vehicle({ plate, chassis, kind }: Parts): Asset {
 }
 
 /** Only the separators tell the car `29B-123.45` from the motorcycle `29-B1 2345`. */
-function plateKindOf(plate = ''): PlateKind | null {
+export function plateKindOf(plate = ''): PlateKind | null {
   const text = foldAccents(plate.normalize('NFKC'));
   if (/^\d\d\W*[a-z]\d\W+\d\d\W*\d\W*\d\W*\d?$/.test(text)) return 'motorcycle';
   return /^\d\d\W*[a-z](?:\W+\d{3}\W*\d\d|\d{3}\W+\d\d)$/.test(text) ? 'car' : null;

@@ -39,11 +39,17 @@ export function mergePages(
 ): MergedField[] {
   const subjects: Subject[] = [];
   for (const page of pages) {
-    for (const read of subjectsOn(page)) {
+    const fresh = new Set(subjectsOn(page));
+    // Two parcels may share a serial, so the closest pairs are joined first.
+    const closest = (read: Subject): number =>
+      Math.max(0, ...subjects.map(known => likeness(known, read)));
+    for (const read of [...fresh].sort((one, other) => closest(other) - closest(one))) {
       const known = findSame(subjects, read, page);
-      if (known) absorb(known, read, page);
-      else subjects.push(read);
+      if (!known) continue;
+      absorb(known, read, page);
+      fresh.delete(read);
     }
+    subjects.push(...fresh);
   }
   for (const subject of subjects) compareWithParties(subject, verified);
   return [...numberSubjects(subjects, held)].flatMap(([subject, place]) => {
@@ -69,19 +75,28 @@ function findSame(subjects: Subject[], read: Subject, page: ReadPage): Subject |
   const candidates = subjects.filter(
     ({ group, seenOn }) => group === read.group && !seenOn.has(page),
   );
-  const agreements = (known: Subject): boolean[] =>
-    IDENTIFYING.flatMap(name => {
-      const [ours, theirs] = [known.fields.get(name), read.fields.get(name)];
-      return ours && theirs ? foldAccents(ours.value) === foldAccents(theirs.value) : [];
-    });
+  const [closest] = candidates
+    .filter(known => likeness(known, read) > 0)
+    .sort((one, other) => likeness(other, read) - likeness(one, read));
   const isAsset = read.group === 'land' || read.group === 'vehicle';
   return (
-    candidates.find(known => agreements(known).includes(true)) ??
+    closest ??
     // The back of a card, or a later page of a paper, names nothing and goes with the one before.
-    candidates.findLast(known => agreements(known).length === 0) ??
+    candidates.findLast(known => agreements(known, read).length === 0) ??
     // A contract that contradicts the title is a disagreement to show, not a second asset.
     candidates.find(known => isAsset && [...known.seenOn].every(({ kind }) => kind !== page.kind))
   );
+}
+
+function agreements(known: Subject, read: Subject): boolean[] {
+  return IDENTIFYING.flatMap(name => {
+    const [ours, theirs] = [known.fields.get(name), read.fields.get(name)];
+    return ours && theirs ? foldAccents(ours.value) === foldAccents(theirs.value) : [];
+  });
+}
+
+function likeness(known: Subject, read: Subject): number {
+  return known.group === read.group ? agreements(known, read).filter(Boolean).length : 0;
 }
 
 function absorb(known: Subject, read: Subject, page: ReadPage): void {

@@ -14,6 +14,7 @@ import { lossProof } from '../record-loss';
 import { ledgerEntries, lostCases, tombstones } from '../tables';
 import { attempt } from './attempt';
 import { chainProblems, statusProblems } from './audit-chain';
+import { contentProblems } from './audit-contents';
 import { deedProblems, registryProblems } from './audit-deed';
 import { signingProblems } from './audit-signing';
 import type { CaseRecords } from './case-records';
@@ -58,12 +59,9 @@ async function auditCase(
     return [...lasting, ...of('events', those([[isForged, 'has a forged tombstone']]))];
   }
 
-  const theCase = await attempt(async () => {
-    const loaded = await loadCase(ctx, db, id);
-    await loadFacts(db, loaded);
-    return loaded;
-  });
-  if (!theCase) {
+  const theCase = await attempt(() => loadCase(ctx, db, id));
+  const facts = theCase && (await attempt(() => loadFacts(db, theCase)));
+  if (!theCase || !facts) {
     return [...lasting, ...of('events', ['is missing or undecryptable, and was not erased'])];
   }
   const faults = [...lasting, ...of('events', statusProblems(theCase, records))];
@@ -75,6 +73,7 @@ async function auditCase(
     if (round.document.state === 'final') deed = { ...round, pdf };
   }
   if (isLost) return faults;
+  faults.push(...of('contents', await contentProblems(ctx, db, theCase, facts)));
   faults.push(...of('deeds', await signingProblems(db, theCase, records, rounds)));
   return [...faults, ...of('deeds', await deedProblems(ctx, theCase, records, deed, roots))];
 }

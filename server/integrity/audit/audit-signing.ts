@@ -29,15 +29,17 @@ export async function signingProblems(
     .where(eq(documents.caseId, theCase.id));
   const witnessed = rows.map(({ notaryId, startedAt }) => actOf(notaryId, startedAt));
 
-  const final = rounds.find(({ document }) => document.state === 'final');
-  const signerIds = final?.signatures.map(({ signerId }) => signerId);
+  const standing = rounds.find(({ document }) => ['frozen', 'final'].includes(document.state));
+  const isOpen = standing?.document.state === 'frozen';
+  const signerIds = standing?.signatures.map(({ signerId }) => signerId);
   const namedIds = [...theCase.parties.map(party => party.userId), theCase.assignedNotary];
   return those([
     [!sameItems(signed, told('signed', 'notarized')), 'has signatures unlike its timeline'],
     [!sameItems(witnessed, told('witnessed')), 'has witnessings unlike its timeline'],
+    [isOpen !== (theCase.status === 'awaiting_signatures'), 'has a status unlike its document'],
     [
       signerIds !== undefined && signerIds.join() !== namedIds.join(),
-      'has parties or a notary other than those who signed',
+      'has parties or a notary other than its signers',
     ],
   ]);
 }

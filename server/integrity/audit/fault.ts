@@ -1,6 +1,6 @@
 /** A fault names records by id or number only, so a report holds no personal data. */
 export interface AuditFault {
-  check: 'files' | 'events' | 'deeds' | 'numbering' | 'ledger';
+  check: 'files' | 'events' | 'contents' | 'deeds' | 'numbering' | 'ledger';
   subject: string;
   problem: string;
 }

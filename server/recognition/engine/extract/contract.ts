@@ -9,6 +9,10 @@ import { extractVehicle } from './vehicle';
 export function extractContract(page: PageText): Finding[] {
   const people = findPeople(page);
   const vehicle = extractVehicle(page);
-  const asset = vehicle.length > 1 ? vehicle : extractLand(page, people);
-  return [...findParties(page, people), ...asset, ...findPrice(page)];
+  const land = extractLand(page, people);
+  // A lone code may only look like a vehicle's, and a vehicle's papers have serials and addresses.
+  const hasVehicle = vehicle.filter(({ shape }) => shape !== 'plateKind').length > 1;
+  const hasLand = !hasVehicle || land.some(({ key }) => key === 'land.parcel');
+  const assets = [...(hasLand ? land : []), ...(hasVehicle ? vehicle : [])];
+  return [...findParties(page, people), ...assets, ...findPrice(page)];
 }

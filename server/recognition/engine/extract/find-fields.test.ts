@@ -1,3 +1,4 @@
+import { assetsOf } from '@notary/core/formats/assets';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readTyped } from '../testing/typed-page';
@@ -84,12 +85,76 @@ describe('land', () => {
     expect(Object.keys(values)).toEqual(['owner.fullName', 'owner.idNumber']);
     expect(trust['owner.fullName']).toBeLessThan(0.85);
   });
+});
 
-  test('a paper about two parcels is marked unsure', async () => {
-    const { trust } = await readTyped(
-      `${CERTIFICATE}\nThửa đất số 12, diện tích 80 m2\nThửa đất số 13, diện tích 95 m2`,
+describe('several assets on one page', () => {
+  const IN = 'địa chỉ: Thôn Hạ, xã Hòa Bình, tỉnh Phú Thọ';
+  const searched = values =>
+    assetsOf(Object.entries(values).map(([key, value]) => ({ key, value }))).map(({ keys }) =>
+      keys.join(' '),
     );
-    expect(Math.max(trust['land.parcel'], trust['land.areaM2'])).toBeLessThan(0.85);
+  const parcels = (...places) => places.map(place => `parcel:hoabinh/${place}`);
+
+  test.each([
+    ['in paragraphs', `Thửa đất số 12, tờ bản đồ số 5, ${IN}.\nThửa đất số 13, tờ bản đồ số 6, ${IN}.`, parcels('5/12', '6/13')],
+    ['with the sheet first', `Tờ bản đồ số 5, thửa số 12; tờ bản đồ số 6, thửa số 13; ${IN}`, parcels('5/12', '6/13')],
+    ['in a list', `Thửa đất số 12, 13 và 14, tờ bản đồ số 5, ${IN}`, parcels('5/12', '5/13', '5/14')],
+    ['in a list that ends a line', `Thửa số: 12, 13\nTờ bản đồ số: 5, ${IN}`, parcels('5/12', '5/13')],
+    ['in rows', `Thửa số | Tờ bản đồ số\n12 | 5\n13 | 6\nThửa đất có ${IN}`, parcels('5/12', '6/13')],
+    ['in columns', `Thửa số | 12 | 13\nTờ bản đồ số | 5 | 6\nThửa đất có ${IN}`, parcels('5/12', '6/13')],
+    ['of one number', `Thửa số 12, tờ số 5 và thửa số 12, tờ số 6, ${IN}`, parcels('5/12', '6/12')],
+    ['that are named again', `Thửa số 12, tờ số 5 và thửa số 13, tờ số 6, ${IN}.\nGiao thửa số 13 trước.`, parcels('5/12', '6/13')],
+    ['with plates', 'Xe Honda biển số 29-B1 123.45 và 29-B1 678.90', ['plate:29b112345', 'plate:29b167890']],
+    ['without plates', 'Số khung: RL4BT9F30K1234567\nSố khung: RL4BT9F30K7654321', ['chassis:rl4bt9f30k1234567', 'chassis:rl4bt9f30k7654321']],
+  ])('%s all reach the risk check, and are marked unsure', async (_, text, keys) => {
+    const { values, trust } = await readTyped(`${SALE}\n${text}`);
+    expect(searched(values)).toEqual(keys);
+    expect(Math.max(...Object.values(trust))).toBeLessThan(0.85);
+  });
+
+  test('each has its own area', async () => {
+    const text = 'Thửa đất số 12, diện tích 80 m2\nThửa đất số 13, diện tích 95 m2';
+    const values = await valuesOf(`${CERTIFICATE}\n${text}`);
+    expect(values).toMatchObject({ 'land.areaM2': '80', 'land2.areaM2': '95' });
+  });
+
+  test('may be land and a vehicle', async () => {
+    const text = `Thửa số 12, tờ số 5, ${IN}.\nXe Toyota biển số 30A-123.45`;
+    expect(searched(await valuesOf(`${SALE}\n${text}`))).toEqual([...parcels('5/12'), 'plate:30a12345']);
+  });
+
+  test.each(['Thửa số 12, 80 m2', 'Thửa số 12, giáp thửa số 13', 'Thửa số 12\nĐịa chỉ thửa đất: Số 33 Kim Mã', 'Thửa số 12.\nGiao thửa số 12'])(
+    'are not seen in "%s"',
+    async text => {
+      const { values, trust } = await readTyped(`${SALE}\n${text}`);
+      expect(values['land2.parcel']).toBeUndefined();
+      expect(trust['land.parcel']).toBeGreaterThanOrEqual(0.85);
+    },
+  );
+});
+
+describe('the kind of vehicle', () => {
+  const read = (text, misread?) => readTyped(`ĐĂNG KÝ XE\n${text}`, misread);
+
+  test.each([
+    ['29B-123.45', 'car'],
+    ['29-B1 2345', 'motorcycle'],
+    ['29B1-2345', 'motorcycle'],
+    ['29B1-123.45', 'motorcycle'],
+    ['29-AB 123.45', 'motorcycle'],
+    ['29B-2345', 'car'],
+    ['29B12345', undefined],
+    ['29LD-123.45', undefined],
+  ])('of the plate %s is %s', async (plate, kind) => {
+    expect((await read(`Biển số: ${plate}`)).values['vehicle.kind']).toBe(kind);
+  });
+
+  test('is sure only if the readers and the words on the page agree', async () => {
+    const trustIn = async (...page) => (await read(...page)).trust['vehicle.kind'];
+    const shifted = (text, reader) => (reader === 'paddle' ? '29-B1 2345' : text);
+    expect(await trustIn('Xe ô tô, biển số: 29B-123.45')).toBeGreaterThanOrEqual(0.85);
+    expect(await trustIn('Xe mô tô, biển số: 29B-123.45')).toBeLessThan(0.85);
+    expect(await trustIn('Biển số: 29B-123.45', shifted)).toBeLessThan(0.85);
   });
 });
 
@@ -102,6 +167,7 @@ test('a vehicle contract gives the vehicle, and the price rather than the deposi
     'vehicle.engine': '2NR1234567',
     'vehicle.chassis': 'RL4BT9F30K1234567',
     'vehicle.brand': 'TOYOTA',
+    'vehicle.kind': 'car',
     priceVnd: '450000000',
   });
 });
@@ -128,7 +194,6 @@ test.each([
   ['land.areaM2', 'Thửa đất số 12, diện tích: 1,5 ha'],
   ['land.address', 'Thửa đất số 12, địa chỉ: Thôn Hạ, xã Tân An'],
   ['seller2.fullName', 'Bên A: ông Lê Văn An, CCCD 000080000001, con của bà Lê Thị Lan'],
-  ['vehicle.engine', 'Biển số 30A-123.45, số máy 2NR1234567. Biển số 30A-678.90'],
 ])('%s is unsure in "%s", however well it reads', async (key, text) => {
   expect((await readTyped(`${SALE}\n${text}`)).trust[key]).toBeLessThan(0.85);
 });

@@ -11,6 +11,7 @@ export interface Label extends Span {
 /** Picks the tokens of a value from the start of a flow, or none if it has another shape. */
 export type Matcher = (flow: Token[]) => Token[] | null;
 
+const AREA_UNIT = /^(?:m\W*\d?|met)\W*$/;
 const FILLER = /^(?:\W*|\(?(?:so|s6|la|tai|no|n)\W*|\(m.?\)\W*)$/;
 
 /**
@@ -73,6 +74,41 @@ export function valuesOf(page: PageText, phrases: readonly string[], matcher: Ma
   return findLabels(page, phrases)
     .map(label => valueAt(label, matcher))
     .filter(value => value !== null);
+}
+
+/** With those that follow a value: in a list such as `12, 13 và 14`, or on in its row or column. */
+export function listAt(label: Label, matcher: Matcher): Token[][] {
+  const first = valueAt(label, matcher);
+  const way = first?.[0]?.line === label.last.line.beside ? 'beside' : 'below';
+  const values: Token[][] = [];
+  for (let value = first; value; ) {
+    values.push(value);
+    value = nextListed(value, matcher) ?? nextCell(value, way, matcher);
+  }
+  return values;
+}
+
+export function listsOf(page: PageText, phrases: readonly string[], matcher: Matcher): Token[][] {
+  return findLabels(page, phrases).flatMap(label => listAt(label, matcher));
+}
+
+function nextListed(value: Token[], matcher: Matcher): Token[] | null {
+  const last = value.at(-1);
+  const after = last ? flowFrom(last).slice(1) : [];
+  const hasJoiner = /^(?:va|[&+,])$/.test(after[0]?.folded ?? '');
+  if (!hasJoiner && !/,$/.test(last?.text ?? '')) return null;
+  const flow = after.slice(Number(hasJoiner));
+  const next = matcher(flow);
+  // In `thửa 12, 80 m2` the second number is no parcel.
+  return next && !AREA_UNIT.test(flow[next.length]?.folded ?? '') ? next : null;
+}
+
+function nextCell(value: Token[], way: 'beside' | 'below', matcher: Matcher): Token[] | null {
+  const line = value[0]?.line;
+  const cell = line?.[way];
+  if (!cell || line.tokens[0] !== value[0]) return null;
+  const next = matcher(cell.tokens);
+  return next?.length === cell.tokens.length ? next : null;
 }
 
 /** Any count above the slack is as good as another, which spares most comparisons. */

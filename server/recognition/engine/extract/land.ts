@@ -1,7 +1,8 @@
 import { provinceOfAddress } from '@notary/core/formats/provinces';
 import { amountInWords } from '../values/number-words';
-import { contestedIf, found, type Finding } from './finding';
-import { findLabels, valueAt, valuesOf } from './labels';
+import { findingsOfAssets, partOf, type Part } from './assets';
+import { contestedIf, type Finding } from './finding';
+import { findLabels, listAt, listsOf, valueAt } from './labels';
 import { address, shaped } from './matchers';
 import {
   flowFrom,
@@ -57,6 +58,8 @@ const LAND_RIGHT = 'su dung dat';
 const NOT_A_SERIES = /^(?:o[o0]\w*|so|s6|cmt|cmnd|cccd|gcn|stk|sdt|mst|(?:tk|dt)[.:])\W*$/;
 /** Hectares, the old units, or a width that a length follows. */
 const OTHER_MEASURE = /^ (?:ha|hec ?-?ta|sao|cong|(?:m )?x)\b/;
+/** A neighbour, or the house number in `địa chỉ thửa đất: số 33`. */
+const NOT_THE_PARCEL = /(?:giap\W*(?:voi )?|dia chi )$/;
 const CHANGES = ['nhung thay doi sau khi cap', 'noi dung thay doi'];
 
 export function extractLandCertificate(page: PageText): Finding[] {
@@ -68,20 +71,16 @@ export function extractLandCertificate(page: PageText): Finding[] {
   return [...peopleAs('owner', owners).map(contestedIf(contested)), ...extractLand(page, people)];
 }
 
-/** The parcel that a certificate or a contract describes. */
+/** The parcels that a certificate or a contract describes. */
 export function extractLand(page: PageText, people: Person[]): Finding[] {
-  const parcels = findLabels(page, PARCEL)
-    .filter(label => !/giap\W*(?:voi )?$/.test(textBefore(page, label, 12)))
-    .map(label => valueAt(label, unmarkedCount))
-    .filter(tokens => tokens !== null);
-  const contested = new Set(parcels.map(tokens => textOf(tokens).replace(/\D/g, ''))).size > 1;
-  return [
-    ...found('land.serial', 'serial', findSerial(page)),
-    ...found('land.parcel', 'count', parcels[0]),
-    ...found('land.sheet', 'count', valuesOf(page, SHEET, unmarkedCount)[0]),
-    ...findArea(page),
-    ...found('land.address', 'address', findAddress(page, people)),
-  ].map(contestedIf(contested));
+  const numbers = findLabels(page, PARCEL)
+    .filter(label => !NOT_THE_PARCEL.test(textBefore(page, label, 12)))
+    .flatMap(label => listAt(label, unmarkedCount));
+  const parcel = partOf('parcel', 'count', numbers);
+  const sheet = partOf('sheet', 'count', listsOf(page, SHEET, unmarkedCount), true);
+  const serial = partOf('serial', 'serial', findSerials(page), true);
+  const place = partOf('address', 'address', findAddresses(page, people), true);
+  return findingsOfAssets('land', [serial, parcel, sheet, findAreas(page), place], parcel, sheet);
 }
 
 /** Not the `1.` that numbers the next line. */
@@ -94,7 +93,7 @@ function unmarkedCount(flow: Token[]): Token[] | null {
 }
 
 /** Two letters and six or eight digits, but not the number in the register of certificates. */
-function findSerial(page: PageText): Token[] | null | undefined {
+function findSerials(page: PageText): Token[][] {
   const isOtherNumber = (token: Token): boolean => {
     const lead = textBefore(page, token, 55);
     const standsAlone = token === token.line.tokens[0] && !/[:o] $/.test(lead);
@@ -104,17 +103,18 @@ function findSerial(page: PageText): Token[] | null | undefined {
     .filter(token => /^\W?\p{Lu}/u.test(token.text) && !NOT_A_SERIES.test(token.folded))
     .filter(token => !isOtherNumber(token))
     .map(token => shaped('serial')(flowFrom(token)))
-    .find(tokens => tokens !== null);
+    .filter(tokens => tokens !== null);
 }
 
-function findArea(page: PageText): Finding[] {
-  const tokens = valuesOf(page, AREA, shaped('area'))[0] ?? unlabelledArea(page);
-  if (!tokens) return [];
-  const after = textAfter(page, tokens);
-  const restated = amountInWords(after)?.toString();
-  return [
-    { key: 'land.areaM2', shape: 'area', tokens, restated, contested: OTHER_MEASURE.test(after) },
-  ];
+function findAreas(page: PageText): Part {
+  const labelled = listsOf(page, AREA, shaped('area'));
+  const unlabelled = labelled.length === 0 && unlabelledArea(page);
+  const places = (unlabelled ? [unlabelled] : labelled).map(tokens => {
+    const after = textAfter(page, tokens);
+    const restated = amountInWords(after)?.toString();
+    return { shape: 'area' as const, tokens, restated, contested: OTHER_MEASURE.test(after) };
+  });
+  return { name: 'areaM2', places };
 }
 
 function unlabelledArea(page: PageText): Token[] | null | undefined {
@@ -127,7 +127,7 @@ function unlabelledArea(page: PageText): Token[] | null | undefined {
 }
 
 /** A plain "address" is the land's when the land, not a person, was the last thing spoken of. */
-function findAddress(page: PageText, people: Person[]): Token[] | undefined {
+function findAddresses(page: PageText, people: Person[]): Token[][] {
   // Before the people, these words are the title, and the address after it is the place of signing.
   const topics = findLabels(page, [...LAND_TOPIC, LAND_RIGHT]).filter(
     ({ phrase, start }) => phrase !== LAND_RIGHT || start > (people[0]?.start ?? Infinity),
@@ -143,9 +143,11 @@ function findAddress(page: PageText, people: Person[]): Token[] | undefined {
   const labelled = [
     ...findLabels(page, LAND_ADDRESS),
     ...findLabels(page, ANY_ADDRESS).filter(isAboutLand),
-  ].map(label => valueAt(label, address));
+  ]
+.map(label => valueAt(label, address)).filter(tokens => tokens !== null);
+  if (labelled.length > 0) return labelled;
   // Where the label is misread, a whole address after a colon or in a cell still shows by its shape.
-  const unlabelled = page.tokens
+  return page.tokens
     .filter(
       (token, at) =>
         page.tokens[at - 1]?.text.endsWith(':') ||
@@ -155,6 +157,6 @@ function findAddress(page: PageText, people: Person[]): Token[] | undefined {
       token => isAboutLand(token) && !/\btru\b|\bcap\b|lien he/.test(textBefore(page, token, 24)),
     )
     .map(token => address(flowFrom(token)))
-    .filter(tokens => tokens && tokens.length > 6 && provinceOfAddress(textOf(tokens)));
-  return [...labelled, ...unlabelled].find(tokens => tokens !== null);
+    .filter(tokens => tokens !== null)
+    .filter(tokens => tokens.length > 6 && provinceOfAddress(textOf(tokens)));
 }

@@ -1,6 +1,8 @@
 import { VEHICLE_BRANDS } from '../values/lexicon';
-import { contestedIf, found, type Finding } from './finding';
-import { findLabels, valuesOf } from './labels';
+import { SHAPES } from '../values/shapes';
+import { countDistinct, findingsOfAssets, partOf, type Part } from './assets';
+import type { Finding } from './finding';
+import { findLabels, listsOf, valuesOf } from './labels';
 import { shaped } from './matchers';
 import { flowFrom, textOf, type PageText, type Token } from './page-text';
 import { findPeople, peopleAs } from './people';
@@ -36,30 +38,47 @@ const BRAND = [
   'hieu xe',
   'brand',
 ];
+const KIND_WORDS = { car: /\bo ?to\b/, motorcycle: /\b(?:mo ?to|xe (?:gan )?may)\b/ };
 const PRINTED_PLATE = /^\d\d ?-? ?[A-Z][A-Z\d]? ?[- ] ?(?:\d{3}\.\d\d|\d{4,5})\W*$/;
 
 export function extractVehicleRegistration(page: PageText): Finding[] {
   return [...peopleAs('owner', findPeople(page)), ...extractVehicle(page)];
 }
 
-/** The vehicle that a registration or a contract describes. */
+/** The vehicles that a registration or a contract describes. */
 export function extractVehicle(page: PageText): Finding[] {
-  const plates = valuesOf(page, PLATE, shaped('plate'));
-  const areSeveral = new Set(plates.map(tokens => textOf(tokens).replace(/\W/g, ''))).size > 1;
-  const numbers = [
-    ...found('vehicle.plate', 'plate', plates[0] ?? unlabelledPlate(page)),
-    ...found('vehicle.chassis', 'chassis', valuesOf(page, CHASSIS, shaped('chassis'))[0]),
-    ...found('vehicle.engine', 'engine', valuesOf(page, ENGINE, shaped('engine'))[0]),
-  ];
-  if (numbers.length === 0) return [];
-  const brand = valuesOf(page, BRAND, shaped('brand'))[0] ?? unlabelledBrand(page);
-  return [...numbers, ...found('vehicle.brand', 'brand', brand)].map(contestedIf(areSeveral));
+  const labelled = listsOf(page, PLATE, shaped('plate'));
+  const plates = labelled.length > 0 ? labelled : unlabelledPlates(page);
+  const plate = partOf('plate', 'plate', plates);
+  const chassis = partOf('chassis', 'chassis', listsOf(page, CHASSIS, shaped('chassis')));
+  const engine = partOf('engine', 'engine', listsOf(page, ENGINE, shaped('engine')));
+  const numbers = [plate, chassis, engine];
+  if (numbers.every(({ places }) => places.length === 0)) return [];
+
+  const brands = valuesOf(page, BRAND, shaped('brand'));
+  const unlabelled = brands.length === 0 && unlabelledBrand(page);
+  const brand = partOf('brand', 'brand', unlabelled ? [unlabelled] : brands, true);
+  // A new vehicle has no plate yet.
+  const anchor = countDistinct(chassis) > countDistinct(plate) ? chassis : plate;
+  return findingsOfAssets('vehicle', [...numbers, brand, kindsOf(page, plates)], anchor);
 }
 
-function unlabelledPlate(page: PageText): Token[] | null | undefined {
+/** The plate tells the kind. A page that speaks of only one kind must agree. */
+function kindsOf({ folded }: PageText, plates: Token[][]): Part {
+  const named = Object.entries(KIND_WORDS).filter(([, words]) => words.test(folded));
+  const said = named.length === 1 ? named[0]?.[0] : undefined;
+  const places = plates.map(tokens => {
+    const contested = said !== undefined && said !== SHAPES.plateKind.parse(textOf(tokens));
+    return { shape: 'plateKind' as const, tokens, contested };
+  });
+  return { name: 'kind', places };
+}
+
+function unlabelledPlates(page: PageText): Token[][] {
   return page.tokens
     .map(token => shaped('plate')(flowFrom(token)))
-    .find(tokens => tokens && PRINTED_PLATE.test(textOf(tokens)));
+    .filter(tokens => tokens !== null)
+    .filter(tokens => PRINTED_PLATE.test(textOf(tokens)));
 }
 
 function unlabelledBrand(page: PageText): Token[] | null | undefined {

@@ -1,3 +1,4 @@
+import { plateKindOf } from '@notary/core/formats/assets';
 import { parseArea, parseMoney } from '@notary/core/formats/numbers';
 import { fold } from './spelling';
 
@@ -29,6 +30,12 @@ const AS_LETTER: Record<string, string> = {
   5: 'S',
   6: 'G',
   8: 'B',
+};
+
+const PLATE = {
+  looksLike:
+    /^(?:\S\d|\d\S) ?[-–]? ?[\p{Lu}\d][\p{L}\d]?[-– ]{0,3}[\dOS]{3,4}[., ]{0,2}[\dOS]{1,3}$/u,
+  maxWords: 5,
 };
 
 export const SHAPES = {
@@ -86,20 +93,8 @@ export const SHAPES = {
       return matching(series + digits(read.slice(2)), /^[A-Z]{2}(?:\d{6}|\d{8})$/);
     },
   },
-  plate: {
-    looksLike:
-      /^(?:\S\d|\d\S) ?[-–]? ?[\p{Lu}\d][\p{L}\d]?[-– ]{0,3}[\dOS]{3,4}[., ]{0,2}[\dOS]{1,3}$/u,
-    maxWords: 5,
-    parse: text => {
-      const read = code(text);
-      const series = read.charAt(2).replace(/\d/, digit => AS_LETTER[digit] ?? digit);
-      const second = read.charAt(3).replace(/[IO]/, digits);
-      return matching(
-        digits(read.slice(0, 2)) + series + second + digits(read.slice(4)),
-        /^\d{2}[A-Z][A-Z\d]?\d{4,5}$/,
-      );
-    },
-  },
+  plate: { ...PLATE, parse: parsePlate },
+  plateKind: { ...PLATE, parse: parsePlateKind },
   chassis: {
     looksLike: /^(?=.*\d.*\d)(?!.*\p{Ll}{2})\S{3,}(?: \S*[\dA-Z]{2}\S*)*(?<=.{6})$/u,
     maxWords: 3,
@@ -134,6 +129,26 @@ function parseDate(text: string): string | null {
     /(\d\d).?(\d\d).?((?:19|20)\d\d)/.exec(read) ??
     [];
   return year && month && day ? isoDate(year, month, day) : null;
+}
+
+function parsePlate(text: string): string | null {
+  const read = code(text);
+  const series = read.charAt(2).replace(/\d/, digit => AS_LETTER[digit] ?? digit);
+  const second = read.charAt(3).replace(/[IO]/, digits);
+  return matching(
+    digits(read.slice(0, 2)) + series + second + digits(read.slice(4)),
+    /^\d{2}[A-Z][A-Z\d]?\d{4,5}$/,
+  );
+}
+
+/** A car's series is one letter, and a motorcycle's has a digit too. Both may have two letters. */
+function parsePlateKind(text: string): string | null {
+  const plate = parsePlate(text);
+  if (!plate) return null;
+  const printed = text.replace(/^\W+|\W+$/g, '');
+  if (/^..[A-Z]{2}/.test(plate)) return /^.. ?[-–]/.test(printed) ? 'motorcycle' : null;
+  if (plate.length === 8) return plateKindOf(printed);
+  return plate.length < 8 ? 'car' : 'motorcycle';
 }
 
 function code(text: string): string {
