@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { LRUCache } from 'lru-cache';
 import PDFDocument from 'pdfkit';
 import { FONTS, loadFaces } from './typeface';
 
@@ -8,6 +9,16 @@ export interface Marks {
   specimen: boolean;
   draft?: boolean;
 }
+
+/** The part of pdfkit that its types leave out. */
+interface EmbeddedFont {
+  layoutRun(word: string): object;
+  layoutCached(word: string): object;
+}
+
+/** Room for the words of every template, and for the syllables of common names and places. */
+const KEPT_WORDS = 4000;
+const shapedWords = new Map<string, LRUCache<string, object>>();
 
 const RED = '#B91C1C';
 const MARK_SIZE = 10;
@@ -24,9 +35,23 @@ export function startPdf(title: string, createdAt: Date): Pdf {
     bufferPages: true,
     info: { Title: title, CreationDate: createdAt, Creator: 'Digital Notarization Platform' },
   });
-  // pdfkit takes a parsed font, though its types do not say so.
-  for (const [name, face] of loadFaces()) doc.registerFont(name, face as unknown as Buffer);
+  for (const [name, face] of loadFaces()) {
+    // pdfkit takes a parsed font, though its types do not say so.
+    doc.registerFont(name, face as unknown as Buffer).font(name);
+    shareShapedWords(name, (doc as Pdf & { _font: EmbeddedFont })._font);
+  }
   return doc.font(FONTS.regular);
+}
+
+/** pdfkit shapes each word once a file. That is much of a deed's cost, and nearly all words recur. */
+function shareShapedWords(name: string, font: EmbeddedFont): void {
+  const words = shapedWords.get(name) ?? new LRUCache({ max: KEPT_WORDS });
+  shapedWords.set(name, words);
+  font.layoutCached = word => {
+    let run = words.get(word);
+    if (!run) words.set(word, (run = font.layoutRun(word)));
+    return run;
+  };
 }
 
 /** Numbers the current page (Law on Notarization, article 51), and marks a draft or a specimen. */

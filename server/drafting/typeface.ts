@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font, type GlyphRun } from 'fontkit';
+import { create, type Font, type Subset } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 
 const { resolve } = createRequire(import.meta.url);
@@ -11,8 +11,8 @@ export const FONTS = {
   bold: resolve('@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf'),
 };
 
-/** Room for the words of every template, and for the syllables of common names and places. */
-const KEPT_WORDS = 4000;
+/** Deeds embed the same alphabet, and differ only in a few signs. */
+const KEPT_SUBSETS = 16;
 
 /** The font has Hebrew, but our lines are laid out left to right and would scramble it. */
 const RIGHT_TO_LEFT = /\p{Script=Hebrew}/u;
@@ -38,19 +38,18 @@ export function codePointName(character: string): string {
   return `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`;
 }
 
-/** Shaping words is most of a deed's cost, and nearly all of them recur from deed to deed. */
+/** Cutting a subset from the font is a fifth of a deed's cost, and the same subsets recur. */
 function openFace(path: string): Font {
   const font = create(readFileSync(path)) as Font;
-  const shape = font.layout.bind(font);
-  const runs = new LRUCache<string, GlyphRun>({ max: KEPT_WORDS, memoMethod: word => shape(word) });
-  const layout = (word: string, features?: string[]): GlyphRun =>
-    features ? shape(word, features) : copyOf(runs.memo(word));
-  return Object.assign(font, { layout });
-}
-
-/** pdfkit scales a run's positions in place. */
-function copyOf(run: GlyphRun): GlyphRun {
-  const positions = run.positions.map(position => ({ ...position }));
-  const copy = Object.create(Object.getPrototypeOf(run) as object) as GlyphRun;
-  return Object.assign(copy, run, { positions });
+  const startSubset = font.createSubset.bind(font);
+  const encoded = new LRUCache<string, Uint8Array, () => Uint8Array>({
+    max: KEPT_SUBSETS,
+    memoMethod: (_glyphs, _stale, { context: encode }) => encode(),
+  });
+  const createSubset = (): Subset => {
+    const subset = startSubset() as Subset & { glyphs: number[] };
+    const context = subset.encode.bind(subset);
+    return Object.assign(subset, { encode: () => encoded.memo(subset.glyphs.join(), { context }) });
+  };
+  return Object.assign(font, { createSubset });
 }

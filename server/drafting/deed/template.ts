@@ -35,14 +35,19 @@ export type Mark = (typeof MARKS)[number];
 
 const PAGE_COUNT = '%pages%';
 
+let builtIn: Templates | undefined;
+
 /** The built-in templates, and over them any of the same name in the operator's folder. */
 export async function loadTemplates(operatorFolder: string | undefined): Promise<Templates> {
+  builtIn ??= await readFolder(packagePath('assets/templates'));
+  return operatorFolder ? new Map([...builtIn, ...(await readFolder(operatorFolder))]) : builtIn;
+}
+
+async function readFolder(folder: string): Promise<Templates> {
   const templates = new Map<string, string>();
-  for (const folder of [packagePath('assets/templates'), operatorFolder ?? []].flat()) {
-    for (const file of (await readdir(folder)).filter(name => name.endsWith('.txt'))) {
-      const text = await readFile(join(folder, file), 'utf8');
-      templates.set(basename(file, '.txt'), `${cleanText(text).replaceAll(' \n', '\n')}\n`);
-    }
+  for (const file of (await readdir(folder)).filter(name => name.endsWith('.txt'))) {
+    const text = await readFile(join(folder, file), 'utf8');
+    templates.set(basename(file, '.txt'), `${cleanText(text).replaceAll(' \n', '\n')}\n`);
   }
   return templates;
 }
