@@ -24,3 +24,6 @@ export function photoSizeRefusal(
   if (width * height > MAX_PHOTO_PIXELS) return 'photo_too_many_pixels';
   return Math.min(width, height) < MIN_SHORT_SIDE[purpose] ? 'photo_too_small' : null;
 }
+
+/** The long side, in pixels, that is enough to compare two faces. */
+export const FACE_SIDE = 1200;

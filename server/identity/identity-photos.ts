@@ -1,12 +1,10 @@
+import { FACE_SIDE } from '@notary/core/photos';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db, Tx } from '../platform/database/database';
 import type { StagedFile } from '../platform/files/files';
 import { openPhoto } from '../platform/open-photo';
 import { identityPhotos, type IdentityPhotoKind } from './tables';
-
-/** Enough to compare two faces. */
-const COPY_SIDE = 1200;
 
 const photoOf = (userId: string, kind: IdentityPhotoKind): ReturnType<typeof and> =>
   and(eq(identityPhotos.userId, userId), eq(identityPhotos.kind, kind));
@@ -29,14 +27,18 @@ export async function stageIdentityPhotos(
 ): Promise<{ card: StagedFile | null; selfie: StagedFile | null }> {
   const stage = async (kind: IdentityPhotoKind): Promise<StagedFile | null> => {
     const photo = await readIdentityPhoto(ctx, ctx.db, userId, kind);
-    if (!photo) return null;
-    const copy = openPhoto(photo).resize(COPY_SIDE, COPY_SIDE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    });
-    return ctx.files.stage(await copy.jpeg().toBuffer());
+    return photo && ctx.files.stage(await smallCopy(photo));
   };
   return { card: await stage('id_front'), selfie: await stage('selfie') };
+}
+
+async function smallCopy(photo: Buffer): Promise<Buffer> {
+  const { width, height } = await openPhoto(photo).metadata();
+  if (Math.max(width, height) <= FACE_SIDE) return photo;
+  return openPhoto(photo)
+    .resize(FACE_SIDE, FACE_SIDE, { fit: 'inside', kernel: 'cubic' })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
 }
 
 /** The photo of this kind that it replaces is destroyed. */

@@ -1,5 +1,5 @@
 const START = Buffer.of(0xff, 0xd8);
-const END = '\xff\xd9';
+const END = 0xd9;
 const SCAN = 0xda;
 
 /** ITU-T T.81, table B.1: a baseline frame, its Huffman and quantization tables, and restarts. */
@@ -9,8 +9,6 @@ const PICTURE = [0xc0, 0xc4, 0xdb, 0xdd];
 const isMetadata = (marker: number): boolean =>
   (marker >= 0xe0 && marker <= 0xef && marker !== 0xee) || marker === 0xfe;
 
-/** Any marker but a restart ends a scan. */
-const END_OF_SCAN = /\xff[^\0\xd0-\xd7]/;
 const MAX_SEGMENTS = 100;
 
 /**
@@ -24,13 +22,22 @@ export function stripJpeg(jpeg: Buffer): Buffer | null {
     const marker = jpeg.readUInt8(at + 1);
     const next = at + 2 + jpeg.readUInt16BE(at + 2);
     if (marker === SCAN) {
-      const end = END_OF_SCAN.exec(jpeg.toString('latin1', next));
-      if (end?.[0] !== END) return null;
-      return Buffer.concat([...kept, jpeg.subarray(at, next + end.index + END.length)]);
+      const end = endOfScan(jpeg, next);
+      return jpeg[end - 1] === END ? Buffer.concat([...kept, jpeg.subarray(at, end)]) : null;
     }
     if (PICTURE.includes(marker)) kept.push(jpeg.subarray(at, next));
     else if (!isMetadata(marker)) return null;
     at = next;
   }
   return null;
+}
+
+/** The place after the first marker that is not a restart. 0xFF 0x00 is data. */
+function endOfScan(jpeg: Buffer, start: number): number {
+  for (let at = start; at < jpeg.length; at++) {
+    if (jpeg[at] !== 0xff) continue;
+    const marker = jpeg[++at] ?? 0;
+    if (marker !== 0 && (marker < 0xd0 || marker > 0xd7)) return at + 1;
+  }
+  return 0;
 }
