@@ -2,8 +2,8 @@ import { getCase } from '@notary/core/contract/case-view';
 import { acceptInvitation, listCases, openCase, submitCase } from '@notary/core/contract/cases';
 import { DAY } from '@notary/core/time';
 import { blankPhoto, caseAt, expect, readSpecimen, snap, test } from './harness';
+import { button, row, shown } from './locators';
 import * as steps from './steps/cases';
-import { button, row, shown } from './steps/cases';
 import { giveConsent, takeSelfie } from './steps/identity';
 
 test('acceptance 3: a contract request with 3 pages is Submitted for the citizen and in the queue', async ({

@@ -3,8 +3,7 @@ import { generateDraft, getArrangement } from '@notary/core/contract/drafting';
 import { editFields } from '@notary/core/contract/recognition';
 import { vietnamYear } from '@notary/core/time';
 import { caseAt, expect, snap, test } from './harness';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './locators';
 
 test('a clerk sees a bar with its article, and can forward only once it is gone', async ({
   server,

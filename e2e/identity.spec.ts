@@ -4,8 +4,8 @@ import sharp from 'sharp';
 import { phoneToken } from '../server/accounts/people';
 import { users } from '../server/accounts/tables';
 import { expect, readSpecimen, snap, test } from './harness';
+import { button } from './locators';
 import {
-  button,
   confirmDetails,
   giveConsent,
   photograph,

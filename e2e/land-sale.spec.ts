@@ -6,15 +6,8 @@ import { verifyPdf } from '../server/pades/verify/verify-pdf';
 import { sha256 } from '../server/platform/sha256';
 import { trustedRoots } from '../server/signing/authority';
 import { expect, readSpecimen, snap, test } from './harness';
-import {
-  acceptInvitation,
-  button,
-  openFromQueue,
-  row,
-  setParticulars,
-  shown,
-  submitRequest,
-} from './steps/cases';
+import { button, row, shown } from './locators';
+import { acceptInvitation, openFromQueue, setParticulars, submitRequest } from './steps/cases';
 import { register } from './steps/identity';
 import { readAndSign, signAndSeal, witnessSigning } from './steps/signing';
 

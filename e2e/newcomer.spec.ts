@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DEMO_PIN, SPECIMEN_PEOPLE } from '@notary/core/contract/demo';
 import { expect, snap, test } from './harness';
-import { button, row, shown } from './steps/cases';
+import { button, row, shown } from './locators';
 import { enterPin } from './steps/signing';
 
 test.use({ realRecognition: true, locale: 'vi-VN', viewport: { width: 360, height: 740 } });
@@ -27,7 +27,7 @@ test('a newcomer with one browser and no camera follows the demo to the deed', a
       await page.getByRole('dialog').getByText(title, { exact: true }).waitFor();
       await press('Dùng ảnh mẫu');
     }
-    await press('Xác nhận và xác thực');
+    await press('Xác nhận và gửi');
     await press('Tiếp tục');
   };
 
@@ -58,11 +58,11 @@ test('a newcomer with one browser and no camera follows the demo to the deed', a
   await row(page, 'Kiểm tra rủi ro').click();
   await press('Bắt đầu kiểm tra');
   await expect(button(page, 'Kiểm tra lại')).toBeVisible();
-  await press('Chuyển công chứng viên');
-  await press('Chốt văn bản và chuyển');
+  await press('Trình công chứng viên');
+  await press('Chốt văn bản và trình ký');
 
   await become(office.notary);
-  await press('Chứng kiến ký');
+  await press('Chứng kiến việc ký');
   for (const name of [seller.fullName, buyer.fullName, 'bản chính', 'người thân thích']) {
     await page.getByRole('checkbox', { name }).click();
   }

@@ -4,7 +4,8 @@ import { editFields } from '@notary/core/contract/recognition';
 import { HOUR } from '@notary/core/time';
 import type { Page } from '@playwright/test';
 import { blankPhoto, caseAt, expect, snap, test } from './harness';
-import { button, fillRequest, row, shown } from './steps/cases';
+import { button, row, shown } from './locators';
+import { fillRequest } from './steps/cases';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const pdfWords = (page: Page) => page.frameLocator('iframe:visible').locator('body');

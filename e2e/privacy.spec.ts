@@ -7,7 +7,7 @@ import { uploadSelfie } from '../server/identity/testing/visitors';
 import { MARKS, SELLER, markedSale } from '../server/privacy/testing/marked-sale';
 import { findMarks, serverTraces } from '../server/privacy/testing/traces';
 import { caseAt, expect, snap, test } from './harness';
-import { button, row, shown } from './steps/cases';
+import { button, row, shown } from './locators';
 
 const RECEIPT_CODE = /^\w{6}(-\w{5}){4}$/;
 

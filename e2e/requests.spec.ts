@@ -1,6 +1,6 @@
 import { getCase } from '@notary/core/contract/case-view';
 import { caseAt, expect, readSpecimen, snap, test } from './harness';
-import { button, row, shown } from './steps/cases';
+import { button, row, shown } from './locators';
 
 test('a draft takes pages from the library, has one retaken, is submitted, then cancelled', async ({
   server,

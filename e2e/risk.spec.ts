@@ -1,8 +1,7 @@
 import { plantCase } from '../server/search/testing/plant-case';
 import { caseAt, expect, snap, test } from './harness';
+import { button } from './locators';
 import { enterPin, signAndSeal } from './steps/signing';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 5: a party of an earlier sale raises a high warning, and forwarding waits for its justification', async ({
   server,

@@ -1,5 +1,5 @@
 import { blankPhoto, expect, holdUpToCamera, readSpecimen, snap, test } from './harness';
-import { button, shown } from './steps/cases';
+import { button, shown } from './locators';
 
 test('a visitor picks a language and an appearance, and both outlast a restart', async ({
   openApp,

@@ -6,7 +6,7 @@ import { MINUTE, vietnamYear } from '@notary/core/time';
 import { sha256 } from '../server/platform/sha256';
 import { WRONG_PIN, rivalSales, roundAt } from '../server/signing/testing/rounds';
 import { expect, snap, test } from './harness';
-import { button } from './steps/cases';
+import { button } from './locators';
 import { giveConsent, takeSelfie } from './steps/identity';
 import { enterPin, readAndSign, readToTheEnd, signAndSeal, witnessSigning } from './steps/signing';
 

@@ -4,6 +4,7 @@ import { checkUrl, formatCheckCode } from '@notary/core/proofs/check-code';
 import QRCode from 'qrcode';
 import { codeOf, pdfOf, sealCorrection } from '../server/integrity/testing/deeds';
 import { caseAt, expect, holdUpToCamera, snap, test } from './harness';
+import { button } from './locators';
 
 async function sealedDeed(server) {
   const sale = await caseAt(server, 'sealed');
@@ -20,10 +21,7 @@ async function sealedDeed(server) {
 
 async function choose(page, buffer: Buffer, name = 'deed.pdf') {
   const chooser = page.waitForEvent('filechooser');
-  await page
-    .getByRole('button', { name: /Choose a PDF|Chọn tệp PDF/ })
-    .last()
-    .click();
+  await button(page, /Choose a PDF|Chọn tệp PDF/).click();
   await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer });
 }
 
@@ -65,8 +63,8 @@ test('a bank officer checks a deed and its file on the web page', async ({ serve
   await page.goto(`${server.publicUrl}/check`);
   await page.getByRole('button', { name: 'Tiếng Việt' }).click();
   await choose(page, pdf);
-  await heading('Tệp này đúng là văn bản đã công chứng');
-  await expect(page.getByText('đã được sửa đổi, bổ sung bởi: số 02/')).toBeVisible();
+  await heading('Tệp này đúng là văn bản đã chứng nhận');
+  await expect(page.getByText('đã được sửa đổi, bổ sung theo văn bản số 02/')).toBeVisible();
   await snap(page, 'check-page-corrected');
 });
 
@@ -76,7 +74,7 @@ test('a visitor who is signed out scans, types and chooses in the app', async ({
 }) => {
   const { view, pdf, forged, code } = await sealedDeed(server);
   const page = await openApp('/verify');
-  const press = name => page.getByRole('button', { name, exact: true }).last().click();
+  const press = name => button(page, name).click();
   const sees = text => expect(page.getByText(text, { exact: true }).last()).toBeVisible();
   await sees('Is this deed genuine?');
   await snap(page, 'verify-tab');

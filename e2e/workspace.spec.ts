@@ -4,7 +4,7 @@ import { getCase } from '@notary/core/contract/case-view';
 import { editFields } from '@notary/core/contract/recognition';
 import sharp from 'sharp';
 import { caseAt, expect, readSpecimen, snap, test } from './harness';
-import { button } from './steps/cases';
+import { button } from './locators';
 
 const cards = page => page.getByTestId(/^field-/);
 const keysOf = locator =>

@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../server/testing/local-server';
 import { expect, holdUpToCamera, readSpecimen } from '../harness';
+import { button } from '../locators';
 
 /** Reading a card with the real models, on a busy machine. */
 const READING = { timeout: 90_000 };
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
 
 /** From the Welcome screen, with the code that the server texted. */
 export async function signInByCode(page: Page, server: TestServer, phone: string) {

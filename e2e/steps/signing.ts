@@ -1,7 +1,7 @@
 import { DEMO_PIN } from '@notary/core/contract/demo';
 import { expect, type Page } from '@playwright/test';
 import { snap } from '../harness';
-import { button } from './cases';
+import { button } from '../locators';
 
 export async function enterPin(page: Page, pin = DEMO_PIN) {
   for (const digit of pin) await button(page, digit).click();

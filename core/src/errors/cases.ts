@@ -63,7 +63,7 @@ export const casesErrors = {
   },
   party_selfie_needed: {
     status: 422,
-    vi: 'Hãy chụp ảnh chân dung để xác thực cho hồ sơ này.',
+    vi: 'Hãy chụp ảnh khuôn mặt để xác thực cho hồ sơ này.',
     en: 'Take a selfie to be verified for this case.',
   },
   too_many_invitations: {

@@ -7,6 +7,11 @@ export const generalErrors = {
     en: 'The request is not valid.',
   },
   required: { status: 400, vi: 'Vui lòng nhập thông tin này.', en: 'Please fill this in.' },
+  tick_required: {
+    status: 400,
+    vi: 'Hãy đánh dấu vào ô này để tiếp tục.',
+    en: 'Tick the box to continue.',
+  },
   too_long: { status: 400, vi: 'Nội dung quá dài.', en: 'This is too long.' },
   phone_invalid: {
     status: 400,

@@ -8,7 +8,7 @@ export const integrityErrors = {
   },
   check_code_unknown: {
     status: 404,
-    vi: 'Không có văn bản nào đã công chứng mang mã này. Hãy xem lại mã; nếu mã đúng, đừng tin cậy văn bản.',
+    vi: 'Mã này không có trong sổ của tổ chức nào trên hệ thống. Hãy xem lại mã; nếu mã đã nhập đúng, không sử dụng văn bản.',
     en: 'No notarized deed has this code. Check your typing; if it is right, do not rely on the document.',
   },
   check_code_absent: {

@@ -94,9 +94,10 @@ function fieldErrors<Values extends object>(
   for (const { path, code } of error.details.fields ?? []) {
     const name = path.split('.')[0] as keyof Values;
     if (!(name in values)) continue;
-    const empty = code === 'invalid_request' && !values[name];
+    const empty = ['invalid_request', 'required'].includes(code) && !values[name];
+    const missing = values[name] === false ? 'tick_required' : 'required';
     const named: ErrorCode = isErrorCode(code) ? code : 'invalid_request';
-    found[name] ??= new Problem(empty ? 'required' : named, { values: error.details.values });
+    found[name] ??= new Problem(empty ? missing : named, { values: error.details.values });
   }
   return found;
 }

@@ -21,7 +21,6 @@ export const identity = defineTexts({
     consent: {
       title: 'Your consent',
       agree: 'I agree to this use of my ID card and selfie',
-      needed: 'Tick the box to continue.',
     },
     register: {
       title: 'Verify your identity',
@@ -33,9 +32,6 @@ export const identity = defineTexts({
         selfie: 'Selfie',
         confirm: 'Confirm your details',
       },
-      cardHint: 'Fill the frame with the card, in good light and without glare.',
-      backHint: 'Turn the card over and fill the frame.',
-      selfieHint: 'Look at the camera, without glasses or a mask.',
       reading: 'Reading your card',
       crossChecking: 'Cross-checking the card’s codes and print',
       confirmHint: 'Compare each value with your card, and correct any that is wrong.',
@@ -112,7 +108,7 @@ export const identity = defineTexts({
   },
   vi: {
     signIn: {
-      tagline: 'Công chứng, chứng thực giấy tờ cùng tổ chức hành nghề công chứng.',
+      tagline: 'Nộp hồ sơ công chứng, chứng thực trực tuyến và nhận văn bản ký số.',
       language: 'Ngôn ngữ',
       phoneHint: 'Mã xác thực sẽ được gửi đến số này. Người dùng mới cũng đăng ký tại đây.',
       sendCode: 'Gửi mã',
@@ -128,9 +124,9 @@ export const identity = defineTexts({
       privacy: 'Quyền riêng tư',
     },
     consent: {
-      title: 'Sự đồng ý của bạn',
-      agree: 'Tôi đồng ý cho xử lý thẻ căn cước và ảnh khuôn mặt của tôi như trên',
-      needed: 'Hãy đánh dấu vào ô để tiếp tục.',
+      title: 'Đồng ý xử lý dữ liệu cá nhân',
+      agree:
+        'Tôi đồng ý cho xử lý thông tin thẻ căn cước và ảnh khuôn mặt của tôi theo nội dung trên',
     },
     register: {
       title: 'Xác thực danh tính',
@@ -142,17 +138,14 @@ export const identity = defineTexts({
         selfie: 'Ảnh khuôn mặt',
         confirm: 'Xác nhận thông tin',
       },
-      cardHint: 'Đặt thẻ vừa khung, ở nơi đủ sáng và không bị lóa.',
-      backHint: 'Lật thẻ lại và đặt vừa khung.',
-      selfieHint: 'Nhìn thẳng vào máy ảnh, bỏ kính và khẩu trang.',
       reading: 'Đang đọc thẻ',
       crossChecking: 'Đang đối chiếu mã và chữ in trên thẻ',
       confirmHint: 'Hãy đối chiếu từng thông tin với thẻ và sửa lại nếu chưa đúng.',
       unsure: 'Thông tin này khó đọc. Hãy đối chiếu với thẻ.',
       unread: 'Không đọc được thông tin này. Hãy nhập theo thẻ.',
-      submit: 'Xác nhận và xác thực',
+      submit: 'Xác nhận và gửi',
       retakeCard: 'Chụp lại thẻ',
-      retakeSelfie: 'Chụp lại khuôn mặt',
+      retakeSelfie: 'Chụp lại ảnh khuôn mặt',
     },
     outcome: {
       match: 'Đã xác thực danh tính',
@@ -168,7 +161,7 @@ export const identity = defineTexts({
       ask: 'Xác thực tại quầy',
       askHint: 'Công chứng viên trực tiếp đối chiếu thẻ căn cước',
       title: 'Đưa mã này cho công chứng viên',
-      hint: 'Hãy mang thẻ căn cước và điện thoại này đến một tổ chức hành nghề công chứng trên hệ thống và mở mã tại đó. Không đọc mã cho người gọi điện.',
+      hint: 'Hãy mang thẻ căn cước và điện thoại này đến một tổ chức hành nghề công chứng trên hệ thống và mở mã tại đó. Không cung cấp mã cho bất kỳ ai qua điện thoại.',
       expiresIn:
         'Còn hiệu lực {{time}}. Hãy giữ màn hình này đến khi công chứng viên xác thực xong.',
       renew: 'Lấy mã mới',
@@ -176,7 +169,7 @@ export const identity = defineTexts({
     unlock: {
       title: 'Xác nhận thiết bị này',
       subtitle:
-        'Số này đã có tài khoản. Tài khoản được khóa trên thiết bị này đến khi xác nhận được là của bạn.',
+        'Số điện thoại này đã có tài khoản. Hãy xác nhận bạn là chủ tài khoản để sử dụng trên thiết bị này.',
       selfie: 'Chụp ảnh khuôn mặt',
       otherWays: 'Cách khác',
       approve: 'Duyệt trên thiết bị khác',
@@ -185,7 +178,7 @@ export const identity = defineTexts({
       notMineHint: 'Trước đây số này là của người khác',
       notMineTitle: 'Tạo tài khoản của riêng bạn?',
       notMineMessage:
-        'Bạn sẽ có một tài khoản trống với số này. Chủ cũ vẫn giữ hồ sơ của họ và không đăng nhập được bằng số này nữa.',
+        'Bạn sẽ có một tài khoản trống với số này. Chủ thuê bao trước vẫn giữ hồ sơ của mình và không đăng nhập được bằng số này nữa.',
       notMineConfirm: 'Tạo tài khoản mới',
       done: 'Đã xác nhận thiết bị',
     },

@@ -4,14 +4,14 @@ import type { Wording } from '@notary/core/wording';
 export const INFO_PAGES = {
   about: [
     {
-      heading: { en: 'What it does', vi: 'Ứng dụng làm gì' },
+      heading: { en: 'What it does', vi: 'Chức năng' },
       text: {
         en: 'It takes a contract, a declaration or a certification from your request to a digitally signed PDF. You prepare it on your phone, the office reviews it, and you sign before a notary.',
         vi: 'Ứng dụng giúp bạn thực hiện hợp đồng, văn bản cam kết hoặc việc chứng thực, từ lúc nộp yêu cầu đến khi nhận tệp PDF có chữ ký số. Bạn chuẩn bị trên điện thoại, văn phòng thụ lý, và bạn ký trước mặt công chứng viên.',
       },
     },
     {
-      heading: { en: 'Who runs it', vi: 'Ai vận hành' },
+      heading: { en: 'Who runs it', vi: 'Đơn vị vận hành' },
       text: {
         en: 'The organization that runs the server named below. The app talks to that server and to no other, and it has no advertising or analytics.',
         vi: 'Tổ chức vận hành máy chủ ghi bên dưới. Ứng dụng chỉ kết nối với máy chủ này, không có quảng cáo và không thu thập số liệu sử dụng.',
@@ -23,13 +23,13 @@ export const INFO_PAGES = {
       heading: { en: 'Can I sign from home?', vi: 'Tôi có thể ký tại nhà không?' },
       text: {
         en: 'Not alone. The law requires a notary to be with you when you sign. Once the notary has recorded that you are present, you have an hour to sign with your PIN.',
-        vi: 'Không thể tự ký một mình. Pháp luật yêu cầu bạn ký trước sự chứng kiến của công chứng viên. Sau khi công chứng viên ghi nhận bạn có mặt, bạn có một giờ để ký bằng mã PIN.',
+        vi: 'Bạn không thể tự ký khi vắng mặt công chứng viên. Pháp luật yêu cầu bạn ký trước sự chứng kiến của công chứng viên. Sau khi công chứng viên ghi nhận bạn có mặt, bạn có một giờ để ký bằng mã PIN.',
       },
     },
     {
       heading: {
         en: 'My identity check failed. What now?',
-        vi: 'Xác thực danh tính không thành công thì làm sao?',
+        vi: 'Tôi cần làm gì khi xác thực danh tính không thành công?',
       },
       text: {
         en: 'Retake the photos in even light and check the details against your card. You have 3 tries a day. You can also take your card to an office, where a notary checks it in person.',
@@ -54,7 +54,10 @@ export const INFO_PAGES = {
       },
     },
     {
-      heading: { en: 'What works without a connection?', vi: 'Không có mạng thì dùng được gì?' },
+      heading: {
+        en: 'What works without a connection?',
+        vi: 'Tôi dùng được chức năng nào khi không có mạng?',
+      },
       text: {
         en: 'Cases and documents that you have opened before. New requests and pages wait on your phone and are sent when the connection returns. Signing, identity checks and risk checks need a connection.',
         vi: 'Bạn xem được hồ sơ và tài liệu đã mở trước đó. Yêu cầu và trang mới được giữ trên máy và gửi đi khi có mạng. Việc ký, xác thực danh tính và kiểm tra rủi ro cần có mạng.',
@@ -63,18 +66,18 @@ export const INFO_PAGES = {
     {
       heading: {
         en: 'A document says that its integrity failed.',
-        vi: 'Tài liệu báo không còn toàn vẹn.',
+        vi: 'Ứng dụng báo tài liệu không còn toàn vẹn.',
       },
       text: {
         en: 'The file no longer matches the fingerprint recorded when it was sealed. Do not rely on that copy, and tell the office that issued it.',
-        vi: 'Tệp không còn khớp với mã băm đã ghi khi đóng dấu. Đừng sử dụng bản này và hãy báo cho văn phòng đã phát hành.',
+        vi: 'Tệp không còn khớp với mã băm đã ghi khi đóng dấu. Không sử dụng bản này và hãy báo cho văn phòng đã phát hành.',
       },
     },
     {
       heading: { en: 'I lost my phone.', vi: 'Tôi bị mất điện thoại.' },
       text: {
-        en: 'Sign in on another device, confirm it, and remove the lost one under Devices. Nobody can sign for you without your PIN and a notary present.',
-        vi: 'Hãy đăng nhập và xác nhận trên thiết bị khác, rồi gỡ máy đã mất trong mục Thiết bị. Không ai ký thay bạn được nếu không có mã PIN và công chứng viên chứng kiến.',
+        en: 'Sign in on another device, confirm it, and revoke the lost one under Devices. Nobody can sign for you without your PIN and a notary present.',
+        vi: 'Hãy đăng nhập và xác nhận trên thiết bị khác, rồi thu hồi máy đã mất trong mục Thiết bị. Không ai ký thay bạn được nếu không có mã PIN và công chứng viên chứng kiến.',
       },
     },
   ],
@@ -101,17 +104,17 @@ export const INFO_PAGES = {
       },
     },
     {
-      heading: { en: 'The office decides', vi: 'Quyết định thuộc về văn phòng' },
+      heading: { en: 'The office decides', vi: 'Thẩm quyền giải quyết' },
       text: {
         en: 'The notary or certifying officer decides whether a request can be granted. Fees shown in the app are estimates, and are paid to the office. The app gives no legal advice.',
         vi: 'Công chứng viên hoặc người thực hiện chứng thực quyết định việc giải quyết yêu cầu. Mức phí trong ứng dụng là tạm tính và được nộp tại văn phòng. Ứng dụng không tư vấn pháp luật.',
       },
     },
     {
-      heading: { en: 'Demonstrations', vi: 'Bản thử' },
+      heading: { en: 'Demonstrations', vi: 'Bản dùng thử' },
       text: {
         en: 'When the app is marked as a demo, its checks and documents have no legal effect. Do not enter real personal data there.',
-        vi: 'Khi ứng dụng ghi là bản thử, việc xác thực và các văn bản không có giá trị pháp lý. Không nhập dữ liệu cá nhân thật vào bản thử.',
+        vi: 'Khi ứng dụng ghi là bản dùng thử, việc xác thực và các văn bản không có giá trị pháp lý. Không nhập dữ liệu cá nhân thật vào bản dùng thử.',
       },
     },
   ],
@@ -120,7 +123,7 @@ export const INFO_PAGES = {
       heading: { en: 'What is collected', vi: 'Dữ liệu được thu thập' },
       text: {
         en: 'Your phone number, the details and photos of your ID card, a selfie, the papers and details of your cases, your signatures, and the photo taken at a signing. Photos of your face and your card are sensitive personal data.',
-        vi: 'Số điện thoại, thông tin và ảnh thẻ căn cước, ảnh chân dung, giấy tờ và nội dung hồ sơ, chữ ký số và ảnh chụp khi ký. Ảnh khuôn mặt và ảnh thẻ là dữ liệu cá nhân nhạy cảm.',
+        vi: 'Số điện thoại, thông tin và ảnh thẻ căn cước, ảnh khuôn mặt, giấy tờ và nội dung hồ sơ, chữ ký số và ảnh chụp khi ký. Ảnh khuôn mặt và ảnh thẻ là dữ liệu cá nhân nhạy cảm.',
       },
     },
     {
@@ -134,7 +137,7 @@ export const INFO_PAGES = {
       heading: { en: 'Who receives it', vi: 'Ai được tiếp cận' },
       text: {
         en: 'The office that handles your case, and its other parties, who never see your selfie. Your identity is checked against the national population database. Notarized records go to the state notarial authority. An SMS provider gets your phone number. Each time staff view your papers, it is logged.',
-        vi: 'Văn phòng thụ lý hồ sơ và các bên trong hồ sơ; các bên không xem được ảnh chân dung của bạn. Danh tính được đối chiếu với Cơ sở dữ liệu quốc gia về dân cư. Hồ sơ đã công chứng được gửi đến cơ quan quản lý nhà nước về công chứng. Nhà cung cấp tin nhắn nhận số điện thoại của bạn. Mỗi lần nhân viên xem giấy tờ của bạn đều được ghi lại.',
+        vi: 'Văn phòng thụ lý hồ sơ và các bên trong hồ sơ; các bên không xem được ảnh khuôn mặt của bạn. Danh tính được đối chiếu với Cơ sở dữ liệu quốc gia về dân cư. Hồ sơ đã công chứng được gửi đến cơ quan quản lý nhà nước về công chứng. Nhà cung cấp tin nhắn nhận số điện thoại của bạn. Mỗi lần nhân viên xem giấy tờ của bạn đều được ghi lại.',
       },
     },
     {

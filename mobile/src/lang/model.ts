@@ -67,7 +67,7 @@ export const model = defineTexts({
       in_review: 'Đang thụ lý',
       returned: 'Cần bổ sung',
       awaiting_signatures: 'Chờ ký',
-      notarized: 'Đã công chứng',
+      notarized: 'Đã chứng nhận',
       archived: 'Đã lưu trữ',
       cancelled: 'Đã hủy',
     },

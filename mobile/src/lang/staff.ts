@@ -23,9 +23,9 @@ export const staff = defineTexts({
     addHint: 'Người này cần đăng ký trong ứng dụng và xác thực danh tính trước.',
     role: 'Vai trò',
     roleHint:
-      'Hồ sơ mà vai trò mới không được xử lý sẽ được thu hồi, kèm theo hủy lượt ký đang mở.',
+      'Hồ sơ không thuộc thẩm quyền của vai trò mới sẽ được thu hồi và các lượt ký đang mở bị hủy.',
     unit: 'Bộ phận (không bắt buộc)',
-    unitHint: 'Thống kê nhóm nhân sự theo bộ phận.',
+    unitHint: 'Dùng để thống kê theo bộ phận.',
     openCases_one: '{{count}} hồ sơ đang xử lý',
     openCases_other: '{{count}} hồ sơ đang xử lý',
     seeCases: 'Xem và phân công lại hồ sơ',

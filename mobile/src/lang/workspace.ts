@@ -69,6 +69,6 @@ export const workspace = defineTexts({
     version: 'Phiên bản {{version}}',
     riskCheck: 'Kiểm tra rủi ro',
     checklist: 'Điều kiện pháp lý',
-    forward: 'Chuyển công chứng viên',
+    forward: 'Trình công chứng viên',
   },
 });

@@ -18,7 +18,7 @@ export function PageCamera({ count, ...props }: Props): ReactNode {
       {...props}
       purpose="page"
       title={t(count === undefined ? 'cases.page.retake' : 'cases.page.add')}
-      hint={t('cases.page.hint')}
+
       specimens={['land-certificate', 'contract']}
       multiple={count !== undefined}
       count={count}

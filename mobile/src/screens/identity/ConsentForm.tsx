@@ -1,5 +1,6 @@
 import { EKYC_CONSENT_VERSION, giveConsent } from '@notary/core/contract/identity';
 import { EKYC_CONSENT_TEXTS } from '@notary/core/identity/consent';
+import { wordingOf } from '@notary/core/problem';
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/api';
 import { Button, Card, Checkbox, Fact, ProblemNotice, Text } from '@/components';
@@ -29,7 +30,7 @@ export function ConsentForm({ onGiven }: { onGiven?: () => void }): ReactNode {
         label={t('identity.consent.agree')}
         value={agreed}
         onChange={setAgreed}
-        error={reminded && !agreed ? t('identity.consent.needed') : undefined}
+        error={reminded && !agreed ? say(wordingOf('tick_required')) : undefined}
       />
       <ProblemNotice error={give.error} />
       <Button label={t('common.continue')} needsConnection busy={give.isPending} onPress={submit} />

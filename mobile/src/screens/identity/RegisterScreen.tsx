@@ -22,9 +22,9 @@ import { VerifiedStep } from './VerifiedStep';
 type Shot = CardSide | 'selfie';
 
 const SHOTS = {
-  id_front: { step: 'front', hint: 'cardHint', specimen: 'id-front' },
-  id_back: { step: 'back', hint: 'backHint', specimen: 'id-back' },
-  selfie: { step: 'selfie', hint: 'selfieHint', specimen: 'selfie' },
+  id_front: { step: 'front', specimen: 'id-front' },
+  id_back: { step: 'back', specimen: 'id-back' },
+  selfie: { step: 'selfie', specimen: 'selfie' },
 } as const;
 
 /**
@@ -92,7 +92,7 @@ export function RegisterScreen(): ReactNode {
           visible
           purpose={shot}
           title={t(`identity.register.steps.${SHOTS[shot].step}`)}
-          hint={t(`identity.register.${SHOTS[shot].hint}`)}
+
           specimens={specimensFor(user, SHOTS[shot].specimen)}
           onPhoto={photo => take(shot, photo)}
           onClose={() => setShot(null)}

@@ -28,7 +28,7 @@ export function SelfieStep({ onSelfie, onClose }: Props): ReactNode {
         visible
         purpose="selfie"
         title={title}
-        hint={t('identity.register.selfieHint')}
+
         specimens={specimensFor(user, 'selfie')}
         onPhoto={async photo => onSelfie(await upload(photo, 'selfie'))}
         onClose={onClose}

@@ -1,11 +1,12 @@
 import { isCertification } from '@notary/core/cases/transactions';
 import type { CaseView } from '@notary/core/contract/case-view';
+import { getChecklist } from '@notary/core/contract/drafting';
 import { startWitnessing, WitnessingInput } from '@notary/core/contract/signing';
 import { Problem, wordingOf } from '@notary/core/problem';
 import { unsignedParties } from '@notary/core/signing/round';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { api, refreshAll, upload } from '@/api';
+import { api, refreshAll, upload, useEndpoint } from '@/api';
 import {
   Button,
   BytesImage,
@@ -16,6 +17,7 @@ import {
   FieldError,
   Loaded,
   NeedsConnection,
+  Notice,
   ProblemNotice,
   Section,
   SettingsScreen,
@@ -47,6 +49,11 @@ export function WitnessScreen(): ReactNode {
 
 function WitnessForm({ view }: { view: CaseView }): ReactNode {
   const t = useT();
+  const say = useWording();
+  const checklist = useEndpoint(getChecklist, { params: { id: view.id } }).data;
+  const doubtfulCard = checklist?.items.find(
+    ({ rule, state }) => rule === 'valid-card' && state !== 'met',
+  );
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [capturing, setCapturing] = useState(false);
   const form = useForm(WitnessingInput, {
@@ -104,6 +111,7 @@ function WitnessForm({ view }: { view: CaseView }): ReactNode {
         </Card>
       </Section>
       <Section icon="shield-checkmark-outline" title={t('signing.witness.confirm')}>
+        {doubtfulCard && <Notice tone="caution" message={say(doubtfulCard.finding)} />}
         <Card>
           <Checkbox label={t('signing.witness.originals')} {...form.field('originalsCompared')} />
           <Checkbox label={t('signing.witness.noConflict')} {...form.field('noConflict')} />
@@ -136,7 +144,7 @@ function WitnessForm({ view }: { view: CaseView }): ReactNode {
         visible={capturing}
         purpose="witness"
         title={t('signing.witness.photoLabel')}
-        hint={t('signing.witness.cameraHint')}
+
         specimens={['witness-photo']}
         onPhoto={taken => {
           setPhoto(taken);

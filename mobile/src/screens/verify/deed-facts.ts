@@ -30,7 +30,7 @@ export function useDeedFacts(deed: PublicDeed): {
     ],
     maker: [
       ...given(t('verify.office'), deed.officeName),
-      ...given(t('common.address'), deed.officeAddress),
+      ...given(t('verify.address'), deed.officeAddress),
       ...given(t('verify.notary'), deed.notaryName),
     ],
     corrections: deed.corrections.map(nameOf),

@@ -1,0 +1,58 @@
+import { defineTexts } from '../define';
+
+export const request = defineTexts({
+  en: {
+    type: 'Type',
+    office: 'Office',
+    address: 'Address',
+    request: {
+      title: 'New request',
+      editTitle: 'Edit request',
+      typeHint: {
+        contract: 'A sale, gift, mortgage, lease or power of attorney.',
+        declaration: 'A statement or commitment that you make on your own.',
+        copy_certification: 'A certified copy of one original. Make one request for each original.',
+        signature_certification: 'Your signature on a paper, certified as yours.',
+      },
+      chooseOffice: 'Choose an office',
+      searchOffices: 'Search by name or address',
+      noOffice: 'No office matches. Try fewer words.',
+      moreOffices: 'Type more to narrow the list.',
+      officeMissing: 'Choose an office that takes this type of request.',
+      otherParties: 'Other parties',
+      partiesHint: 'You are already a party. The others get a text message when you submit.',
+      submit: 'Submit',
+      resubmit: 'Submit again',
+      saveDraft: 'Save as draft',
+      submitted: 'Request submitted',
+      draftSaved: 'Draft saved',
+    },
+  },
+  vi: {
+    type: 'Loại yêu cầu',
+    office: 'Nơi tiếp nhận',
+    address: 'Địa chỉ',
+    request: {
+      title: 'Yêu cầu mới',
+      editTitle: 'Sửa yêu cầu',
+      typeHint: {
+        contract: 'Mua bán, chuyển nhượng, tặng cho, thế chấp, cho thuê hoặc ủy quyền.',
+        declaration: 'Văn bản cam kết, cam đoan do một mình bạn lập.',
+        copy_certification: 'Bản sao từ một bản chính. Mỗi bản chính cần một yêu cầu riêng.',
+        signature_certification: 'Chứng thực chữ ký của bạn trong giấy tờ, văn bản.',
+      },
+      chooseOffice: 'Chọn nơi tiếp nhận',
+      searchOffices: 'Tìm theo tên hoặc địa chỉ',
+      noOffice: 'Không tìm thấy nơi tiếp nhận. Hãy bớt từ khóa.',
+      moreOffices: 'Nhập thêm để thu hẹp danh sách.',
+      officeMissing: 'Hãy chọn nơi có thẩm quyền tiếp nhận loại yêu cầu này.',
+      otherParties: 'Người cùng tham gia',
+      partiesHint: 'Bạn đã là người tham gia. Những người khác nhận tin nhắn khi bạn nộp hồ sơ.',
+      submit: 'Nộp hồ sơ',
+      resubmit: 'Nộp lại',
+      saveDraft: 'Lưu nháp',
+      submitted: 'Đã nộp hồ sơ',
+      draftSaved: 'Đã lưu nháp',
+    },
+  },
+});
