@@ -184,8 +184,11 @@ describe('a write', () => {
 });
 
 describe('a kept document', () => {
-  const open = (sha256 = hex(server.document)) =>
-    app.openKeptFile(downloadDocument, { params }, sha256);
+  async function open(sha256 = hex(server.document)) {
+    const { file, keep } = await app.openKeptFile(downloadDocument, { params }, sha256);
+    await keep();
+    return file;
+  }
 
   test('opens offline after a restart', async () => {
     await open();
@@ -359,7 +362,7 @@ describe('the outbox', () => {
 
   test('nothing on the phone is readable, and signing out offline erases it all', async () => {
     await app.deviceIdentity();
-    await app.openKeptFile(downloadDocument, { params }, hex(server.document));
+    await (await app.openKeptFile(downloadDocument, { params }, hex(server.document))).keep();
     await app.queryClient.fetchQuery({ queryKey: ['reply'], queryFn: () => session.user });
     await goOffline();
     await queueRequest();

@@ -17,15 +17,21 @@ const Label = z.object({
   sha256: z.string(),
 });
 
+export interface CheckedFile {
+  file: FileReply;
+  /** Saves it for offline use, once. A long file takes a while, so call this when it is showing. */
+  keep: () => Promise<void>;
+}
+
 /**
- * A file that opens offline once it has been opened online, checked at every opening. The server's
+ * A file that opens offline once it has been kept, checked at every opening. The server's
  * copy comes first: only that shows a change to the stored original.
  */
 export async function openKeptFile<E extends FileEndpoint>(
   endpoint: E,
   input: Input<E>,
   expectedSha256: string,
-): Promise<FileReply> {
+): Promise<CheckedFile> {
   const address = JSON.stringify(keyOf(FILES, endpoint, input));
   const name = KEPT_FILES + (await sha256(new TextEncoder().encode(address)));
   if (!onlineManager.isOnline()) return readKept(name, expectedSha256);
@@ -38,18 +44,22 @@ export async function openKeptFile<E extends FileEndpoint>(
     throw error;
   }
   await checkIntegrity(file.bytes, expectedSha256);
-  // A full disk must not stop anyone from reading what has just been downloaded.
-  await keep(name, file, expectedSha256).catch(() => vault.remove(name));
-  return file;
+  let saved: Promise<void> | undefined;
+  return { file, keep: () => (saved ??= save(name, file, expectedSha256)) };
 }
 
-async function keep(name: string, { bytes, ...label }: FileReply, hash: string): Promise<void> {
+async function save(name: string, { bytes, ...label }: FileReply, hash: string): Promise<void> {
   await vault.remove(name);
-  await vault.write(name, bytes);
-  await vault.writeJson(name, { ...label, sha256: hash });
+  try {
+    await vault.write(name, bytes);
+    await vault.writeJson(name, { ...label, sha256: hash });
+  } catch {
+    // A full disk must not disturb someone who is reading.
+    await vault.remove(name);
+  }
 }
 
-async function readKept(name: string, expectedSha256: string): Promise<FileReply> {
+async function readKept(name: string, expectedSha256: string): Promise<CheckedFile> {
   const label = await vault.readJson(name, Label);
   // A copy from before the latest signature is out of date, which is not the same as altered.
   if (label?.sha256 !== expectedSha256) throw new Problem('offline');
@@ -58,7 +68,8 @@ async function readKept(name: string, expectedSha256: string): Promise<FileReply
   });
   if (!bytes) throw new Problem('offline');
   await checkIntegrity(bytes, expectedSha256);
-  return { bytes, contentType: label.contentType, fileName: label.fileName };
+  const file = { bytes, contentType: label.contentType, fileName: label.fileName };
+  return { file, keep: () => Promise.resolve() };
 }
 
 async function checkIntegrity(bytes: Uint8Array, expectedSha256: string): Promise<void> {

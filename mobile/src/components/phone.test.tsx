@@ -7,6 +7,7 @@ import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { shareAsync } from 'expo-sharing';
+import { useState } from 'react';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/query-client';
@@ -171,7 +172,7 @@ describe('a PDF', () => {
     says({ type: 'ready' });
   };
   const told = () => mockPostToPage.mock.calls.map(([text]) => JSON.parse(text));
-  const opening = { type: 'open', pdf: btoa('%PDF') };
+  const opening = { type: 'open', length: 4 };
 
   test('is shown with no network and no file, and its end is reached by a button too', async () => {
     const onLastPage = jest.fn();
@@ -191,6 +192,30 @@ describe('a PDF', () => {
     expect(onLastPage).not.toHaveBeenCalled();
     says({ type: 'position', page: 3, pages: 3, atEnd: true });
     expect(onLastPage).toHaveBeenCalled();
+  });
+
+  test('gets nothing until its file is checked, and then only the parts that it asks for', async () => {
+    const onShown = jest.fn();
+    let deliver;
+    function Downloading() {
+      const [bytes, setBytes] = useState();
+      deliver = setBytes;
+      return <PdfViewer bytes={bytes} waitingFor="Checking" onShown={onShown} />;
+    }
+    show(<Downloading />);
+    const started = await screen.findByLabelText('Document');
+    mockPostToPage.mockClear();
+    says({ type: 'ready' });
+    screen.getByLabelText('Checking');
+    expect(told()).toEqual([]);
+
+    act(() => deliver(bytesOf('%PDF')));
+    expect(page() === started).toBe(true);
+    says({ type: 'wants', begin: 1, end: 3 });
+    expect(told()).toEqual([opening, { type: 'range', begin: 1, bytes: btoa('PD') }]);
+    expect(onShown).not.toHaveBeenCalled();
+    says({ type: 'position', page: 1, pages: 3, atEnd: false });
+    expect(onShown).toHaveBeenCalledTimes(1);
   });
 
   test("opens again after the system has killed the page's process", async () => {

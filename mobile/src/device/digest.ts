@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
 export async function sha256(bytes: Uint8Array): Promise<string> {
-  const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes.slice());
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
   return toHex(new Uint8Array(hash));
 }
 

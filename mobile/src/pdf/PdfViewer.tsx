@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
 import { EmptyState, ErrorState, Spinner } from '@/components/States';
@@ -10,19 +10,30 @@ import { useT } from '@/lang';
 import { radius, space, useTheme } from '@/theme';
 import type { ViewerCommand, ViewerReport } from './messages';
 import { loadViewerHtml } from './viewer-html';
-import type { PdfViewerProps } from './viewer-props';
 
 const ZOOM = { least: 1, most: 3, step: 0.5 };
 
-/** Shows a PDF with pdf.js, on Android and in the browser. It fills its parent. */
-export function PdfViewer({ bytes, onLastPage }: PdfViewerProps): ReactNode {
-  // Other bytes are another document: its page, zoom and "read to the end" all start afresh.
-  const [opened, setOpened] = useState({ bytes, turn: 0 });
-  if (opened.bytes !== bytes) setOpened({ bytes, turn: opened.turn + 1 });
-  return <OpenPdf key={opened.turn} bytes={bytes} onLastPage={onLastPage} />;
+interface PdfViewerProps {
+  /** The viewer starts up without them, while the file is on its way. */
+  bytes: Uint8Array | undefined;
+  /** What to say until then. */
+  waitingFor?: string;
+  /** Called when a page is showing. */
+  onShown?: () => unknown;
+  /** Called once the reader has reached the end. */
+  onLastPage?: () => void;
 }
 
-function OpenPdf({ bytes, onLastPage }: PdfViewerProps): ReactNode {
+/** Shows a PDF with pdf.js. It fills its parent. */
+export function PdfViewer(props: PdfViewerProps): ReactNode {
+  const { bytes } = props;
+  // Other bytes are another document: its page, zoom and "read to the end" all start afresh.
+  const [opened, setOpened] = useState({ bytes, turn: 0 });
+  if (opened.bytes !== bytes) setOpened({ bytes, turn: opened.turn + (opened.bytes ? 1 : 0) });
+  return <OpenPdf key={opened.turn} {...props} />;
+}
+
+function OpenPdf({ bytes, waitingFor, onShown, onLastPage }: PdfViewerProps): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const frame = useRef<FrameHandle>(null);
@@ -32,10 +43,25 @@ function OpenPdf({ bytes, onLastPage }: PdfViewerProps): ReactNode {
   const html = useQuery({ queryKey: ['pdf-viewer'], queryFn: loadViewerHtml, staleTime: Infinity });
   const tell = (command: ViewerCommand): void => frame.current?.post(command);
 
+  useEffect(() => {
+    if (report?.type === 'ready' && bytes) tell({ type: 'open', length: bytes.length });
+  }, [report, bytes]);
+
+  const position = report?.type === 'position' ? report : null;
+  const shown = position !== null;
+  useEffect(() => {
+    if (shown) onShown?.();
+  }, [shown, onShown]);
+
   function hear(text: string): void {
     const heard = JSON.parse(text) as ViewerReport;
+    if (heard.type === 'wants') {
+      const { begin, end } = heard;
+      return bytes && tell({ type: 'range', begin, bytes: bytes.slice(begin, end) });
+    }
     setReport(heard);
-    if (heard.type === 'ready') tell({ type: 'open', pdf: bytes });
+    // The page starts again if the system ends its process.
+    if (heard.type === 'ready') setZoom(ZOOM.least);
     if (heard.type === 'position' && heard.atEnd && !ended.current) {
       ended.current = true;
       onLastPage?.();
@@ -50,7 +76,6 @@ function OpenPdf({ bytes, onLastPage }: PdfViewerProps): ReactNode {
   if (html.error) return <ErrorState error={html.error} onRetry={html.refetch} />;
   if (report?.type === 'failed')
     return <EmptyState icon="document-outline" tone="bad" title={t('shell.pdf.failed')} />;
-  const position = report?.type === 'position' ? report : null;
   return (
     <View style={styles.viewer}>
       <View style={[styles.paper, { backgroundColor: colors.cardAlt }]}>
@@ -59,7 +84,7 @@ function OpenPdf({ bytes, onLastPage }: PdfViewerProps): ReactNode {
         )}
         {!position && (
           <View style={StyleSheet.absoluteFill}>
-            <Spinner />
+            <Spinner label={bytes ? undefined : waitingFor} />
           </View>
         )}
       </View>

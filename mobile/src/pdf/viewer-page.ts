@@ -1,13 +1,19 @@
 // The script of the viewer page. scripts/generate.mjs bundles it with pdf.js into one HTML text,
-// which runs in a WebView or a sandboxed frame. It has no network, and gets its PDF as a message.
+// which runs in a WebView or a sandboxed frame. It has no network, and gets its PDF in messages.
 import { toByteArray } from 'base64-js';
-import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import {
+  getDocument,
+  GlobalWorkerOptions,
+  PDFDataRangeTransport,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { ViewerCommand, ViewerReport } from './messages';
 
 /** Bounds the memory of one drawn page, whatever the zoom. */
 const MAX_CANVAS_PIXELS = 6_000_000;
 const END_TOLERANCE = 32;
+/** About one photographed page. Smaller ranges cost more in messages than they save in bytes. */
+const RANGE_BYTES = 256 * 1024;
 
 interface Leaf {
   page: PDFPageProxy;
@@ -16,9 +22,17 @@ interface Leaf {
   drawnWidth: number;
 }
 
+/** Only the parts of the file that are drawn cross over. All of a long deed would take seconds. */
+class FileInApp extends PDFDataRangeTransport {
+  override requestDataRange(begin: number, end: number): void {
+    report({ type: 'wants', begin, end });
+  }
+}
+
 const scroller = document.documentElement;
 const leaves: Leaf[] = [];
 let drawing = Promise.resolve();
+let file: FileInApp | undefined;
 
 function report(message: ViewerReport): void {
   const text = JSON.stringify(message);
@@ -29,9 +43,23 @@ function report(message: ViewerReport): void {
   else window.parent.postMessage(text, '*');
 }
 
-async function open(file: Uint8Array | string): Promise<void> {
-  const data = typeof file === 'string' ? toByteArray(file) : file;
-  const pdf = await getDocument({ data, useWasm: false }).promise;
+/** The file is parsed, and its photos decoded, away from the thread that draws and scrolls. */
+function startWorker(): Worker {
+  const source = document.getElementById('worker')?.textContent ?? '';
+  const worker = new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
+  worker.addEventListener('error', () => report({ type: 'failed' }));
+  return worker;
+}
+
+async function open(length: number): Promise<void> {
+  file = new FileInApp(length, null);
+  const pdf = await getDocument({
+    range: file,
+    rangeChunkSize: RANGE_BYTES,
+    disableAutoFetch: true,
+    disableStream: true,
+    useWasm: false,
+  }).promise;
   const pages = await Promise.all(
     Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)),
   );
@@ -94,11 +122,13 @@ async function draw(leaf: Leaf): Promise<void> {
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
-  await page.render({ canvas, viewport }).promise;
+  const [{ items }] = await Promise.all([
+    page.getTextContent(),
+    page.render({ canvas, viewport }).promise,
+  ]);
 
   // A screen reader gets the words of the page, which a canvas does not have.
   const words = document.createElement('p');
-  const { items } = await page.getTextContent();
   words.textContent = items
     .map(item => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
     .join('');
@@ -107,6 +137,8 @@ async function draw(leaf: Leaf): Promise<void> {
 }
 
 function free(leaf: Leaf): void {
+  // WebKit otherwise holds a canvas's memory until it collects garbage.
+  leaf.element.querySelector('canvas')?.setAttribute('width', '0');
   leaf.element.replaceChildren();
   leaf.page.cleanup();
   leaf.drawnWidth = 0;
@@ -125,11 +157,16 @@ function zoomTo(zoom: number): void {
 function obey({ data, source }: MessageEvent<string | ViewerCommand>): void {
   if (source && source !== window.parent) return;
   const command = typeof data === 'string' ? (JSON.parse(data) as ViewerCommand) : data;
-  if (command.type === 'open') open(command.pdf).catch(() => report({ type: 'failed' }));
+  if (command.type === 'open') open(command.length).catch(() => report({ type: 'failed' }));
+  if (command.type === 'range') {
+    const { begin, bytes } = command;
+    file?.onDataRange(begin, typeof bytes === 'string' ? toByteArray(bytes) : bytes);
+  }
   if (command.type === 'zoom') zoomTo(command.zoom);
   if (command.type === 'end') scrollTo(scrollX, scroller.scrollHeight);
 }
 
+GlobalWorkerOptions.workerPort = startWorker();
 // Android's WebView sends its messages to the document, so they are caught on the way down.
 addEventListener('message', obey, { capture: true });
 addEventListener('scroll', update, { passive: true });

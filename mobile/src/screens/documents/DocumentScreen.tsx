@@ -64,7 +64,7 @@ function OpenDocument({ document }: { document: Document }): ReactNode {
       )}
       {state === 'void' && <Notice tone="bad" message={t('signing.document.noEffect')} />}
       {final && view && <Corrections view={view} brief={tab === 'document'} />}
-      {tab === 'document' && <DocumentPane opened={opened} pageCount={document.pageCount} />}
+      {tab === 'document' && <DocumentPane opened={opened} />}
       {tab === 'details' && (
         <Loaded query={caseQuery}>{loaded => <Details view={loaded} document={document} />}</Loaded>
       )}

@@ -111,11 +111,7 @@ function Round({ view, document, onRefresh }: RoundProps): ReactNode {
       />
       {!document.final && <NeedsConnection />}
       {tab === 'document' ? (
-        <DocumentPane
-          opened={opened}
-          pageCount={document.pageCount}
-          onLastPage={() => setRead(true)}
-        />
+        <DocumentPane opened={opened} onLastPage={() => setRead(true)} />
       ) : (
         <RoundOverview view={view} document={document} />
       )}
