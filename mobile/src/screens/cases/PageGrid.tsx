@@ -9,6 +9,9 @@ import { radius, space, useTheme } from '@/theme';
 import { PageCamera } from './PageCamera';
 import { PageSheet, type DrawPage, type PageEdits } from './PageSheet';
 
+/** Each page that shows is a request and a picture, and fifty would bury what lies under them. */
+const FIRST_PAGES = 6;
+
 interface Props {
   pages: { id: string; draw: DrawPage }[];
   /** Left out where the pages are only for reading. */
@@ -22,6 +25,8 @@ export function PageGrid({ pages, edits, unsent = 0 }: Props): ReactNode {
   const { colors } = useTheme();
   const [shown, setShown] = useState<number | null>(null);
   const [adding, setAdding] = useState(false);
+  const [all, setAll] = useState(false);
+  const listed = all ? pages : pages.slice(0, FIRST_PAGES);
   const count = pages.length + unsent;
   const full = count >= MAX_PAGES ? new Problem('too_many_pages') : null;
   const page = shown === null ? undefined : pages[shown];
@@ -35,7 +40,7 @@ export function PageGrid({ pages, edits, unsent = 0 }: Props): ReactNode {
       {count === 0 && <Text muted>{t('cases.page.none')}</Text>}
       {pages.length > 0 && (
         <View style={styles.grid}>
-          {pages.map(({ id, draw }, index) => {
+          {listed.map(({ id, draw }, index) => {
             const label = t('cases.page.number', { number: index + 1 });
             return (
               <Tappable key={id} label={label} style={styles.cell} onPress={() => setShown(index)}>
@@ -55,6 +60,9 @@ export function PageGrid({ pages, edits, unsent = 0 }: Props): ReactNode {
           })}
         </View>
       )}
+      {listed.length < pages.length && (
+        <Button variant="plain" label={t('shell.more')} onPress={() => setAll(true)} />
+      )}
       {edits && (
         <>
           <Button
@@ -62,7 +70,10 @@ export function PageGrid({ pages, edits, unsent = 0 }: Props): ReactNode {
             icon="camera-outline"
             label={t('cases.page.add')}
             closed={full?.wording}
-            onPress={() => setAdding(true)}
+            onPress={() => {
+              setAll(true);
+              setAdding(true);
+            }}
           />
           <PageCamera
             visible={adding}
