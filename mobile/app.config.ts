@@ -58,7 +58,8 @@ export default {
     ].map(name => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: '/app' },
+  // The router draws every open screen again at each move, so their parts must be memoised.
+  experiments: { baseUrl: '/app', reactCompiler: true },
   extra: { apiUrl: server.apiUrl, router: { sitemap: false } },
   plugins: [
     ['./plugins/with-pinning.cjs', server],
