@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '@notary/core/time';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { upload } from '../demo/case-steps';
-import { keepIdentityPhoto } from '../identity/identity-photos';
+import { giveIdentityPhoto } from '../identity/testing/give-photo';
 import { blankPhoto, caseAt } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
 import { addBlankPage, emptyDraft, offered, outcome, pageRef, view } from './testing/helpers';
@@ -419,9 +419,7 @@ describe('verification for a case', () => {
     const sale = await withInvitee();
     const { ctx } = server;
     const registerCard = async width => {
-      const fileRef = await upload(sale.buyer.call, 'id_front', await blankPhoto(width, 1000));
-      const photo = { userId: sale.buyer.id, kind: 'id_front', fileRef };
-      await ctx.db.transaction(tx => keepIdentityPhoto(ctx, tx, photo));
+      await giveIdentityPhoto(ctx, sale.buyer.id, 'id_front', await blankPhoto(width, 1000));
     };
     await registerCard(1100);
     await sale.buyer.call(api.acceptInvitation, sale);

@@ -14,15 +14,13 @@ import { recoverAccount } from './recover-account';
 
 /**
  * Acts on a match, for the person at this device, and returns the account that is now theirs:
- * the one they signed in to, or the one that their ID number already has. `carried` names files
- * of the first that must survive a move to the second.
+ * the one they signed in to, or the one that their ID number already has.
  */
 export async function acceptIdentity(
   ctx: Context,
   tx: Tx,
   caller: Pick<Caller, 'id' | 'deviceId'>,
   matched: Identity,
-  carried: string[] = [],
 ): Promise<Person> {
   const token = idToken(ctx, matched.idNumber);
   await lockToken(tx, token);
@@ -38,7 +36,7 @@ export async function acceptIdentity(
 
   const [holder] = await tx.select({ id: users.id }).from(users).where(eq(users.idToken, token));
   const account = holder
-    ? await recoverAccount(ctx, tx, { empty: person, ownerId: holder.id, deviceId, carried })
+    ? await recoverAccount(ctx, tx, { empty: person, ownerId: holder.id, deviceId })
     : person;
   await markVerified(ctx, tx, account.id, merge(account.identity, matched));
   // Whoever else signed in with this number has not shown that they are this person.

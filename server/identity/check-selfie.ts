@@ -5,7 +5,7 @@ import { readPerson } from '../accounts/people';
 import type { Context } from '../platform/context';
 import { acceptIdentity } from './accept-identity';
 import { closeAttempt, makeAttempt } from './attempts';
-import { keepIdentityPhoto } from './identity-photos';
+import { keepIdentityPhoto, stageSmallCopy } from './identity-photos';
 
 /**
  * Checks a fresh selfie against the identity of the caller's verified account, as one of today's
@@ -20,10 +20,11 @@ export async function checkSelfie(
   if (!identity) throw new Problem('identity_unverified');
   const attempt = await makeAttempt(ctx, actor, identity, selfieRef);
   if (attempt.outcome.result === 'match') {
+    const selfie = await stageSmallCopy(ctx, 'selfie', selfieRef);
     await ctx.db.transaction(async tx => {
       const { id: userId } = await acceptIdentity(ctx, tx, actor, identity);
       await closeAttempt(tx, attempt);
-      await keepIdentityPhoto(ctx, tx, { userId, kind: 'selfie', fileRef: selfieRef });
+      await keepIdentityPhoto(ctx, tx, userId, selfie);
     });
   }
   return attempt.outcome;

@@ -27,30 +27,41 @@ export async function stageIdentityPhotos(
 ): Promise<{ card: StagedFile | null; selfie: StagedFile | null }> {
   const stage = async (kind: IdentityPhotoKind): Promise<StagedFile | null> => {
     const photo = await readIdentityPhoto(ctx, ctx.db, userId, kind);
-    return photo && ctx.files.stage(await smallCopy(photo));
+    return photo && ctx.files.stage(photo);
   };
   return { card: await stage('id_front'), selfie: await stage('selfie') };
 }
 
-async function smallCopy(photo: Buffer): Promise<Buffer> {
-  const { width, height } = await openPhoto(photo).metadata();
-  if (Math.max(width, height) <= FACE_SIDE) return photo;
-  return openPhoto(photo)
-    .resize(FACE_SIDE, FACE_SIDE, { fit: 'inside', kernel: 'cubic' })
-    .jpeg({ optimiseCoding: false })
-    .toBuffer();
+/** A small copy of an uploaded photo, which is all that an account keeps of it. */
+export interface StagedPhoto {
+  kind: IdentityPhotoKind;
+  uploadRef: string;
+  copy: StagedFile;
 }
 
-/** The photo of this kind that it replaces is destroyed. */
+/** Checks no access. Call it before the transaction. */
+export async function stageSmallCopy(
+  ctx: Context,
+  kind: IdentityPhotoKind,
+  uploadRef: string,
+): Promise<StagedPhoto> {
+  const small = await openPhoto(await ctx.files.read(ctx.db, uploadRef))
+    .resize(FACE_SIDE, FACE_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg()
+    .toBuffer();
+  return { kind, uploadRef, copy: await ctx.files.stage(small) };
+}
+
+/** The upload is destroyed, and so is the photo of this kind that the copy replaces. */
 export async function keepIdentityPhoto(
   ctx: Context,
   tx: Tx,
-  photo: { userId: string; kind: IdentityPhotoKind; fileRef: string },
+  userId: string,
+  { kind, uploadRef, copy }: StagedPhoto,
 ): Promise<void> {
-  const old = await tx.delete(identityPhotos).where(photoOf(photo.userId, photo.kind)).returning();
-  await ctx.files.destroy(
-    tx,
-    old.map(({ fileRef }) => fileRef),
-  );
-  await tx.insert(identityPhotos).values({ ...photo, createdAt: ctx.clock.now() });
+  const old = await tx.delete(identityPhotos).where(photoOf(userId, kind)).returning();
+  await ctx.files.destroy(tx, [uploadRef, ...old.map(({ fileRef }) => fileRef)]);
+  await ctx.files.keep(tx, copy, await ctx.keys.open(tx, userId));
+  const createdAt = ctx.clock.now();
+  await tx.insert(identityPhotos).values({ userId, kind, fileRef: copy.id, createdAt });
 }

@@ -17,14 +17,13 @@ interface Recovery {
   empty: Person;
   ownerId: string;
   deviceId: string;
-  carried: string[];
 }
 
 /** Moves the new number and its device to the person's old account, and signs the old devices out. */
 export async function recoverAccount(
   ctx: Context,
   tx: Tx,
-  { empty, ownerId, deviceId, carried }: Recovery,
+  { empty, ownerId, deviceId }: Recovery,
 ): Promise<Person> {
   // A sign-in with the old number must end before this, or find the number free after it.
   await lockToken(tx, phoneToken(ctx, (await readPerson(ctx, tx, ownerId)).phone));
@@ -33,7 +32,6 @@ export async function recoverAccount(
   await textPerson(ctx, tx, owner, NUMBER_CHANGED_TEXT);
   await tx.delete(devices).where(eq(devices.userId, ownerId));
   await moveDevice(tx, deviceId, empty, owner);
-  for (const fileRef of carried) await ctx.files.transfer(tx, fileRef, owner.key);
   for (const table of [consents, identityChecks]) {
     await tx.update(table).set({ userId: ownerId }).where(eq(table.userId, empty.id));
   }

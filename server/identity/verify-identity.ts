@@ -4,17 +4,14 @@ import { Problem } from '@notary/core/problem';
 import { eq } from 'drizzle-orm';
 import { readPerson } from '../accounts/people';
 import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/database';
-import { claimUpload } from '../uploads/claim-upload';
+import { claimUpload, findUpload, type UploadClaim } from '../uploads/claim-upload';
 import { acceptIdentity } from './accept-identity';
 import { closeAttempt, makeAttempt, refuseIfNoAttemptLeft } from './attempts';
 import { claimedIdentity } from './claimed-identity';
 import { isOtherNumber } from './compare-card';
-import { keepIdentityPhoto } from './identity-photos';
+import { keepIdentityPhoto, stageSmallCopy } from './identity-photos';
 import { finishScan, type CardScan } from './scan-card';
 import { cardScans, type IdentityPhotoKind } from './tables';
-
-type Photo = { kind: IdentityPhotoKind; fileRef: string };
 
 /** Registers a person, unlocks their device, or returns their old account to them. */
 export async function verifyIdentity(
@@ -28,17 +25,21 @@ export async function verifyIdentity(
   const identity = claimedIdentity(ctx, details, scan ? sureValues(scan) : undefined);
 
   const attempt = await makeAttempt(ctx, actor, identity, selfieRef);
+  if (attempt.outcome.result !== 'match') return ctx.commit(async () => attempt.outcome);
+
+  const card = scan ? cardPhotosOf(actor, scan) : [];
+  const photos = await Promise.all([
+    stageSmallCopy(ctx, 'selfie', selfieRef),
+    ...card.map(async claim =>
+      stageSmallCopy(ctx, claim.purpose, (await findUpload(ctx.db, claim)).fileRef),
+    ),
+  ]);
   return ctx.commit(async tx => {
-    if (attempt.outcome.result !== 'match') return attempt.outcome;
-    const photos: Photo[] = [
-      { kind: 'selfie', fileRef: selfieRef },
-      ...(scan ? await claimCardPhotos(ctx, tx, actor, scan) : []),
-    ];
-    const fileRefs = photos.map(({ fileRef }) => fileRef);
-    const { id: userId } = await acceptIdentity(ctx, tx, actor, identity, fileRefs);
+    for (const claim of card) await claimUpload(ctx, tx, claim);
+    const { id: userId } = await acceptIdentity(ctx, tx, actor, identity);
     await closeAttempt(tx, attempt);
     await tx.delete(cardScans).where(eq(cardScans.deviceId, actor.deviceId));
-    for (const photo of photos) await keepIdentityPhoto(ctx, tx, { userId, ...photo });
+    for (const photo of photos) await keepIdentityPhoto(ctx, tx, userId, photo);
     return attempt.outcome;
   });
 }
@@ -68,18 +69,12 @@ function sureValues({ reading }: CardScan): CardScan['reading'] {
   return { ...reading, sex: sure('sex'), issuedOn: sure('issuedOn'), expiresOn: sure('expiresOn') };
 }
 
-async function claimCardPhotos(
-  ctx: Context,
-  tx: Tx,
-  actor: Actor,
+function cardPhotosOf(
+  { id: userId }: Actor,
   { frontRef, backRef }: CardScan,
-): Promise<Photo[]> {
-  const photos = [
-    { kind: 'id_front', fileRef: frontRef },
-    { kind: 'id_back', fileRef: backRef },
-  ] as const;
-  for (const { kind, fileRef } of photos) {
-    await claimUpload(ctx, tx, { userId: actor.id, fileRef, purpose: kind });
-  }
-  return [...photos];
+): (UploadClaim & { purpose: IdentityPhotoKind })[] {
+  return [
+    { userId, purpose: 'id_front', fileRef: frontRef },
+    { userId, purpose: 'id_back', fileRef: backRef },
+  ];
 }

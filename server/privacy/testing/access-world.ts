@@ -16,13 +16,12 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { extractedFields } from '../../cases/tables';
 import { readSpecimen } from '../../demo/specimens';
-import { keepIdentityPhoto } from '../../identity/identity-photos';
 import { cardSides } from '../../identity/testing/card-sides';
+import { giveIdentityPhoto } from '../../identity/testing/give-photo';
 import { newDetails, newDeviceKey, signIn, uploadSelfie } from '../../identity/testing/visitors';
 import { paperViews } from '../../offices/tables';
 import { FixedRecognizer } from '../../recognition/fixed-recognizer';
 import { blankPhoto, caseAt } from '../../testing/cases';
-import { claimUpload } from '../../uploads/claim-upload';
 import { uploads } from '../../uploads/tables';
 
 export const PARTIES = ['creator', 'party', 'staffAsParty'];
@@ -63,12 +62,7 @@ export async function buildWorld(server) {
   const { creator, manager, notary } = people;
   await manager.call(deactivateStaff, { params: people.deactivated });
   await creator.call(unlockDevice, { body: { selfieRef: await uploadSelfie(creator.call) } });
-  const { id_front: fileRef } = await storePhotos(server.ctx, creator.id, ['id_front']);
-  await server.ctx.db.transaction(async tx => {
-    const photo = { userId: creator.id, fileRef };
-    await claimUpload(server.ctx, tx, { ...photo, purpose: 'id_front' });
-    await keepIdentityPhoto(server.ctx, tx, { ...photo, kind: 'id_front' });
-  });
+  await giveIdentityPhoto(server.ctx, creator.id, 'id_front', await blankPhoto());
   const caution = { kind: 'caution', issuer: 'Tòa án', reference: '1', issuedOn: '2020-01-02' };
   const entry = await manager.call(addBlockedEntry, {
     body: { ...caution, idNumber: creator.idNumber },
