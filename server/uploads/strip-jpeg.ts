@@ -34,10 +34,9 @@ export function stripJpeg(jpeg: Buffer): Buffer | null {
 
 /** The place after the first marker that is not a restart. 0xFF 0x00 is data. */
 function endOfScan(jpeg: Buffer, start: number): number {
-  for (let at = start; at < jpeg.length; at++) {
-    if (jpeg[at] !== 0xff) continue;
-    const marker = jpeg[++at] ?? 0;
-    if (marker !== 0 && (marker < 0xd0 || marker > 0xd7)) return at + 1;
+  for (let at = jpeg.indexOf(0xff, start); at >= 0; at = jpeg.indexOf(0xff, at + 2)) {
+    const marker = jpeg[at + 1] ?? 0;
+    if (marker !== 0 && (marker < 0xd0 || marker > 0xd7)) return at + 2;
   }
   return 0;
 }

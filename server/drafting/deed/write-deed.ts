@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { SlotLayout } from '../../pades/layout';
 import { SlotReserver } from '../../pades/reserve-slots';
 import { countInWords } from '../in-words';
@@ -52,6 +52,7 @@ interface Sheet {
   articles: number;
   /** Text that waits for the page count. */
   late: ((pageCount: number) => void)[];
+  restedAt: number;
 }
 
 const BODY: Style = { align: 'justify', indent: 28, after: 4 };
@@ -68,11 +69,13 @@ const THREE_LINES = 50;
 const WIDEST_COUNT = 888;
 /** Half of Node's worker threads, which other requests need too. */
 const PHOTOS_AT_ONCE = 2;
+const LONGEST_TURN_MS = 10;
 
 /** Lays a filled template out as PDF/A-2b, with its signature fields reserved. */
 export async function writeDeed(deed: Deed): Promise<WrittenDeed> {
   const doc = startPdf(deed.title, deed.createdAt);
-  const sheet: Sheet = { doc, slots: new SlotReserver(doc), deed, articles: 0, late: [] };
+  const [slots, restedAt] = [new SlotReserver(doc), performance.now()];
+  const sheet: Sheet = { doc, slots, deed, articles: 0, late: [], restedAt };
   if (deed.blocks[0]?.mark !== '@pages') addTextPage(doc);
   for (const section of sections(deed.blocks)) await writeSection(sheet, section);
 
@@ -97,20 +100,26 @@ function sections(blocks: Block[]): Block[][] {
   return starts.map((start, index) => blocks.slice(start, starts[index + 1]));
 }
 
-/** It gives way after each paragraph, so a long deed does not hold up other requests. */
 async function writeSection(sheet: Sheet, blocks: Block[]): Promise<void> {
   const pieces: Piece[] = [];
   for (const [index, block] of blocks.entries()) {
     if (block.mark === '@page') addTextPage(sheet.doc);
     else if (block.mark === '@pages') await embedPages(sheet, block.pieces.join(''));
     else pieces.push(...toPieces(sheet, block, blocks[index + 1]));
-    await breathe();
+    await giveWay(sheet);
   }
   for (const [index, piece] of pieces.entries()) {
     makeRoom(sheet.doc, pieces, index);
     piece.draw();
-    await breathe();
+    await giveWay(sheet);
   }
+}
+
+/** A long deed does not hold up other requests. */
+async function giveWay(sheet: Sheet): Promise<void> {
+  if (performance.now() - sheet.restedAt < LONGEST_TURN_MS) return;
+  await setImmediate();
+  sheet.restedAt = performance.now();
 }
 
 function toPieces(sheet: Sheet, { mark, pieces }: Block, next: Block | undefined): Piece[] {
