@@ -2,15 +2,13 @@ import { isCertification } from '@notary/core/cases/transactions';
 import type { DeedFacts } from '@notary/core/law/draft-rules';
 import { checkUrl, formatCheckCode } from '@notary/core/proofs/check-code';
 import type { LoadedCase } from '../cases/load-case';
-import { loadPages } from '../cases/load-facts';
 import type { Context } from '../platform/context';
-import { loadReadings } from '../recognition/load-readings';
 import { composeDeed } from './deed/compose-deed';
-import { shrinkPage, type PageImage } from './deed/shrink-page';
+import { renderDeed } from './deed/render-deed';
 import { loadTemplates } from './deed/template';
-import { writeDeed } from './deed/write-deed';
 import { correctedDeed, type StagedDocument } from './documents';
 import { inTurn } from './in-turn';
+import { pageImagesOf } from './page-images';
 import type { Arrangement } from './tables';
 
 /** A deed with more embedded pages than this waits for other large files. */
@@ -25,24 +23,18 @@ export async function stageDocument(
 ): Promise<StagedDocument> {
   const templates = await loadTemplates(ctx.templatesDir);
   const words = composeDeed(templates, facts, arrangement, await correctedDeed(ctx.db, theCase));
-  const pages = isCertification(facts.type) ? await loadPages(ctx.db, theCase.id) : [];
-  const readings = pages.length > 0 ? await loadReadings(ctx.db, theCase) : [];
-  const embed = async ({ id, fileRef }: (typeof pages)[number]): Promise<PageImage> =>
-    shrinkPage(
-      await ctx.files.read(ctx.db, fileRef),
-      readings.find(reading => reading.pageId === id)?.turn,
-    );
+  const embedsPages = isCertification(facts.type);
   const code = arrangement?.checkCode;
 
   const render = async (): Promise<StagedDocument> => {
-    const { pdf, layout, pageCount } = await writeDeed({
+    const { pdf, layout, pageCount } = await renderDeed({
       ...words,
       check: code ? { url: checkUrl(ctx.publicUrl, code), code: formatCheckCode(code) } : null,
-      pages: pages.map(page => () => embed(page)),
+      pages: embedsPages ? await pageImagesOf(ctx, theCase) : [],
       specimen: ctx.mode === 'demo',
       createdAt: ctx.clock.now(),
     });
     return { file: await ctx.files.stage(pdf), layout, pageCount, arrangement };
   };
-  return pages.length > FEW_PAGES ? inTurn(render) : render();
+  return embedsPages && facts.pageCount > FEW_PAGES ? inTurn(render) : render();
 }

@@ -14,7 +14,7 @@ const STEPS = [
 const LAST_STEP = { side: 1000, quality: 30 };
 
 export interface PageImage {
-  jpeg: Buffer;
+  jpeg: Uint8Array;
   width: number;
   height: number;
 }

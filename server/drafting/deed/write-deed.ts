@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import type { SlotLayout } from '../../pades/layout';
 import { SlotReserver } from '../../pades/reserve-slots';
 import { countInWords } from '../in-words';
@@ -32,14 +30,13 @@ export interface Deed {
   officerName: string;
   /** Null for a draft. */
   check: CheckMark | null;
-  /** Each is called in its turn, so only a few photos at a time are in memory. */
-  pages: (() => Promise<PageImage>)[];
+  pages: PageImage[];
   specimen: boolean;
   createdAt: Date;
 }
 
 export interface WrittenDeed {
-  pdf: Buffer;
+  pdf: Uint8Array;
   layout: SlotLayout;
   pageCount: number;
 }
@@ -52,7 +49,6 @@ interface Sheet {
   articles: number;
   /** Text that waits for the page count. */
   late: ((pageCount: number) => void)[];
-  restedAt: number;
 }
 
 const BODY: Style = { align: 'justify', indent: 28, after: 4 };
@@ -67,17 +63,13 @@ const STYLES: Partial<Record<Mark, Style>> = {
 };
 const THREE_LINES = 50;
 const WIDEST_COUNT = 888;
-/** Half of Node's worker threads, which other requests need too. */
-const PHOTOS_AT_ONCE = 2;
-const LONGEST_TURN_MS = 10;
 
 /** Lays a filled template out as PDF/A-2b, with its signature fields reserved. */
 export async function writeDeed(deed: Deed): Promise<WrittenDeed> {
   const doc = startPdf(deed.title, deed.createdAt);
-  const [slots, restedAt] = [new SlotReserver(doc), performance.now()];
-  const sheet: Sheet = { doc, slots, deed, articles: 0, late: [], restedAt };
+  const sheet: Sheet = { doc, slots: new SlotReserver(doc), deed, articles: 0, late: [] };
   if (deed.blocks[0]?.mark !== '@pages') addTextPage(doc);
-  for (const section of sections(deed.blocks)) await writeSection(sheet, section);
+  for (const section of sections(deed.blocks)) writeSection(sheet, section);
 
   const pageCount = doc.bufferedPageRange().count;
   sheet.late.forEach(write => write(pageCount));
@@ -100,26 +92,17 @@ function sections(blocks: Block[]): Block[][] {
   return starts.map((start, index) => blocks.slice(start, starts[index + 1]));
 }
 
-async function writeSection(sheet: Sheet, blocks: Block[]): Promise<void> {
+function writeSection(sheet: Sheet, blocks: Block[]): void {
   const pieces: Piece[] = [];
   for (const [index, block] of blocks.entries()) {
     if (block.mark === '@page') addTextPage(sheet.doc);
-    else if (block.mark === '@pages') await embedPages(sheet, block.pieces.join(''));
+    else if (block.mark === '@pages') embedPages(sheet, block.pieces.join(''));
     else pieces.push(...toPieces(sheet, block, blocks[index + 1]));
-    await giveWay(sheet);
   }
   for (const [index, piece] of pieces.entries()) {
     makeRoom(sheet.doc, pieces, index);
     piece.draw();
-    await giveWay(sheet);
   }
-}
-
-/** A long deed does not hold up other requests. */
-async function giveWay(sheet: Sheet): Promise<void> {
-  if (performance.now() - sheet.restedAt < LONGEST_TURN_MS) return;
-  await setImmediate();
-  sheet.restedAt = performance.now();
 }
 
 function toPieces(sheet: Sheet, { mark, pieces }: Block, next: Block | undefined): Piece[] {
@@ -194,19 +177,19 @@ function motto(doc: Pdf, text: string): Piece {
   };
 }
 
-async function embedPages({ doc, deed }: Sheet, label: string): Promise<void> {
-  const images: AsyncIterable<PageImage> = Readable.from(deed.pages).map(
-    (load: Deed['pages'][number]) => load(),
-    { concurrency: PHOTOS_AT_ONCE },
-  );
-  for await (const { jpeg, width, height } of images) {
+function embedPages({ doc, deed }: Sheet, label: string): void {
+  for (const { jpeg, width, height } of deed.pages) {
     const margin = 44;
     doc.addPage({ size: 'A4', layout: width > height ? 'landscape' : 'portrait', margin });
     const top = margin + (label ? 18 : 0);
     doc.font(FONTS.bold).fontSize(12);
     if (label) doc.text(label, margin, margin - 2, { align: 'right' });
     const fit: [number, number] = [doc.page.width - 2 * margin, doc.page.height - margin - top];
-    doc.image(jpeg, margin, top, { fit, align: 'center', valign: 'center' });
+    doc.image(Buffer.from(jpeg.buffer, jpeg.byteOffset, jpeg.length), margin, top, {
+      fit,
+      align: 'center',
+      valign: 'center',
+    });
     doc.y = doc.page.height;
   }
 }

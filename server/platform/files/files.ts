@@ -9,7 +9,7 @@ import type { Jobs } from '../jobs/jobs';
 import { decryptBytes, encryptBytes, newKey } from '../keys/cipher';
 import type { DataKey } from '../keys/data-key';
 import type { Keyring } from '../keys/keyring';
-import { sha256 } from '../sha256';
+import { fileSha256 } from '../sha256';
 import { dataKeys, files, looseBlobs } from '../tables';
 import type { BlobStore } from './blob-store';
 
@@ -38,11 +38,14 @@ export class Files {
 
   /** Call this before the transaction that keeps the file. */
   async stage(content: Uint8Array): Promise<StagedFile> {
-    const file = { id: randomUUID(), key: newKey(), sha256: sha256(content), size: content.length };
+    const file = { id: randomUUID(), key: newKey(), size: content.length };
     const deleteAt = later(this.clock.now(), STAGED_FOR);
-    await insertLoose(this.db, { id: file.id, deleteAt });
+    const [sha256] = await Promise.all([
+      fileSha256(content),
+      insertLoose(this.db, { id: file.id, deleteAt }),
+    ]);
     await this.blobs.put(file.id, encryptBytes(file.key, file.id, content));
-    return file;
+    return { ...file, sha256 };
   }
 
   async keep(tx: Tx, file: StagedFile, owner: DataKey): Promise<void> {
@@ -57,7 +60,7 @@ export class Files {
     const stored = file && (await this.blobs.get(id));
     if (!file || !stored) throw new Problem('integrity_failed');
     const content = decryptBytes(file.key, id, stored);
-    if (sha256(content) !== file.sha256) throw new Problem('integrity_failed');
+    if ((await fileSha256(content)) !== file.sha256) throw new Problem('integrity_failed');
     return content;
   }
 

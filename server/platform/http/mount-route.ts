@@ -3,7 +3,7 @@ import { accessRefusal, type Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { sha256 } from '../sha256';
+import { fileSha256, sha256 } from '../sha256';
 import { DEFAULT_PER_MINUTE } from './call-counts';
 import { runOnce } from './idempotency';
 import { limitCalls } from './limit-calls';
@@ -61,7 +61,7 @@ async function handle(ctx: Context, route: Route, request: FastifyRequest): Prom
     request.method,
     request.url,
     withoutSecrets(endpoint, body),
-    file && sha256(file),
+    file && (await fileSha256(file)),
   ];
   return runOnce(ctx, { userId: actor.id, key, request: sha256(JSON.stringify(content)) }, run);
 }

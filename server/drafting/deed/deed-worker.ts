@@ -1,0 +1,1 @@
+export { writeDeed as default } from './write-deed';
