@@ -14,6 +14,8 @@ export async function openPostgres(
     connectionString: url,
     max: 20,
     connectionTimeoutMillis: 20_000,
+    // A new connection has to prepare and plan every statement again.
+    idleTimeoutMillis: 10 * 60_000,
     keepAlive: true,
     ...options,
   });
