@@ -4,11 +4,12 @@ import { Problem } from '@notary/core/problem';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import type { Context } from '../platform/context';
+import type { Encrypted } from '../platform/database/columns';
 import type { Db, Tx } from '../platform/database/database';
 import { prepared, type Query, type Slots } from '../platform/database/prepared';
 import type { LoadedCase } from './load-case';
 import { recordEvent, type NewEvent } from './record-event';
-import { cases } from './tables';
+import { cases, type CaseNotes } from './tables';
 
 export type CaseChanges = Partial<Omit<typeof cases.$inferInsert, 'id' | 'status' | 'revision'>>;
 
@@ -33,8 +34,12 @@ function revise(
 const reviseOnly = prepared((db, { caseId }: Slots<{ caseId: string }>) => revise(db, caseId, {}));
 
 export function withReturnNote(theCase: LoadedCase, returnNote: string | null): CaseChanges {
-  const { id, key, creatorName, corrects } = theCase;
-  return { notes: key.encrypt(cases.notes, id, { creatorName, returnNote, corrects }) };
+  return { notes: encryptNotes({ ...theCase, returnNote }) };
+}
+
+export function encryptNotes(theCase: LoadedCase): Encrypted<CaseNotes> {
+  const { id, key, creatorName, returnNote, corrects, contentsHash } = theCase;
+  return key.encrypt(cases.notes, id, { creatorName, returnNote, corrects, contentsHash });
 }
 
 /** The only way that a status changes. It records the step and tells those concerned. */

@@ -4,9 +4,10 @@ import type { Context } from '../platform/context';
 import { found, type Tx } from '../platform/database/database';
 import { prepared, type Slots } from '../platform/database/prepared';
 import { indexCase } from '../search/index-case';
+import { contentsHashOf } from './contents-hash';
 import { loadCase } from './load-case';
 import { loadFacts } from './load-facts';
-import { NEXT_REVISION } from './move-case';
+import { NEXT_REVISION, encryptNotes } from './move-case';
 import { cases } from './tables';
 
 /** Follows any change to a locked case's parties, pages or fields: the draft no longer holds. */
@@ -15,8 +16,16 @@ export async function noteContentChange(ctx: Context, tx: Tx, caseId: string): P
   // A draft is its creator's alone, so no search may find it.
   if (submittedAt === null) return;
   const theCase = await loadCase(ctx, tx, caseId);
-  await indexCase(ctx, tx, theCase, await loadFacts(tx, theCase));
+  const facts = await loadFacts(tx, theCase);
+  const notes = encryptNotes({ ...theCase, contentsHash: await contentsHashOf(tx, facts) });
+  await storeNotes(tx, { id: caseId, notes });
+  await indexCase(ctx, tx, theCase, facts);
 }
+
+const storeNotes = prepared(
+  (db, { id, notes }: Slots<Pick<typeof cases.$inferSelect, 'id' | 'notes'>>) =>
+    db.update(cases).set({ notes }).where(eq(cases.id, id)),
+);
 
 const outdate = prepared((db, { caseId }: Slots<{ caseId: string }>) => {
   const isDraft = and(eq(documents.caseId, caseId), eq(documents.state, 'draft'));

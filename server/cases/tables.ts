@@ -37,6 +37,8 @@ export interface CaseNotes {
   returnNote: string | null;
   /** Set on a correction, from the deed that it corrects. */
   corrects?: CorrectedTerms;
+  /** Set from the first submission on. A case stored by release 0.1.0 has none until it changes. */
+  contentsHash?: string;
 }
 
 /** Written with literals, so that the planner can match a query to the partial index. */

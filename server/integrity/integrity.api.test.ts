@@ -17,7 +17,9 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { linkHash } from '../cases/record-event';
 import { caseEvents } from '../cases/tables';
 import { sha256 } from '../platform/sha256';
+import { recheckRisk } from '../risk/check-risk';
 import { outcome, pastTheGuards, roundAt } from '../signing/testing/rounds';
+import { blankPhoto } from '../testing/cases';
 import { useTestServer } from '../testing/test-server';
 import { runAudit } from './audit/run-audit';
 import { lookUpDeed } from './look-up-deed';
@@ -34,7 +36,10 @@ beforeAll(async () => {
   office = first.office;
   early = await server.client()(getCheckpoint, ofOffice());
   last = await sealCorrection(first);
-  open = await roundAt(server, 'forwarded', { office });
+  open = await roundAt(server, 'forwarded', {
+    office,
+    pages: [await blankPhoto(), await blankPhoto()],
+  });
 });
 
 /** Runs `look` on a database that its administrator has edited, then takes the edit back. */
@@ -239,17 +244,52 @@ describe('the audit', () => {
       () => `update signatures set signed_at = signed_at - interval '1 day' where slot = 'party-1'`,
     ],
     ...[
-      ['a capacity edited on a deed', () => `update parties set capacity = 'witness' where ${ofCase(first)}`],
-      ['swapped sides', () => `update parties set capacity = case position when 1 then 'buyer' else 'seller' end where ${ofCase(open)}`],
-      ['an edited transaction', () => `update cases set transaction = 'gift' where id = '${open.id}'`],
-      ['a party removed before sealing', () => `delete from parties where ${ofCase(open)} and position = 2`],
+      [
+        'a capacity edited on a deed',
+        () => `update parties set capacity = 'witness' where ${ofCase(first)}`,
+      ],
+      [
+        'swapped sides',
+        () =>
+          `update parties set capacity = case position when 1 then 'buyer' else 'seller' end where ${ofCase(open)}`,
+      ],
+      [
+        'an edited transaction',
+        () => `update cases set transaction = 'gift' where id = '${open.id}'`,
+      ],
+      [
+        'a party removed before sealing',
+        () => `delete from parties where ${ofCase(open)} and position = 2`,
+      ],
       ['a page removed before sealing', () => `delete from pages where ${ofCase(open)}`],
-      ['a removed price', () => `delete from extracted_fields where ${ofCase(open)} and key = 'priceVnd'`],
-      ['an edited verification', () => `update parties set verification = 'pending' where ${ofCase(open)}`],
+      [
+        'a removed price',
+        () => `delete from extracted_fields where ${ofCase(open)} and key = 'priceVnd'`,
+      ],
+      [
+        'a removed area',
+        () => `delete from extracted_fields where ${ofCase(first)} and key = 'land.areaM2'`,
+      ],
+      ['reordered pages', () => swap('pages', '"order"', ofCase(open), [1, 2])],
+      [
+        'an edited verification',
+        () => `update parties set verification = 'pending' where ${ofCase(open)}`,
+      ],
       ['a deed hidden from the risk check', () => `delete from case_marks where ${ofCase(first)}`],
     ].map(([name, edit]) => [name, 'contents', edit]),
-    ['a removed open round', 'deeds', () => [`delete from signatures where document_id = '${open.document.id}'`, `delete from documents where ${ofCase(open)}`]],
-    ['a signer dropped from an open round', 'deeds', () => `delete from signatures where document_id = '${open.document.id}' and position = 0`],
+    [
+      'a removed open round',
+      'deeds',
+      () => [
+        `delete from signatures where document_id = '${open.document.id}'`,
+        `delete from documents where ${ofCase(open)}`,
+      ],
+    ],
+    [
+      'a signer dropped from an open round',
+      'deeds',
+      () => `delete from signatures where document_id = '${open.document.id}' and position = 0`,
+    ],
     ['a removed witnessing', 'deeds', () => 'delete from witnessings'],
     [
       'an edited registry number',
@@ -310,6 +350,14 @@ describe('the audit', () => {
     ],
   ])('finds %s', async (_, check, edit) => {
     expect(await afterEdit(edit(), checksOf)).toContain(check);
+  });
+
+  it('still finds an edited capacity after the risk check has indexed the case again', async () => {
+    const edit = async tx => {
+      await tx.execute(sql.raw(`update parties set capacity = 'seller' where ${ofCase(open)}`));
+      await recheckRisk({ ...server.ctx, db: tx }, open.id);
+    };
+    expect(await afterEdit(edit, checksOf)).toEqual(['contents']);
   });
 
   it('accepts an erased case, whose hashes remain', async () => {

@@ -5,6 +5,7 @@ import type { Actor } from '@notary/core/policy';
 import { Problem } from '@notary/core/problem';
 import { and, eq, ne, notInArray } from 'drizzle-orm';
 import { lockToken } from '../accounts/lock-token';
+import { contentsHashOf } from '../cases/contents-hash';
 import { accessCase, lockCaseFor, ownPartyOf, type LoadedCase } from '../cases/load-case';
 import { loadFacts } from '../cases/load-facts';
 import { moveCase, withReturnNote } from '../cases/move-case';
@@ -26,6 +27,7 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
     const refusal = submissionRefusal(facts.pageCount, theCase.parties);
     if (refusal) throw new Problem(refusal);
     await requireSoleCorrection(tx, theCase);
+    const contentsHash = await contentsHashOf(tx, facts);
 
     await moveCase(
       ctx,
@@ -34,7 +36,7 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
       'submitted',
       { kind: 'submitted', actorId: actor.id },
       {
-        ...withReturnNote(theCase, null),
+        ...withReturnNote({ ...theCase, contentsHash }, null),
         submittedAt: theCase.submittedAt ?? ctx.clock.now(),
         dueOn: await startDeadline(ctx, tx, theCase),
       },

@@ -1,8 +1,8 @@
-import type { CaseFacts } from '@notary/core/cases/facts';
 import type { Subject } from '@notary/core/risk/subject';
 import { eq } from 'drizzle-orm';
+import { contentsHashOf } from '../../cases/contents-hash';
 import type { LoadedCase, LoadedParty } from '../../cases/load-case';
-import { loadPages } from '../../cases/load-facts';
+import type { StoredFacts } from '../../cases/load-facts';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
 import { indexEntryOf } from '../../search/index-case';
@@ -18,16 +18,16 @@ export async function contentProblems(
   ctx: Context,
   db: Db,
   theCase: LoadedCase,
-  facts: CaseFacts,
+  facts: StoredFacts,
 ): Promise<string[]> {
   if (theCase.submittedAt === null) return [];
-  const pageHashes = (await loadPages(db, theCase.id)).map(page => page.sha256);
+  const { contentsHash } = theCase;
+  const isChanged =
+    contentsHash !== undefined && contentsHash !== (await contentsHashOf(db, facts));
   return those([
+    [isChanged, 'has parties, pages or fields other than those last saved'],
     [!theCase.parties.every(isAsRecorded), 'has a party whose state was set by hand'],
-    [
-      !(await isIndexed(ctx, db, theCase, facts, pageHashes)),
-      'is not what the risk check knows of it',
-    ],
+    [!(await isIndexed(ctx, db, theCase, facts)), 'is not what the risk check knows of it'],
   ]);
 }
 
@@ -49,8 +49,7 @@ async function isIndexed(
   ctx: Context,
   db: Db,
   theCase: LoadedCase,
-  facts: CaseFacts,
-  pageHashes: string[],
+  facts: StoredFacts,
 ): Promise<boolean> {
   const { id, key } = theCase;
   const [row] = await db.select().from(caseIndex).where(eq(caseIndex.caseId, id));
@@ -58,7 +57,7 @@ async function isIndexed(
   if (!stored) return false;
   const marks = await db.select().from(caseMarks).where(eq(caseMarks.caseId, id));
   const tokens = marks.map(mark => mark.token);
-  const entry = indexEntryOf(ctx, theCase, facts, pageHashes.toSorted());
+  const entry = indexEntryOf(ctx, theCase, facts, facts.pageHashes.toSorted());
   return gistOf(stored) === gistOf(entry.subject) && sameItems(tokens, entry.marks);
 }
 
