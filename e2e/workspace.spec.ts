@@ -4,7 +4,7 @@ import { getCase } from '@notary/core/contract/case-view';
 import { editFields } from '@notary/core/contract/recognition';
 import sharp from 'sharp';
 import { caseAt, expect, readSpecimen, snap, test } from './harness';
-import { button } from './locators';
+import { button, shown } from './locators';
 
 const cards = page => page.getByTestId(/^field-/);
 const keysOf = locator =>
@@ -37,11 +37,11 @@ test.describe('with real recognition', () => {
     const doubtful = fields.filter(field => field.confidence < CONFIDENT).map(field => field.key);
     expect(doubtful.length).toBeGreaterThan(0);
     expect(doubtful.length).toBeLessThan(fields.length);
-    const shown = await keysOf(cards(page));
-    expect(shown.toSorted()).toEqual(fields.map(field => field.key).sort());
+    const listed = await keysOf(cards(page));
+    expect(listed.toSorted()).toEqual(fields.map(field => field.key).sort());
     const highlighted = await keysOf(cards(page).filter({ hasText: /Check · \d+%/ }));
     expect(highlighted.toSorted()).toEqual(doubtful.sort());
-    expect(shown.slice(0, doubtful.length)).toEqual(highlighted);
+    expect(listed.slice(0, doubtful.length)).toEqual(highlighted);
 
     await expect(
       page
@@ -68,6 +68,8 @@ test('a clerk confirms, corrects and adds fields from the keyboard', async ({ se
   await snap(page, 'workspace-top');
   await button(page, 'Run text recognition').click();
 
+  const address = await input('land.address').inputValue();
+  await expect(shown(page, address), 'a long value is written out whole').toBeVisible();
   await input('land.address').press('Enter');
   await expect(input('land.areaM2')).toBeFocused();
   await input('land.areaM2').fill('rộng');
@@ -94,4 +96,11 @@ test('a clerk confirms, corrects and adds fields from the keyboard', async ({ se
   expect(await stored('land.parcel')).toBe('14');
   await input('land.parcel').press('Enter');
   await expect.poll(() => stored('land.parcel')).toBe('13');
+
+  await button(page, 'Return to citizen').click();
+  const note = page.getByRole('dialog').getByRole('textbox');
+  await note.fill('Thiếu trang 3');
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect(page.getByRole('radio', { name: 'Page 1', includeHidden: true })).toBeAttached();
+  await expect(note, 'turning a tablet keeps what is typed').toHaveValue('Thiếu trang 3');
 });

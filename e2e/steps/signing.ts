@@ -1,7 +1,7 @@
 import { DEMO_PIN } from '@notary/core/contract/demo';
 import { expect, type Page } from '@playwright/test';
 import { snap } from '../harness';
-import { button } from '../locators';
+import { button, shown } from '../locators';
 
 export async function enterPin(page: Page, pin = DEMO_PIN) {
   for (const digit of pin) await button(page, digit).click();
@@ -10,6 +10,8 @@ export async function enterPin(page: Page, pin = DEMO_PIN) {
 /** From the notary's Signing screen, and back to it. */
 export async function witnessSigning(page: Page, names: string[], { photo = true } = {}) {
   await button(page, 'Witness signing').click();
+  await button(page, 'Start signing').click();
+  await expect(shown(page, 'Tick the box to continue.')).toHaveCount(2);
   for (const name of [...names, 'compared the original', 'close relative']) {
     await page.getByRole('checkbox', { name }).click();
   }

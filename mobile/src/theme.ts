@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 import { usePreferences } from '@/stores/preferences';
 
 export type Tone = 'neutral' | 'info' | 'good' | 'caution' | 'bad';
@@ -20,7 +20,6 @@ const light = {
   card: '#F7F9FC',
   cardAlt: '#EEF2F7',
   groupedCard: '#FFFFFF',
-  raised: '#FFFFFF',
   text: '#111827',
   secondaryText: '#5F6775',
   border: '#E5E7EB',
@@ -49,7 +48,6 @@ const dark: Colors = {
   card: '#1C1C1E',
   cardAlt: '#2C2C2E',
   groupedCard: '#1C1C1E',
-  raised: '#48484A',
   text: '#F9FAFB',
   secondaryText: '#9CA3AF',
   border: '#2D3748',
@@ -81,6 +79,8 @@ export const radius = { row: 12, card: 20, sheet: 32, round: 999 };
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = { normal: 640, wide: 1120 };
 export const TABLET_WIDTH = 768;
+/** Bars, tabs and sheet titles never scroll away, so their text grows less than the content's. */
+export const BAR_TEXT_SCALE = 1.4;
 export const SHADOW = '0 2px 10px rgba(17, 24, 39, 0.12)';
 
 export const typography = {
@@ -100,6 +100,11 @@ export function useChosenDark(): boolean {
   const system = useColorScheme();
   const chosen = usePreferences(({ appearance }) => appearance);
   return (chosen === 'system' ? system : chosen) === 'dark';
+}
+
+/** With large text, what stood side by side is stacked, and decoration gives up its room. */
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale > BAR_TEXT_SCALE;
 }
 
 export function useTheme(): { colors: Colors; dark: boolean } {

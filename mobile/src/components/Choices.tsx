@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { radius, SHADOW, space, useTheme } from '@/theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BAR_TEXT_SCALE,
+  radius,
+  SHADOW,
+  space,
+  TABLET_WIDTH,
+  useLargeText,
+  useTheme,
+} from '@/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -23,6 +31,7 @@ export function PillTabs<Value extends string>({
   onChange,
 }: Omit<ChoiceProps<Value>, 'label'> & { label?: string }): ReactNode {
   const { colors } = useTheme();
+  const large = useLargeText();
   return (
     <View
       role="tablist"
@@ -37,7 +46,7 @@ export function PillTabs<Value extends string>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.share}
+            style={[styles.share, !large && styles.equal]}
           >
             <View
               style={[styles.tab, chosen && { backgroundColor: colors.button, boxShadow: SHADOW }]}
@@ -46,6 +55,7 @@ export function PillTabs<Value extends string>({
                 variant="small"
                 bold
                 center
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
                 color={chosen ? colors.onPrimary : colors.secondaryText}
               >
                 {option.label}
@@ -65,8 +75,9 @@ export function Segmented<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const large = useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
+    <View role="radiogroup" aria-label={label} style={[styles.segments, large && styles.wrap]}>
       <View style={[styles.track, { backgroundColor: colors.tones.neutral.soft }]} />
       {options.map(option => {
         const chosen = option.value === value;
@@ -78,16 +89,11 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segmentTarget}
           >
-            <View
-              style={[
-                styles.segment,
-                chosen && { backgroundColor: colors.raised, boxShadow: SHADOW },
-              ]}
-            >
+            <View style={[styles.segment, chosen && { backgroundColor: colors.button }]}>
               <Text
                 variant="small"
                 center
-                color={chosen ? colors.text : colors.tones.neutral.text}
+                color={chosen ? colors.onPrimary : colors.tones.neutral.text}
                 style={styles.segmentText}
               >
                 {option.label}
@@ -107,46 +113,54 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
+  // A mouse cannot drag a row sideways, so a wide screen shows every chip.
+  const wide = useWindowDimensions().width >= TABLET_WIDTH;
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, wide && styles.wrap]}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.chipTarget}
+          >
+            <View
+              style={[styles.chip, { backgroundColor: chosen ? colors.button : colors.cardAlt }]}
+            >
+              <Text
+                variant="small"
+                bold
+                color={chosen ? colors.onPrimary : colors.tones.neutral.text}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+  if (wide) return chips;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bleed}
+      contentContainerStyle={styles.margins}
     >
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map(option => {
-          const chosen = option.value === value;
-          return (
-            <Tappable
-              key={option.value}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              style={styles.chipTarget}
-            >
-              <View
-                style={[styles.chip, { backgroundColor: chosen ? colors.button : colors.cardAlt }]}
-              >
-                <Text
-                  variant="small"
-                  bold
-                  color={chosen ? colors.onPrimary : colors.tones.neutral.text}
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Tappable>
-          );
-        })}
-      </View>
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderRadius: radius.sheet },
-  share: { flex: 1, padding: space.xs },
+  share: { flexGrow: 1, flexShrink: 1, padding: space.xs },
+  equal: { flexBasis: 0 },
   tab: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -154,6 +168,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.card,
   },
+  wrap: { flexWrap: 'wrap' },
   segments: { flexDirection: 'row' },
   // The control looks compact, while each segment's target stays a thumb high.
   track: {
@@ -168,7 +183,8 @@ const styles = StyleSheet.create({
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 10 },
   segmentText: { fontSize: 13, fontWeight: '600' },
   bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  chips: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  margins: { paddingHorizontal: space.lg },
+  chips: { flexDirection: 'row', columnGap: space.sm },
   chipTarget: { justifyContent: 'center' },
   chip: {
     alignItems: 'center',

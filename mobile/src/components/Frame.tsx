@@ -15,17 +15,21 @@ import { SystemBack } from '@/device/SystemBack';
 import { useT } from '@/lang';
 import { goBack } from '@/navigation/go';
 import { InTabs } from '@/navigation/in-tabs';
-import { CONTENT_WIDTH, space, TABLET_WIDTH, TOUCH_TARGET, useTheme } from '@/theme';
+import {
+  BAR_TEXT_SCALE,
+  CONTENT_WIDTH,
+  space,
+  TABLET_WIDTH,
+  TOUCH_TARGET,
+  useTheme,
+} from '@/theme';
 import { Icon } from './Icon';
 import { LeaveGuard } from './LeaveGuard';
 import { RoundButton } from './RoundButton';
 import { Ground } from './surface';
 import { Text } from './Text';
 
-export const BAR_HEIGHT = TOUCH_TARGET + 2 * space.md;
-
-/** The bar never scrolls away, so its text grows less than the content's. */
-const BAR_TEXT_SCALE = 1.4;
+const BAR_HEIGHT = TOUCH_TARGET + 2 * space.md;
 
 export interface FrameProps {
   title?: string;

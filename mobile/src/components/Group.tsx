@@ -1,9 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme } from '@/theme';
+import { radius, space, useLargeText, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Divider } from './Layout';
-import { Badge } from './RoundButton';
 import { Ground, useSurfaceColor } from './surface';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -18,11 +17,7 @@ export function Group({ title, footer, children }: GroupProps): ReactNode {
   const backgroundColor = useSurfaceColor();
   return (
     <View style={styles.group}>
-      {title ? (
-        <Text variant="label" role="heading" style={[styles.margin, styles.title]}>
-          {title}
-        </Text>
-      ) : null}
+      {title ? <GroupTitle title={title} /> : null}
       <View style={[styles.rows, { backgroundColor }]}>
         <Ground value="tinted">
           {Children.toArray(children).map((row, index) => (
@@ -42,12 +37,19 @@ export function Group({ title, footer, children }: GroupProps): ReactNode {
   );
 }
 
+export function GroupTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text variant="label" role="heading" style={[styles.margin, styles.title]}>
+      {title}
+    </Text>
+  );
+}
+
 interface RowProps {
   label: string;
   icon?: IconName;
   detail?: string | null;
   value?: string | null;
-  badge?: number;
   trailing?: ReactNode;
   destructive?: boolean;
   disabled?: boolean;
@@ -60,16 +62,16 @@ export function GroupRow({
   icon,
   detail,
   value,
-  badge,
   trailing,
   destructive,
   ...press
 }: RowProps): ReactNode {
   const { colors } = useTheme();
+  const large = useLargeText();
   const tone = destructive ? 'bad' : undefined;
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} tone={tone} />}
+      {icon && !large && <Icon name={icon} size={22} tone={tone ?? 'neutral'} />}
       <View style={styles.wrapping}>
         <View style={styles.words}>
           <Text tone={tone}>{label}</Text>
@@ -82,7 +84,7 @@ export function GroupRow({
         {value ? <Text muted>{value}</Text> : null}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      <Badge count={badge} />
+
       {press.onPress && !destructive && (
         <Icon name="chevron-forward" size={18} color={colors.fieldBorder} />
       )}

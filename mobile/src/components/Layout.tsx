@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { space, useTheme } from '@/theme';
+import { space, useLargeText, useTheme } from '@/theme';
 
 interface Props {
   gap?: number | keyof typeof space;
@@ -40,6 +40,26 @@ export function Column({ gap, align, grow, children }: Props): ReactNode {
     <View style={{ gap: gapOf(gap), alignItems: align, flex: grow ? 1 : undefined }}>
       {children}
     </View>
+  );
+}
+
+/** Words with their state at the right, or under them with large text. */
+export function WithState({
+  state,
+  children,
+}: {
+  state: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const large = useLargeText();
+  const Line = large ? Column : Row;
+  return (
+    <Line align="flex-start">
+      <Column gap={2} grow={!large}>
+        {children}
+      </Column>
+      {state}
+    </Line>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, type Tone } from '@/theme';
-import { Icon, IconDisc, type IconName } from './Icon';
+import { radius, space, useLargeText, useTheme, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -11,6 +11,8 @@ interface Props {
   title: string;
   subtitle?: string | null;
   meta?: string | null;
+  /** Pills, on the line of `meta`. */
+  status?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   subtitle,
   meta,
+  status,
   icon,
   tone,
   trailing,
@@ -31,28 +34,34 @@ export function ListRow({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const style = [styles.row, { backgroundColor: index % 2 === 0 ? colors.card : colors.cardAlt }];
+  const large = useLargeText();
   const content = (
     <>
-      {icon && (
-        <View style={styles.top}>
-          <IconDisc name={icon} tone={tone} />
-        </View>
-      )}
       <View style={styles.words}>
-        <Text variant="value">{title}</Text>
+        <Text variant="value" style={icon && !large && styles.besideIcon}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="small" muted>
             {subtitle}
           </Text>
         ) : null}
-        {meta ? <Text variant="label">{meta}</Text> : null}
+        {meta || status ? (
+          <View style={styles.foot}>
+            <Text variant="label" style={styles.meta}>
+              {meta}
+            </Text>
+            {status}
+          </View>
+        ) : null}
         {props.children ? <View style={styles.extra}>{props.children}</View> : null}
       </View>
-      {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
-      ) : (
-        props.onPress && <Icon name="chevron-forward" size={18} color={colors.fieldBorder} />
+      {icon && !large && (
+        <View style={styles.icon}>
+          <Icon name={icon} tone={tone ?? 'neutral'} />
+        </View>
       )}
+      {trailing}
     </>
   );
   return props.onPress ? (
@@ -74,8 +83,10 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.row,
   },
-  top: { alignSelf: 'flex-start' },
+  icon: { position: 'absolute', top: space.md, right: space.md },
+  besideIcon: { paddingRight: space.xxl },
   words: { flex: 1, gap: 2 },
   extra: { gap: space.sm, paddingTop: 6 },
-  trailing: { maxWidth: '45%' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  meta: { flexGrow: 1 },
 });

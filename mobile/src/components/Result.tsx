@@ -1,9 +1,10 @@
 import { maskIdNumber } from '@notary/core/formats/person';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '@/lang';
 import { radius, space, useTheme, type Tone } from '@/theme';
-import { Icon, IconDisc, type IconName } from './Icon';
+import { GroupTitle } from './Group';
+import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Ground, useSurfaceColor } from './surface';
 import { Tappable } from './Tappable';
@@ -20,9 +21,13 @@ interface HeroProps {
 }
 
 export function Hero({ icon, title, subtitle, tone, children }: HeroProps): ReactNode {
+  const { colors } = useTheme();
+  const backgroundColor = useSurfaceColor();
   return (
     <View style={styles.hero}>
-      <IconDisc name={icon} size={HERO_DISC} tone={tone} />
+      <View style={[styles.disc, { backgroundColor, borderColor: colors.border }]}>
+        <Icon name={icon} size={38} tone={tone} />
+      </View>
       <View style={styles.words}>
         <Text variant="hero" center>
           {title}
@@ -45,11 +50,24 @@ interface SectionProps {
   children?: ReactNode;
 }
 
+/** Among inset groups, it is titled as they are. */
 export function Section({ title, icon, action, children }: SectionProps): ReactNode {
+  const { colors } = useTheme();
+  if (use(Ground) === 'tinted') {
+    return (
+      <View style={styles.grouped}>
+        <Row spread>
+          <GroupTitle title={title} />
+          {action}
+        </Row>
+        {children}
+      </View>
+    );
+  }
   return (
     <View style={styles.section}>
       <Row>
-        {icon && <Icon name={icon} />}
+        {icon && <Icon name={icon} color={colors.text} />}
         <Text variant="section" style={styles.grow}>
           {title}
         </Text>
@@ -129,6 +147,14 @@ export function MaskedId({ value }: { value: string }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.md, paddingBottom: space.xs },
+  disc: {
+    width: HERO_DISC,
+    height: HERO_DISC,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   words: { gap: space.xs, alignSelf: 'stretch' },
   pills: {
     flexDirection: 'row',
@@ -139,6 +165,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
   },
   section: { gap: space.md, paddingTop: space.sm },
+  grouped: { gap: space.sm, paddingBottom: space.xs },
   grow: { flex: 1 },
   card: { gap: space.md, padding: space.lg, borderRadius: radius.card },
   fact: { gap: 2 },
@@ -149,6 +176,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: space.sm,
     marginVertical: -11,
+    paddingVertical: 11,
   },
   digits: { fontVariant: ['tabular-nums'], letterSpacing: 0.5 },
 });

@@ -1,7 +1,7 @@
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { overlay, radius, space, TOUCH_TARGET, useTheme } from '@/theme';
+import { overlay, radius, SHADOW, space, TOUCH_TARGET, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -33,7 +33,12 @@ export function RoundButton({
   const glyph = <Icon name={icon} size={22} color={filled ? overlay.ink : colors.text} />;
   const solid = filled
     ? { backgroundColor: filled }
-    : { backgroundColor: colors.groupedCard, borderWidth: 1, borderColor: colors.border };
+    : {
+        backgroundColor: colors.groupedCard,
+        borderWidth: 1,
+        borderColor: colors.border,
+        boxShadow: SHADOW,
+      };
   return (
     <Tappable
       {...rest}
@@ -54,7 +59,7 @@ export function RoundButton({
   );
 }
 
-export function Badge({ count }: { count?: number }): ReactNode {
+function Badge({ count }: { count?: number }): ReactNode {
   const { colors } = useTheme();
   if (!count) return null;
   return (

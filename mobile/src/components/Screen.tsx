@@ -1,14 +1,7 @@
 import type { ComponentProps, ReactNode, Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
-import {
-  BAR_HEIGHT,
-  Frame,
-  useBottomInset,
-  useColumn,
-  usePullToRefresh,
-  type FrameProps,
-} from './Frame';
+import { Frame, useBottomInset, useColumn, usePullToRefresh, type FrameProps } from './Frame';
 
 interface Props extends FrameProps {
   onRefresh?: () => Promise<unknown>;
@@ -44,7 +37,7 @@ function Page({
     useColumn(frame.wide),
     styles.content,
     {
-      paddingTop: frame.floating ? BAR_HEIGHT : space.xs,
+      paddingTop: frame.floating ? space.xl : space.xs,
       paddingBottom: (frame.footer ? 0 : inset) + (scroll ? space.xl : space.md),
     },
   ];

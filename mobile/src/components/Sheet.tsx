@@ -10,7 +10,15 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/lang';
-import { overlay, radius, space, TABLET_WIDTH, useTheme } from '@/theme';
+import {
+  BAR_TEXT_SCALE,
+  overlay,
+  radius,
+  space,
+  TABLET_WIDTH,
+  TOUCH_TARGET,
+  useTheme,
+} from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Modal } from './Modal';
 import { RoundButton } from './RoundButton';
@@ -74,10 +82,20 @@ function Panel({ title, onClose, unsaved, children }: Omit<Props, 'visible'>): R
       </Animated.View>
       <Animated.View
         accessibilityViewIsModal
-        style={[styles.panel, wide && styles.dialog, { backgroundColor: colors.sheet }, rise]}
+        style={[
+          styles.panel,
+          wide && styles.dialog,
+          { backgroundColor: colors.sheet, borderColor: colors.border },
+          rise,
+        ]}
       >
         <View style={styles.head}>
-          <Text variant="section" style={styles.title}>
+          <Text
+            variant="section"
+            center
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -136,18 +154,20 @@ const styles = StyleSheet.create({
   panel: {
     width: '100%',
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  dialog: { maxWidth: 480, borderRadius: radius.sheet, marginBottom: space.xl },
+  dialog: { maxWidth: 480, borderWidth: 1, borderRadius: radius.sheet, marginBottom: space.xl },
   head: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.xs,
     padding: space.lg,
     paddingBottom: space.sm,
   },
-  title: { flex: 1, fontWeight: '700' },
+  // The margin balances the close button, so that the title is centred on the sheet.
+  title: { flex: 1, marginLeft: TOUCH_TARGET + space.xs, fontWeight: '700' },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   option: {
     flexDirection: 'row',

@@ -1,10 +1,25 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useT } from '@/lang';
-import { radius, space, TOUCH_TARGET, typography, useTheme, type Tone } from '@/theme';
+import {
+  radius,
+  space,
+  TOUCH_TARGET,
+  typography,
+  useLargeText,
+  useTheme,
+  type Tone,
+} from '@/theme';
 import { Field, useFieldBox } from './Field';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 const KINDS = {
   text: {},
@@ -14,6 +29,9 @@ const KINDS = {
   code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   multiline: { multiline: true, textAlignVertical: 'top' },
 } satisfies Record<string, TextInputProps>;
+
+/** Roughly, in pixels: a letter, what lies beside a field's text, and the narrowest column of a wide screen. */
+const WIDTHS = { letter: 10, margins: 96, column: 480 };
 
 type Passed = Pick<
   TextInputProps,
@@ -25,7 +43,6 @@ type Passed = Pick<
   | 'submitBehavior'
   | 'autoCapitalize'
   | 'inputMode'
-  | 'secureTextEntry'
   | 'testID'
 >;
 
@@ -58,12 +75,18 @@ export function TextField({
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ tone: error ? 'bad' : tone, focused });
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, WIDTHS.column) - WIDTHS.margins;
+  // What its box cuts off is written out under it, so that nobody confirms half of a value.
+  const cutOff =
+    ['text', 'name'].includes(kind) && passed.value.length * WIDTHS.letter * fontScale > room;
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
         // A keyboard must not learn, or a browser remember, other people's names and numbers.
         autoCorrect={false}
         autoComplete="off"
+        maxFontSizeMultiplier={2}
         {...KINDS[kind]}
         {...passed}
         // The browser build reads only the older name of submitBehavior.
@@ -83,6 +106,11 @@ export function TextField({
         }}
         style={[box, kind === 'multiline' && styles.multiline, kind === 'code' && styles.code]}
       />
+      {cutOff && (
+        <Text variant="small" muted aria-hidden>
+          {passed.value}
+        </Text>
+      )}
     </Field>
   );
 }
@@ -91,11 +119,11 @@ export function SearchField({
   label,
   value,
   onChange,
-  placeholder = label,
-}: Pick<Props, 'label' | 'value' | 'onChange' | 'placeholder'>): ReactNode {
+}: Pick<Props, 'label' | 'value' | 'onChange'>): ReactNode {
   const t = useT();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  const large = useLargeText();
   return (
     <View
       style={[
@@ -113,7 +141,8 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        placeholder={placeholder}
+        placeholder={large ? t('common.search') : label}
+        maxFontSizeMultiplier={2}
         placeholderTextColor={colors.tones.neutral.text}
         returnKeyType="search"
         autoCorrect={false}

@@ -12,7 +12,7 @@ export { FieldError } from './Field';
 export { Group, GroupRow } from './Group';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { BytesImage, RemoteImage } from './Images';
-export { Column, Divider, Row } from './Layout';
+export { Column, Divider, Row, WithState } from './Layout';
 export { ListRow } from './ListRow';
 export { ListScreen } from './ListScreen';
 export { NeedsConnection, Notice, ProblemNotice } from './Notice';

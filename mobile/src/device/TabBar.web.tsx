@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { useT } from '@/lang';
 import type { TabName } from '@/navigation/access';
 import { TAB_ICONS } from '@/navigation/tab-icons';
-import { radius, space, useTheme } from '@/theme';
+import { BAR_TEXT_SCALE, radius, space, useTheme } from '@/theme';
 
 export function TabBar({ tabs }: { tabs: TabName[] }): ReactNode {
   return (
@@ -60,7 +60,13 @@ function Bar({
               >
                 <Icon name={chosen ? icon : `${icon}-outline`} size={22} color={ink} />
               </View>
-              <Text variant="label" bold={chosen} color={ink} center>
+              <Text
+                variant="label"
+                bold={chosen}
+                color={ink}
+                center
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
                 {t(`shell.tabs.${tab}`)}
               </Text>
             </Tappable>

@@ -4,7 +4,6 @@ export const identity = defineTexts({
   en: {
     signIn: {
       tagline: 'Notarize and certify documents with your notary’s office.',
-      language: 'Language',
       phoneHint: 'We text a one-time code to this number. New here? This registers you too.',
       sendCode: 'Send code',
       codeTitle: 'Enter the code',
@@ -109,7 +108,6 @@ export const identity = defineTexts({
   vi: {
     signIn: {
       tagline: 'Nộp hồ sơ công chứng, chứng thực trực tuyến và nhận văn bản ký số.',
-      language: 'Ngôn ngữ',
       phoneHint: 'Mã xác thực sẽ được gửi đến số này. Người dùng mới cũng đăng ký tại đây.',
       sendCode: 'Gửi mã',
       codeTitle: 'Nhập mã xác thực',

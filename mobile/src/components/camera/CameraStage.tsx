@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Viewfinder } from '@/device/Viewfinder';
 import type { CameraState, ViewfinderProps } from '@/device/viewfinder-props';
 import { useT } from '@/lang';
-import { overlay, radius, space, TOUCH_TARGET } from '@/theme';
+import { BAR_TEXT_SCALE, overlay, radius, space, TOUCH_TARGET } from '@/theme';
 import { Modal } from '../Modal';
 import { RoundButton } from '../RoundButton';
 import { Text } from '../Text';
@@ -82,7 +82,13 @@ export function CameraStage({
             )}
           </View>
           <View style={[styles.capsule, styles.title]}>
-            <Text variant="value" role="heading" center color={overlay.ink}>
+            <Text
+              variant="value"
+              role="heading"
+              center
+              color={overlay.ink}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {title}
             </Text>
           </View>
@@ -112,7 +118,13 @@ export function CameraStage({
 
         <View style={[styles.strip, { paddingBottom: insets.bottom + space.lg }]}>
           {!failed && (
-            <Text variant="small" bold center color={overlay.ink}>
+            <Text
+              variant="small"
+              bold
+              center
+              color={overlay.ink}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {hint}
             </Text>
           )}

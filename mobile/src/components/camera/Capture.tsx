@@ -31,7 +31,6 @@ interface Props {
   visible: boolean;
   purpose: PhotoPurpose;
   title: string;
-  hint?: string;
   specimens?: readonly Specimen[];
   /** It stays open for more photos, and shows `count` and a Done button. */
   multiple?: boolean;
@@ -54,7 +53,6 @@ export function Capture({ visible, ...props }: Props): ReactNode {
 function OpenCapture({
   purpose,
   title,
-  hint,
   specimens = [],
   multiple = false,
   count = 0,
@@ -99,7 +97,7 @@ function OpenCapture({
     <CameraStage
       shutter={shutter}
       title={title}
-      hint={hint ?? t(`shell.hint.${purpose}`)}
+      hint={t(`shell.hint.${purpose}`)}
       shape={shape}
       hasSpecimens={specimens.length > 0}
       facing={purpose === 'selfie' ? 'front' : 'back'}

@@ -13,7 +13,6 @@ import {
   ListRow,
   ListScreen,
   RoundButton,
-  Row,
   StatusPill,
   type IconName,
 } from '@/components';
@@ -61,12 +60,14 @@ export function InboxScreen(): ReactNode {
           }
           meta={formatInstant(new Date(alert.createdAt))}
           onPress={() => open(alert)}
-        >
-          <Row wrap>
-            {!alert.read && <StatusPill small tone="info" label={t('alerts.unread')} />}
-            {alert.status && <CaseStatusChip status={alert.status} />}
-          </Row>
-        </ListRow>
+          status={
+            <>
+              {' '}
+              {!alert.read && <StatusPill small tone="info" label={t('alerts.unread')} />}
+              {alert.status && <CaseStatusChip status={alert.status} />}
+            </>
+          }
+        />
       )}
       empty={{
         icon: 'notifications-outline',

@@ -78,14 +78,16 @@ function LineRow({
       title={number}
       subtitle={`${subject}\n${requesters.flatMap(({ fullName }) => fullName ?? []).join(', ')}`}
       meta={formatInstant(new Date(at))}
-    >
-      {decision && (
-        <StatusPill
-          small
-          tone={decision === 'refused' ? 'bad' : 'good'}
-          label={t(`drafting.books.${decision}`)}
-        />
-      )}
-    </ListRow>
+
+      status={
+        decision && (
+          <StatusPill
+            small
+            tone={decision === 'refused' ? 'bad' : 'good'}
+            label={t(`drafting.books.${decision}`)}
+          />
+        )
+      }
+    />
   );
 }

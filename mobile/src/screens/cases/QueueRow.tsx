@@ -3,7 +3,7 @@ import type { CaseSummary } from '@notary/core/contract/case-view';
 import { formatDay, formatInstant } from '@notary/core/time';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { CaseStatusChip, ListRow, Row, StatusPill } from '@/components';
+import { CaseStatusChip, ListRow, StatusPill } from '@/components';
 import { useT } from '@/lang';
 import { TYPE_ICONS, caseTitle } from './case-title';
 
@@ -32,13 +32,15 @@ export function QueueRow({ item, index, busy, onPress }: Props): ReactNode {
       }
       trailing={busy ? <ActivityIndicator /> : undefined}
       onPress={onPress}
-    >
-      <Row wrap>
-        <CaseStatusChip status={status} />
-        {overdue && (
-          <StatusPill small tone="bad" icon="alarm-outline" label={t('cases.queue.overdue')} />
-        )}
-      </Row>
-    </ListRow>
+      status={
+        <>
+          {' '}
+          <CaseStatusChip status={status} />
+          {overdue && (
+            <StatusPill small tone="bad" icon="alarm-outline" label={t('cases.queue.overdue')} />
+          )}
+        </>
+      }
+    />
   );
 }

@@ -73,12 +73,14 @@ function RequestRow({ item, index }: { item: CaseSummary; index: number }): Reac
       }
       meta={item.registryNumber ?? formatInstant(new Date(item.createdAt))}
       onPress={() => router.push(`/cases/${item.id}`)}
-    >
-      {item.invited ? (
-        <StatusPill small tone="caution" icon="mail-outline" label={t('cases.home.invitation')} />
-      ) : (
-        <CaseStatusChip status={item.status} />
-      )}
-    </ListRow>
+
+      status={
+        item.invited ? (
+          <StatusPill small tone="caution" icon="mail-outline" label={t('cases.home.invitation')} />
+        ) : (
+          <CaseStatusChip status={item.status} />
+        )
+      }
+    />
   );
 }

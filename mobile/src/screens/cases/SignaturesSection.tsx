@@ -2,7 +2,7 @@ import type { CaseView } from '@notary/core/contract/case-view';
 import type { SignatureStatus } from '@notary/core/model';
 import { formatInstant } from '@notary/core/time';
 import type { ReactNode } from 'react';
-import { Card, Column, Row, Section, StatusPill, Text } from '@/components';
+import { Card, Section, StatusPill, Text, WithState } from '@/components';
 import { useT } from '@/lang';
 import type { Tone } from '@/theme';
 
@@ -26,24 +26,26 @@ export function SignaturesSection({ view }: { view: CaseView }): ReactNode {
       <Card>
         {signatures.length === 0 && <Text muted>{t('cases.detail.noSignatures')}</Text>}
         {signatures.map(({ id, signerId, signerName, signedAt, ...signature }) => (
-          <Row key={id} wrap>
-            <Column grow gap={0}>
-              <Text variant="label" muted>
-                {roleOf(signerId)}
+          <WithState
+            key={id}
+            state={
+              <StatusPill
+                small
+                tone={TONES[signature.status]}
+                label={t(`model.signatureStatus.${signature.status}`)}
+              />
+            }
+          >
+            <Text variant="label" muted>
+              {roleOf(signerId)}
+            </Text>
+            <Text variant="value">{signerName}</Text>
+            {signedAt !== null && (
+              <Text variant="small" muted>
+                {formatInstant(new Date(signedAt))}
               </Text>
-              <Text variant="value">{signerName}</Text>
-              {signedAt !== null && (
-                <Text variant="small" muted>
-                  {formatInstant(new Date(signedAt))}
-                </Text>
-              )}
-            </Column>
-            <StatusPill
-              small
-              tone={TONES[signature.status]}
-              label={t(`model.signatureStatus.${signature.status}`)}
-            />
-          </Row>
+            )}
+          </WithState>
         ))}
       </Card>
     </Section>

@@ -104,6 +104,7 @@ function Details({ view, document }: { view: CaseView; document: Document }): Re
   const { final, state } = document;
   return (
     <>
+      <SpecimenPill />
       <Hero
         icon={final ? 'ribbon' : TYPE_ICONS[view.type]}
         tone={final ? 'good' : undefined}
@@ -112,7 +113,6 @@ function Details({ view, document }: { view: CaseView; document: Document }): Re
       >
         <StatusPill tone="good" icon="shield-checkmark" label={t('signing.document.intact')} />
       </Hero>
-      <SpecimenPill />
       <Particulars view={view} document={document} />
       {view.document?.id === document.id && state !== 'draft' && <SignaturesSection view={view} />}
       <Button

@@ -77,10 +77,9 @@ function DeviceRow({
       tone={TONES[state]}
       title={`${device.name ?? t('identity.devices.unnamed')} · ${device.mark}`}
       meta={t('identity.devices.lastSeen', { time: formatInstant(new Date(device.lastSeenAt)) })}
+
+      status={<StatusPill small tone={TONES[state]} label={t(`identity.devices.${state}`)} />}
     >
-      <Row>
-        <StatusPill small tone={TONES[state]} label={t(`identity.devices.${state}`)} />
-      </Row>
       {!device.current && (
         <Row wrap>
           {!device.known && (

@@ -1,9 +1,9 @@
 import { PIN_LENGTH } from '@notary/core/signing/pin';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components';
 import { useT } from '@/lang';
-import { radius, space, useTheme } from '@/theme';
+import { radius, space, TOUCH_TARGET, useTheme } from '@/theme';
 
 const DOT = 14;
 
@@ -65,7 +65,8 @@ export function PinPad({ prompt, hint, error, busy, onPin }: Props): ReactNode {
         <TextInput
           aria-label={prompt}
           accessibilityHint={t('signing.pin.digits', { entered: digits.length })}
-          autoFocus
+          // On a phone, focus can raise the system's keyboard over the pad.
+          autoFocus={Platform.OS === 'web'}
           secureTextEntry
           autoComplete="off"
           inputMode="none"
@@ -108,7 +109,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
-    height: 32,
+    height: TOUCH_TARGET,
+    marginVertical: -6,
   },
   dot: { width: DOT, height: DOT, borderRadius: DOT, borderWidth: 1.5 },
   input: { opacity: 0.01, color: 'transparent' },

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 import { Group, GroupRow, Segmented } from '@/components';
-import { useLanguage, useT } from '@/lang';
+import { useT } from '@/lang';
 import { usePreferences } from '@/stores/preferences';
-
-/** Each in its own words, so that it can be found from the other. */
-const LANGUAGES = [
-  { value: 'vi', label: 'Tiếng Việt' },
-  { value: 'en', label: 'English' },
-] as const;
+import { LanguageChoice } from './LanguageChoice';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -18,14 +13,7 @@ export function DisplayGroup(): ReactNode {
       <GroupRow
         icon="language-outline"
         label={t('profile.language')}
-        trailing={
-          <Segmented
-            label={t('profile.language')}
-            options={LANGUAGES}
-            value={useLanguage()}
-            onChange={language => usePreferences.setState({ language })}
-          />
-        }
+        trailing={<LanguageChoice />}
       />
       <GroupRow
         icon="contrast-outline"

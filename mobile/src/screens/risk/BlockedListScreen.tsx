@@ -38,9 +38,9 @@ export function BlockedListScreen(): ReactNode {
           subtitle={`${t(`risk.list.kind.${entry.kind}`)} · ${entry.issuer}`}
           meta={`${entry.reference} · ${formatDay(entry.issuedOn)}`}
           onPress={() => router.push(`/blocked-list/${entry.id}`)}
-        >
-          <EntryState small entry={entry} />
-        </ListRow>
+
+          status={<EntryState small entry={entry} />}
+        />
       )}
       empty={
         text

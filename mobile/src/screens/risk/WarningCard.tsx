@@ -7,13 +7,13 @@ import { useCommand } from '@/api';
 import {
   Button,
   Card,
-  Column,
   Divider,
   Fact,
   ReasonSheet,
   Row,
   StatusPill,
   Text,
+  WithState,
   type IconName,
 } from '@/components';
 import { useT, useWording } from '@/lang';
@@ -40,12 +40,11 @@ export function WarningCard({ warning, mayJustify }: Props): ReactNode {
 
   return (
     <Card>
-      <Row spread>
-        <Column grow>
-          <Text variant="value">{t(`risk.rule.${rule}`)}</Text>
-        </Column>
-        <StatusPill small label={t(`model.severity.${severity}`)} {...LOOKS[severity]} />
-      </Row>
+      <WithState
+        state={<StatusPill small label={t(`model.severity.${severity}`)} {...LOOKS[severity]} />}
+      >
+        <Text variant="value">{t(`risk.rule.${rule}`)}</Text>
+      </WithState>
       <Text selectable>{say(warning.wording)}</Text>
       {matchedCase && !matchedCaseId && (
         <Text variant="small" muted>

@@ -7,23 +7,16 @@ import {
   Hero,
   ProblemNotice,
   Row,
-  Screen,
-  Segmented,
+  HeroScreen,
   SpecimenPill,
   TextField,
 } from '@/components';
 import { useForm } from '@/hooks/use-form';
-import { useLanguage, useT } from '@/lang';
-import { usePreferences } from '@/stores/preferences';
+import { useT } from '@/lang';
 import { DemoAccounts } from '../demo/DemoAccounts';
 import { SpecimenPeople } from '../demo/SpecimenPeople';
 import { ErasedNotice } from '../privacy/ErasedNotice';
-
-/** Each language goes by its own name, so that it is found by someone who cannot read the other. */
-const LANGUAGES = [
-  { value: 'vi', label: 'Tiếng Việt' },
-  { value: 'en', label: 'English' },
-] as const;
+import { LanguageChoice } from '../profile/LanguageChoice';
 
 interface Props {
   phone: string;
@@ -36,7 +29,7 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
   const form = useForm(requestCode.body, { phone });
   const send = form.submit(body => onSend(body.phone));
   return (
-    <Screen onBack={null}>
+    <HeroScreen onBack={null}>
       <Hero
         icon="ribbon-outline"
         title={t('common.appName')}
@@ -45,12 +38,7 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
         <SpecimenPill />
       </Hero>
       <ErasedNotice />
-      <Segmented
-        label={t('identity.signIn.language')}
-        options={LANGUAGES}
-        value={useLanguage()}
-        onChange={language => usePreferences.setState({ language })}
-      />
+      <LanguageChoice />
       <SpecimenPeople onRegister={onSend} />
       <TextField
         label={t('common.phone')}
@@ -74,7 +62,7 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
         onPress={() => router.push('/verify')}
       />
       {isDemo && <DemoAccounts />}
-      <Row spread>
+      <Row spread wrap>
         <Button
           small
           variant="plain"
@@ -94,6 +82,6 @@ export function WelcomeStep({ phone, onSend }: Props): ReactNode {
         label={t('privacy.receipt.title')}
         onPress={() => router.push('/deletion-receipt')}
       />
-    </Screen>
+    </HeroScreen>
   );
 }

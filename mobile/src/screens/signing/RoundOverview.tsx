@@ -24,6 +24,7 @@ export function RoundOverview({
   return (
     <>
       {offerOf(view, 'seal') && <CaseWarnings caseId={view.id} onlyUnanswered />}
+      <SpecimenPill />
       {document.final ? (
         <Hero icon="ribbon" tone="good" title={t('signing.sealed')} subtitle={t(caseTitle(view))}>
           {status}
@@ -38,7 +39,6 @@ export function RoundOverview({
           {status}
         </Hero>
       )}
-      <SpecimenPill />
       <DemoGuide view={view} />
       {document.final && <Particulars view={view} document={document} />}
       <SignaturesSection view={view} />

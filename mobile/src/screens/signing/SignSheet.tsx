@@ -46,7 +46,7 @@ export function SignSheet({ title, message, onClose, ...props }: Props): ReactNo
 
   return (
     <Sheet visible secret title={title} unsaved={sign.isPending} onClose={onClose}>
-      <Text variant="small" muted>
+      <Text variant="small" muted center>
         {message}
       </Text>
       <Loaded query={query}>

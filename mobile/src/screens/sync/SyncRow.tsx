@@ -35,10 +35,9 @@ export function SyncRow({ job, index }: { job: SyncJob; index: number }): ReactN
       meta={`${t('sync.attempts', { count: job.attempts })} · ${formatInstant(new Date(job.updatedAt))}`}
       // A row that holds buttons cannot be one itself.
       onPress={canRetry ? undefined : open}
+
+      status={<StatusPill small label={t(`model.syncStatus.${status}`)} {...LOOKS[status]} />}
     >
-      <Row>
-        <StatusPill small label={t(`model.syncStatus.${status}`)} {...LOOKS[status]} />
-      </Row>
       {canRetry && (
         <>
           <Text variant="small">

@@ -2,7 +2,7 @@ import type { SignatureReport, VerificationReport } from '@notary/core/contract/
 import { FINDINGS } from '@notary/core/proofs/findings';
 import { formatInstant } from '@notary/core/time';
 import { Fragment, type ReactNode } from 'react';
-import { Card, Column, Divider, Notice, Row, StatusPill, Text } from '@/components';
+import { Card, Column, Divider, Notice, StatusPill, Text, WithState } from '@/components';
 import { useT, useWording } from '@/lang';
 
 const VERDICT_TONES = { valid: 'good', invalid: 'bad', indeterminate: 'caution' } as const;
@@ -49,17 +49,18 @@ function SignatureRow({
   ];
   return (
     <Column gap="xs">
-      <Row spread align="flex-start">
-        <Column gap={2} grow>
-          <Text variant="label">{t(`verify.slot.${role}`)}</Text>
-          <Text variant="value">{signer ?? '—'}</Text>
-        </Column>
-        <StatusPill
-          small
-          tone={STANDING_TONES[standing]}
-          label={t(`verify.standing.${standing}`)}
-        />
-      </Row>
+      <WithState
+        state={
+          <StatusPill
+            small
+            tone={STANDING_TONES[standing]}
+            label={t(`verify.standing.${standing}`)}
+          />
+        }
+      >
+        <Text variant="label">{t(`verify.slot.${role}`)}</Text>
+        <Text variant="value">{signer ?? '—'}</Text>
+      </WithState>
       {signedAt ? <Text variant="small">{formatInstant(new Date(signedAt))}</Text> : null}
       <Text variant="label" selectable>
         {details.filter(Boolean).join('\n')}

@@ -9,9 +9,6 @@ import { useLanguage, useProblemText, useT, useWording } from '@/lang';
 import { radius } from '@/theme';
 import { needsConfirming, type FieldSlot } from './arrange-fields';
 
-/** A longer value is also written out under its input, so that nobody confirms half of it. */
-const FITS_ON_A_LINE = 30;
-
 interface Props {
   caseId: string;
   slot: FieldSlot;
@@ -95,7 +92,7 @@ export function FieldCard({ caseId, slot, inputRef, onFocus, onNext }: Props): R
           kind={kind === 'text' ? 'multiline' : 'text'}
           value={typing?.text ?? shown}
           onChange={text => setTyping({ text, was: typing?.was ?? stored })}
-          hint={kind === 'line' && shown.length > FITS_ON_A_LINE ? shown : undefined}
+
           onFocus={onFocus}
           submitBehavior={kind === 'text' ? 'newline' : 'submit'}
           returnKeyType={kind === 'text' ? 'default' : 'next'}

@@ -40,21 +40,24 @@ export function WorkspaceScreen(): ReactNode {
     <HeroScreen
       title={t('workspace.title')}
       wide={wide}
-      scroll={!wide}
+      scroll={false}
       actions={
         <RoundButton icon="information" label={t('workspace.viewCase')} onPress={viewCase} />
       }
     >
       <Loaded query={query}>
         {view => {
-          const work = <Work view={view} onPage={setChosenPage} onViewCase={viewCase} />;
-          if (!wide) return work;
           const page = view.pages.find(page => page.id === chosenPage) ?? view.pages[0];
+          // One tree at every width, so that turning a tablet loses nothing typed.
           return (
             <View style={styles.panes}>
-              {page && <PagePane view={view} pageId={page.id} onPage={setChosenPage} />}
-              <ScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
-                {work}
+              {wide && page && <PagePane view={view} pageId={page.id} onPage={setChosenPage} />}
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.pane}
+                contentContainerStyle={styles.paneContent}
+              >
+                <Work view={view} onPage={setChosenPage} onViewCase={viewCase} />
               </ScrollView>
             </View>
           );
@@ -100,6 +103,6 @@ function Work({ view, onPage, onViewCase }: WorkProps): ReactNode {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: space.xl },
-  pane: { flex: 1 },
-  paneContent: { gap: space.xl, paddingBottom: space.xxl },
+  pane: { flex: 1, marginHorizontal: -space.lg },
+  paneContent: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.md },
 });
