@@ -30,15 +30,17 @@ async function bundle(entry) {
 }
 
 async function writePdfViewer() {
-  const [worker, page] = await Promise.all([
+  const [worker, starter, page] = await Promise.all([
     bundle(resolve('pdfjs-dist/legacy/build/pdf.worker.mjs')),
+    bundle(inMobile('src/pdf/viewer-worker.ts')),
     bundle(inMobile('src/pdf/viewer-page.ts')),
   ]);
   const html = `<!doctype html><html lang="vi"><meta charset="utf-8"><title>PDF</title>
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">
 <style>${STYLE}</style><body>
-<script type="text/plain" id="worker">${worker}</script><script type="module">${page}</script>`;
+<script type="text/plain" id="worker">${worker}</script><script>${starter}</script>
+<script type="module">${page}</script>`;
   await mkdir(inMobile('src/generated'), { recursive: true });
   await writeFile(
     inMobile('src/generated/pdf-viewer.ts'),

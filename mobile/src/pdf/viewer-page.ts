@@ -31,7 +31,9 @@ class FileInApp extends PDFDataRangeTransport {
 
 const scroller = document.documentElement;
 const leaves: Leaf[] = [];
+let pageCount = 0;
 let drawing = Promise.resolve();
+let opening: Promise<void> | undefined;
 let file: FileInApp | undefined;
 
 function report(message: ViewerReport): void {
@@ -43,14 +45,6 @@ function report(message: ViewerReport): void {
   else window.parent.postMessage(text, '*');
 }
 
-/** The file is parsed, and its photos decoded, away from the thread that draws and scrolls. */
-function startWorker(): Worker {
-  const source = document.getElementById('worker')?.textContent ?? '';
-  const worker = new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
-  worker.addEventListener('error', () => report({ type: 'failed' }));
-  return worker;
-}
-
 async function open(length: number): Promise<void> {
   file = new FileInApp(length, null);
   const pdf = await getDocument({
@@ -60,17 +54,22 @@ async function open(length: number): Promise<void> {
     disableStream: true,
     useWasm: false,
   }).promise;
-  const pages = await Promise.all(
-    Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)),
-  );
-  for (const page of pages) {
-    const { width, height } = page.getViewport({ scale: 1 });
-    const element = document.createElement('section');
-    element.style.aspectRatio = `${width} / ${height}`;
-    leaves.push({ page, element, drawnWidth: 0 });
-  }
-  document.body.replaceChildren(...leaves.map(({ element }) => element));
+  pageCount = pdf.numPages;
+  // The first page shows before the others' sizes are known.
+  addLeaf(await pdf.getPage(1));
   update();
+  await drawing;
+  const others = Array.from({ length: pageCount - 1 }, (_, index) => pdf.getPage(index + 2));
+  (await Promise.all(others)).forEach(addLeaf);
+  update();
+}
+
+function addLeaf(page: PDFPageProxy): void {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const element = document.createElement('section');
+  element.style.aspectRatio = `${width} / ${height}`;
+  leaves.push({ page, element, drawnWidth: 0 });
+  document.body.append(element);
 }
 
 /** Draws the pages in the window and then those near it, and frees the others. */
@@ -98,14 +97,14 @@ function leavesWithin(margin: number): Leaf[] {
 
 function reportPosition(): void {
   const scrolledOut = scroller.scrollTop + innerHeight >= scroller.scrollHeight - END_TOLERANCE;
-  const atEnd = scrolledOut && Boolean(leaves.at(-1)?.drawnWidth);
+  const atEnd = scrolledOut && Boolean(leaves[pageCount - 1]?.drawnWidth);
   const passed = leaves.filter(
     ({ element }) => element.getBoundingClientRect().top < innerHeight / 2,
   ).length;
   report({
     type: 'position',
-    page: atEnd ? leaves.length : Math.max(1, passed),
-    pages: leaves.length,
+    page: atEnd ? pageCount : Math.max(1, passed),
+    pages: pageCount,
     atEnd,
   });
 }
@@ -157,16 +156,18 @@ function zoomTo(zoom: number): void {
 function obey({ data, source }: MessageEvent<string | ViewerCommand>): void {
   if (source && source !== window.parent) return;
   const command = typeof data === 'string' ? (JSON.parse(data) as ViewerCommand) : data;
-  if (command.type === 'open') open(command.length).catch(() => report({ type: 'failed' }));
+  if (command.type === 'open')
+    opening = open(command.length).catch(() => report({ type: 'failed' }));
   if (command.type === 'range') {
     const { begin, bytes } = command;
     file?.onDataRange(begin, typeof bytes === 'string' ? toByteArray(bytes) : bytes);
   }
   if (command.type === 'zoom') zoomTo(command.zoom);
-  if (command.type === 'end') scrollTo(scrollX, scroller.scrollHeight);
+  if (command.type === 'end') void opening?.then(() => scrollTo(scrollX, scroller.scrollHeight));
 }
 
-GlobalWorkerOptions.workerPort = startWorker();
+GlobalWorkerOptions.workerPort = viewerWorker;
+viewerWorker.addEventListener('error', () => report({ type: 'failed' }));
 // Android's WebView sends its messages to the document, so they are caught on the way down.
 addEventListener('message', obey, { capture: true });
 addEventListener('scroll', update, { passive: true });
