@@ -183,6 +183,14 @@ describe('a write', () => {
   });
 });
 
+test('a list that was scrolled far is kept as its first five pages', async () => {
+  const pages = [1, 2, 3, 4, 5, 6, 7];
+  app.queryClient.setQueryData(['reply', 'list'], { pages, pageParams: pages });
+  await settle();
+  app = await launch();
+  expect(app.queryClient.getQueryData(['reply', 'list']).pages).toEqual([1, 2, 3, 4, 5]);
+});
+
 describe('a kept document', () => {
   async function open(sha256 = hex(server.document)) {
     const { file, keep } = await app.openKeptFile(downloadDocument, { params }, sha256);

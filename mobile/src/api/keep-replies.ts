@@ -3,7 +3,7 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 import Constants from 'expo-constants';
 import { z } from 'zod';
 import { vault } from '@/stores/vault';
-import { queryClient, REPLIES } from './query-client';
+import { queryClient, REPLIES, shortened } from './query-client';
 
 /** Android cannot read back a stored value over 2 MB. This stays under it once encrypted. */
 const MAX_CHARACTERS = 700_000;
@@ -17,6 +17,8 @@ export async function keepReplies(): Promise<() => void> {
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
+      // All of a long list would crowd out the other replies, and come back too long to be reread.
+      serializeData: shortened,
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ queryKey, state, meta }) =>
         queryKey[0] === REPLIES && state.data !== undefined && meta?.persist !== false,

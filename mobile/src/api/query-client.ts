@@ -4,8 +4,6 @@ import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-quer
 /** The first part of a query's key: replies are reread after each command, files are not. */
 export const REPLIES = 'reply';
 export const FILES = 'file';
-/** The last part of a paged list's key. */
-export const PAGES = 'pages';
 
 /** A list is reread one page after another, so the cost of a reread grows with the scrolling. */
 const MOST_PAGES_REREAD = 5;
@@ -37,20 +35,23 @@ export function rereadReplies(): Promise<void> {
 
 /** Cuts each paged list back to the pages that are worth rereading. The rest load again on scrolling. */
 export function shortenLongLists(): void {
-  queryClient.setQueriesData<InfiniteData<unknown>>(
-    { queryKey: [REPLIES], predicate: ({ queryKey }) => queryKey.at(-1) === PAGES },
-    data =>
-      isLong(data)
-        ? {
-            pages: data.pages.slice(0, MOST_PAGES_REREAD),
-            pageParams: data.pageParams.slice(0, MOST_PAGES_REREAD),
-          }
-        : undefined,
+  queryClient.setQueriesData({ queryKey: [REPLIES] }, (data: unknown) =>
+    isLong(data) ? shortened(data) : undefined,
   );
 }
 
-export function isLong<Data extends InfiniteData<unknown>>(data: Data | undefined): data is Data {
-  return data !== undefined && data.pages.length > MOST_PAGES_REREAD;
+/** The first pages of a long list, and any other reply as it is. */
+export function shortened(data: unknown): unknown {
+  if (!isLong(data)) return data;
+  return {
+    pages: data.pages.slice(0, MOST_PAGES_REREAD),
+    pageParams: data.pageParams.slice(0, MOST_PAGES_REREAD),
+  };
+}
+
+export function isLong(data: unknown): data is InfiniteData<unknown> {
+  const { pageParams = [] } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  return pageParams.length > MOST_PAGES_REREAD;
 }
 
 function isRefusal(error: unknown): boolean {

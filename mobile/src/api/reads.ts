@@ -13,7 +13,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { call } from './client';
-import { FILES, isLong, PAGES, REPLIES, shortenLongLists } from './query-client';
+import { FILES, isLong, REPLIES, shortenLongLists } from './query-client';
 
 export interface ReadOptions<Data> {
   enabled?: boolean;
@@ -69,8 +69,8 @@ export function usePagedEndpoint<E extends Endpoint>(
     getNextPageParam: (page: Page) => page.nextCursor,
     // Someone far down a list keeps their place, until they pull to refresh or change something.
     staleTime: ({ state }) => (isLong(state.data) ? Infinity : 0),
-    refetchInterval: ({ state }) =>
-      !isLong(state.data) && intervalOf(options, state.data && itemsOf(state.data)),
+    refetchInterval: ({ state: { data } }) =>
+      !isLong(data) && intervalOf(options, data && itemsOf(data)),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
   const refetch: typeof query.refetch = (...how) => {
@@ -109,7 +109,7 @@ export function keyOf(kind: string, { method, path }: Endpoint, input: unknown):
 }
 
 export function keyOfPages(endpoint: Endpoint, input: unknown): unknown[] {
-  return [...keyOf(REPLIES, endpoint, input), PAGES];
+  return [...keyOf(REPLIES, endpoint, input), 'pages'];
 }
 
 function useSharedOptions({

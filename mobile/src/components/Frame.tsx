@@ -128,12 +128,14 @@ export function Frame({
 
 /** The centred column that content keeps to. Its margins grow on a tablet. */
 export function useColumn(wide?: boolean): ViewStyle {
-  const tablet = useWindowDimensions().width >= TABLET_WIDTH;
+  const margin = useWindowDimensions().width >= TABLET_WIDTH ? space.xl : space.lg;
   return {
     width: '100%',
     maxWidth: CONTENT_WIDTH[wide ? 'wide' : 'normal'],
     alignSelf: 'center',
-    paddingHorizontal: tablet ? space.xl : space.lg,
+    // Each side apart, since a browser's list takes this as plain CSS.
+    paddingLeft: margin,
+    paddingRight: margin,
   };
 }
 

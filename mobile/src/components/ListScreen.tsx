@@ -1,10 +1,14 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useT } from '@/lang';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Frame, useBottomInset, useColumn, usePullToRefresh, type FrameProps } from './Frame';
 import { EmptyState, Loaded, type EmptyProps, type Loading } from './States';
+
+/** The next page is asked for this many screens before the end, so that a fling never waits. */
+const SCREENS_AHEAD = 2;
 
 interface List<Item> extends Loading<unknown> {
   items?: Item[];
@@ -20,6 +24,8 @@ interface Props<Item> extends FrameProps {
   items?: readonly Item[];
   keyOf: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactNode;
+  /** Reuses a row that has scrolled away for another item. Only for rows that hold no state. */
+  recycle?: boolean;
   /** Search, filters and notices, above the first row. */
   header?: ReactNode;
   empty: EmptyProps | null;
@@ -28,9 +34,10 @@ interface Props<Item> extends FrameProps {
 /** A list with its loading, empty and error states, paging and pull-to-refresh. Children are sheets. */
 export function ListScreen<Item>({
   list,
-  items = list.items,
+  items,
   keyOf,
   renderItem,
+  recycle = false,
   header,
   empty,
   children,
@@ -44,20 +51,20 @@ export function ListScreen<Item>({
 
   return (
     <Frame {...frame} look="screen">
-      <FlatList
-        data={items}
+      <LegendList
+        data={items ?? list.items ?? []}
         keyExtractor={keyOf}
-        renderItem={({ item, index }): ReactElement => (
-          <Cell item={item} index={index} draw={renderItem} />
-        )}
-        initialNumToRender={10}
-        // Few rows at a time, so that drawing them never takes a whole frame.
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={16}
-        windowSize={7}
+        renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+        // A row is otherwise drawn again only when its item changes.
+        extraData={renderItem}
+        recycleItems={recycle}
+        // Rows without buttons have nothing else that a keyboard could scroll them from.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={list.hasNextPage && !list.isFetching && !list.error ? more : undefined}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        style={styles.list}
         contentContainerStyle={[
           column,
           styles.content,
@@ -84,21 +91,17 @@ export function ListScreen<Item>({
   );
 }
 
-interface CellProps<Item> {
-  item: Item;
-  index: number;
-  draw: Props<Item>['renderItem'];
-}
-
-function PlainCell<Item>({ item, index, draw }: CellProps<Item>): ReactNode {
-  return <View style={styles.row}>{draw(item, index)}</View>;
-}
-
-/** Scrolling asks for every row again. A long list also keeps its `renderItem` the same. */
-const Cell = memo(PlainCell) as typeof PlainCell;
-
+// In a browser the list's own styles are read as plain CSS, so they spell out what a phone assumes.
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: space.xs },
+  list: { flex: 1 },
+  content: {
+    display: 'flex',
+    flexDirection: 'column',
+    flexGrow: 1,
+    marginLeft: 'auto',
+    marginRight: 'auto',
+    paddingTop: space.xs,
+  },
   header: { gap: space.sm, paddingBottom: space.md },
   row: { paddingBottom: space.sm },
 });

@@ -10,8 +10,9 @@ import { shareAsync } from 'expo-sharing';
 import { useState } from 'react';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { queryClient } from '@/api/query-client';
+import { queryClient, rereadReplies } from '@/api/query-client';
 import { Capture, DateField, PdfViewer, Screen, Select, Sheet } from '@/components';
+import { ArchiveScreen } from '@/screens/cases/ArchiveScreen';
 import { ShareButton } from '@/screens/documents/ShareButton';
 import { i18n } from '@/lang';
 import { HomeRedirect } from '@/navigation/Guard';
@@ -246,6 +247,41 @@ test("the system's back button does what the screen's own does, while that scree
   expect([app.getPathname(), onBack.mock.calls.length]).toEqual(['/', 0]);
   pressBack();
   expect(onBack).toHaveBeenCalledTimes(1);
+});
+
+test('a list is reread on return, unless its reader has gone past five pages', async () => {
+  const server = standInServer();
+  await startSession(server.signIn());
+  const asked = [];
+  server.archive = (cursor = '1') => {
+    asked.push(Number(cursor));
+    return { items: [], nextCursor: `${Number(cursor) + 1}` };
+  };
+  const pagesAskedBy = async step => {
+    asked.length = 0;
+    await act(async () => void step());
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    return [...asked];
+  };
+  const more = () => fireEvent.press(screen.getByLabelText('Show more'));
+  const leaveAndReturn = async () => {
+    await pagesAskedBy(() => router.push('/next'));
+    return pagesAskedBy(router.back);
+  };
+  renderRouter(
+    { index: ArchiveScreen, next: () => <Screen />, _layout: () => <Stack /> },
+    { wrapper },
+  );
+  await screen.findByLabelText('Show more');
+
+  for (const page of [2, 3, 4, 5]) expect(await pagesAskedBy(more)).toEqual([page]);
+  expect(await leaveAndReturn()).toEqual([1, 2, 3, 4, 5]);
+
+  expect(await pagesAskedBy(more)).toEqual([6]);
+  expect(await leaveAndReturn()).toEqual([]);
+  // A command must still show, so it cuts the list back.
+  expect(await pagesAskedBy(rereadReplies)).toEqual([1, 2, 3, 4, 5]);
+  await act(endSession);
 });
 
 test('the native tabs and the guards follow the account through its stages', async () => {

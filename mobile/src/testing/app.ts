@@ -57,6 +57,7 @@ export function standInServer() {
     effects: [],
     document: bytesOf('%PDF deed of ĐẶNG VĂN ĐỨC'),
     generation: 1,
+    archive: (_cursor?: string) => ({ items: [], nextCursor: null }),
     line: request => void request,
     count: path => server.requests.filter(request => request.path === path).length,
     change: (id, details) => accounts.set(id, { ...accounts.get(id), ...details }),
@@ -92,7 +93,7 @@ export function standInServer() {
     if (Number(generation) !== server.generation) return refusal('signed_out');
     if (path === '/users/me') return accounts.get(id);
     if (path === '/alerts/unread') return { count: 0, newest: [] };
-    if (path === searchArchive.path) return { items: [], nextCursor: null };
+    if (path === searchArchive.path) return server.archive(body.cursor);
     if (path === '/offices') return [];
     if (method === 'GET') return server.document;
 

@@ -79,6 +79,7 @@ export function ArchiveScreen(): ReactNode {
       header={header}
       list={list}
       keyOf={(entry: ArchiveEntry) => entry.id}
+      recycle
       renderItem={(entry, index) => (
         <ListRow
           index={index}

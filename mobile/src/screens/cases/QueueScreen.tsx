@@ -3,7 +3,7 @@ import { openCase, searchCases, type CaseSearch } from '@notary/core/contract/ca
 import { CaseStatus } from '@notary/core/model';
 import { SECOND } from '@notary/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, useOnline, usePagedEndpoint } from '@/api';
 import { Column, FilterChips, ListScreen, Row, SearchField, Select } from '@/components';
 import { useDebounced } from '@/hooks/use-debounced';
@@ -61,6 +61,7 @@ export function QueueScreen(): ReactNode {
       list={list}
       keyOf={(item: CaseSummary) => item.id}
       renderItem={renderRow}
+      recycle
       empty={
         filtered
           ? {
@@ -88,21 +89,16 @@ function useRowRenderer(): (item: CaseSummary, index: number) => ReactNode {
   });
   const { mutate } = command;
   const openingId = command.isPending ? command.variables.params.id : null;
-  return useCallback(
-    (item, index) => {
-      const { id, status } = item;
-      const open = (): void => {
-        if (openingId) return;
-        if (reviews && online && status === 'submitted') mutate({ params: { id } });
-        else
-          router.push(
-            reviews && status === 'in_review' ? `/cases/${id}/workspace` : `/cases/${id}`,
-          );
-      };
-      return <QueueRow item={item} index={index} busy={id === openingId} onPress={open} />;
-    },
-    [mutate, online, openingId, reviews],
-  );
+  return function renderRow(item, index) {
+    const { id, status } = item;
+    const open = (): void => {
+      if (openingId) return;
+      if (reviews && online && status === 'submitted') mutate({ params: { id } });
+      else
+        router.push(reviews && status === 'in_review' ? `/cases/${id}/workspace` : `/cases/${id}`);
+    };
+    return <QueueRow item={item} index={index} busy={id === openingId} onPress={open} />;
+  };
 }
 
 interface FiltersProps {
