@@ -6,6 +6,7 @@ const shared = { globals: false, testTimeout: 120_000, hookTimeout: 180_000 };
 
 export default defineConfig({
   test: {
+    globalSetup: 'scripts/before-tests.mjs',
     projects: [
       {
         test: {

@@ -9,7 +9,6 @@ const commands = {
   start: [install, buildServer, buildWebApp, startDemo],
   test: [
     install,
-    buildServer,
     generateAppFiles,
     () => npx('vitest', 'run', '--project', 'node'),
     () => npm('test', '--workspace', 'mobile'),

@@ -3,6 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -48,7 +49,7 @@ export function buildServer() {
   const inputs = ['package-lock.json', 'tsdown.config.js', 'core', 'server'];
   whenChanged({ title: 'Building the server', inputs, stamp: 'dist/.stamp' }, () => {
     rmSync('dist/chunks', { recursive: true, force: true });
-    npx('tsdown');
+    node(createRequire(import.meta.url).resolve('tsdown/run'));
   });
 }
 
