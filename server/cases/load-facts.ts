@@ -17,8 +17,8 @@ export function loadPages(db: Db, caseId: string): Promise<(typeof pages.$inferS
   return selectPages(db, { caseId });
 }
 
-/** With what the search index needs besides. */
 export interface StoredFacts extends CaseFacts {
+  /** In the pages' order. */
   pageHashes: string[];
 }
 
@@ -59,7 +59,11 @@ const selectPages = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
 );
 
 const selectContent = prepared((db, { id }: Slots<{ id: string }>) => {
-  const hashes = db.select({ sha256: pages.sha256 }).from(pages).where(eq(pages.caseId, id));
+  const hashes = db
+    .select({ sha256: pages.sha256 })
+    .from(pages)
+    .where(eq(pages.caseId, id))
+    .orderBy(pages.order);
   return db
     .select({ field: extractedFields, pageHashes: sql<string[]>`array${hashes}` })
     .from(cases)

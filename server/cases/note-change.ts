@@ -17,7 +17,7 @@ export async function noteContentChange(ctx: Context, tx: Tx, caseId: string): P
   if (submittedAt === null) return;
   const theCase = await loadCase(ctx, tx, caseId);
   const facts = await loadFacts(tx, theCase);
-  const notes = encryptNotes({ ...theCase, contentsHash: await contentsHashOf(tx, facts) });
+  const notes = encryptNotes({ ...theCase, contentsHash: contentsHashOf(facts) });
   await storeNotes(tx, { id: caseId, notes });
   await indexCase(ctx, tx, theCase, facts);
 }

@@ -1,6 +1,7 @@
 import { disownAccount, getMe, listDevices } from '@notary/core/contract/accounts';
 import * as api from '@notary/core/contract/identity';
 import { uploadPhoto } from '@notary/core/contract/uploads';
+import { FACE_SIDE } from '@notary/core/photos';
 import { HOUR, MINUTE, addDays, vietnamDay } from '@notary/core/time';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -235,6 +236,12 @@ describe('the ID card', () => {
       expiresOn: '2090-02-03',
     });
     expect(await readIdentityPhoto(ctx, ctx.db, user.id, 'id_front')).not.toBeNull();
+    const kept = await ctx.db.select().from(files).where(eq(files.ownerId, user.id));
+    expect(kept).toHaveLength(3);
+    for (const { id } of kept) {
+      const { width, height } = await sharp(await ctx.files.read(ctx.db, id)).metadata();
+      expect(Math.max(width, height)).toBeLessThanOrEqual(FACE_SIDE);
+    }
   });
 
   test.each([

@@ -27,7 +27,7 @@ export async function submitCase(ctx: Context, actor: Actor, id: string): Promis
     const refusal = submissionRefusal(facts.pageCount, theCase.parties);
     if (refusal) throw new Problem(refusal);
     await requireSoleCorrection(tx, theCase);
-    const contentsHash = await contentsHashOf(tx, facts);
+    const contentsHash = contentsHashOf(facts);
 
     await moveCase(
       ctx,

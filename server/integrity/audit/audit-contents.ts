@@ -22,8 +22,7 @@ export async function contentProblems(
 ): Promise<string[]> {
   if (theCase.submittedAt === null) return [];
   const { contentsHash } = theCase;
-  const isChanged =
-    contentsHash !== undefined && contentsHash !== (await contentsHashOf(db, facts));
+  const isChanged = contentsHash !== undefined && contentsHash !== contentsHashOf(facts);
   return those([
     [isChanged, 'has parties, pages or fields other than those last saved'],
     [!theCase.parties.every(isAsRecorded), 'has a party whose state was set by hand'],
