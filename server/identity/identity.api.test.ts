@@ -3,7 +3,7 @@ import * as api from '@notary/core/contract/identity';
 import { uploadPhoto } from '@notary/core/contract/uploads';
 import { FACE_SIDE } from '@notary/core/photos';
 import { HOUR, MINUTE, addDays, vietnamDay } from '@notary/core/time';
-import { eq } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { readPerson } from '../accounts/people';
@@ -11,6 +11,7 @@ import { users } from '../accounts/tables';
 import { readSpecimen } from '../demo/specimens';
 import { files } from '../platform/tables';
 import { useTestServer } from '../testing/test-server';
+import { uploads } from '../uploads/tables';
 import { checkAtCounter } from './check-at-counter';
 import { readIdentityPhoto } from './identity-photos';
 import { consents, identityChecks } from './tables';
@@ -236,7 +237,10 @@ describe('the ID card', () => {
       expiresOn: '2090-02-03',
     });
     expect(await readIdentityPhoto(ctx, ctx.db, user.id, 'id_front')).not.toBeNull();
-    const kept = await ctx.db.select().from(files).where(eq(files.ownerId, user.id));
+    // The refused attempt's selfie is an unused upload, which a sweep destroys.
+    const unused = ctx.db.select({ id: uploads.fileRef }).from(uploads);
+    const owned = and(eq(files.ownerId, user.id), notInArray(files.id, unused));
+    const kept = await ctx.db.select().from(files).where(owned);
     expect(kept).toHaveLength(3);
     for (const { id } of kept) {
       const { width, height } = await sharp(await ctx.files.read(ctx.db, id)).metadata();
