@@ -61,7 +61,7 @@ test('a land sale goes from two registrations to a sealed deed, in four browsers
     await button(clerkApp, 'Generate the draft').click();
     await expect(row(clerkApp, 'View the draft')).toBeVisible();
     await snap(clerkApp, 'workspace-next-steps');
-    await row(clerkApp, 'Risk Check').click();
+    await row(clerkApp, 'Risk check').click();
     await button(clerkApp, 'Run the risk check').click();
     await expect(button(clerkApp, 'Check again')).toBeVisible();
     await button(clerkApp, 'Forward to the notary').click();

@@ -63,11 +63,13 @@ main {
 }
 header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
 }
 h1 {
+  flex: 1 1 12rem;
   font-size: 1.375rem;
   line-height: 1.25;
 }

@@ -84,11 +84,7 @@ function Question({
   const t = useT();
   return (
     <Sheet visible title={title} onClose={onClose} unsaved={props.unsaved}>
-      {message ? (
-        <Text muted center>
-          {message}
-        </Text>
-      ) : null}
+      {message ? <Text muted>{message}</Text> : null}
       {props.children}
       <ProblemNotice error={props.problem} />
       <Button

@@ -61,7 +61,7 @@ export function Button({
         style={[styles.button, !small && styles.large, { backgroundColor: ground }]}
       >
         {busy ? (
-          <ActivityIndicator color={ink} />
+          <ActivityIndicator color={ink} aria-hidden />
         ) : (
           icon && <Icon name={icon} size={small ? 18 : 20} color={ink} />
         )}

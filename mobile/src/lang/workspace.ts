@@ -32,7 +32,7 @@ export const workspace = defineTexts({
     generated: 'The draft is ready',
     viewDraft: 'View the draft',
     version: 'Version {{version}}',
-    riskCheck: 'Risk Check',
+    riskCheck: 'Risk check',
     checklist: 'Legal checklist',
     forward: 'Forward to the notary',
   },

@@ -27,8 +27,7 @@ export const place: Check = {
   },
   article: law('46'),
   judge({ arrangement }) {
-    if (!arrangement)
-      return open('Ghi nhận khi chuyển hồ sơ.', 'Recorded when the case is forwarded.');
+    if (!arrangement) return open('Ghi nhận khi trình ký.', 'Recorded when the case is forwarded.');
     if (!arrangement.offSite) return met('Ký tại trụ sở.', 'Signing is at the office.');
     const { address, reason } = arrangement.offSite;
     return met(

@@ -123,7 +123,9 @@ function OpenCapture({
               style={[styles.ring, !ready && !busy && styles.off]}
             >
               <View style={styles.shutter}>
-                {busy && <ActivityIndicator color={overlay.ground} />}
+                {busy && (
+                  <ActivityIndicator color={overlay.ground} aria-label={t('common.loading')} />
+                )}
               </View>
             </Tappable>
             <View style={styles.side}>

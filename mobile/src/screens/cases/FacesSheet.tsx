@@ -114,10 +114,14 @@ function Face({ label, children }: { label: string; children: ReactNode }): Reac
   const t = useT();
   return (
     <View style={styles.side}>
-      <Text variant="label" muted>
+      {children || (
+        <Text muted center>
+          {t('cases.party.noPhoto')}
+        </Text>
+      )}
+      <Text variant="label" center>
         {label}
       </Text>
-      {children || <Text muted>{t('cases.party.noPhoto')}</Text>}
     </View>
   );
 }

@@ -42,8 +42,8 @@ export function KeptGroup({ plan: { cases, retained } }: { plan: ErasurePlan }):
         <GroupRow
           key={caseId}
           icon="ribbon-outline"
-          label={registryNumber}
-          detail={t('privacy.deletion.retained', { day: formatDay(until) })}
+          label={t('privacy.deletion.retained', { day: formatDay(until) })}
+          detail={registryNumber}
           onPress={() => router.push(`/cases/${caseId}`)}
         />
       ))}
