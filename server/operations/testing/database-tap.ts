@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
 /** What a server sends all the time, whether or not it has work. */
-const POLLING = /WITH next as|count\(\*\) from "journal_outbox"|from "installation"(?! for)/i;
+const POLLING = /WITH next as|from "journal_outbox" order|from "installation"(?! for)/i;
 
 /**
  * Passes a server's traffic on to PostgreSQL and counts its statements. A fault can then be set at
@@ -15,9 +15,10 @@ export async function tapDatabase(databaseUrl: string) {
     const database = connect({ host: '127.0.0.1', port: Number(target.port), noDelay: true });
     database.on('error', () => client.destroy()).pipe(client);
     client.on('error', () => undefined).on('close', () => database.end());
+    const textOf = statementReader();
     client.on('data', chunk => {
       database.write(chunk);
-      const statement = chunk.toString('latin1');
+      const statement = textOf(chunk);
       if (!watch || POLLING.test(statement)) return;
       if ((watch.seen > 0 || watch.from.test(statement)) && ++watch.seen === watch.at)
         watch.strike();
@@ -29,5 +30,16 @@ export async function tapDatabase(databaseUrl: string) {
     /** Counts from the first statement that matches `from`. The nth is sent before `strike` runs. */
     watch: ({ from = /^/, at = Infinity, strike }) => (watch = { from, at, strike, seen: 0 }),
     close: () => void server.close(),
+  };
+}
+
+/** A prepared statement's text crosses a connection once, in Parse. A later Bind gives its name. */
+function statementReader() {
+  const texts = new Map<string, string>();
+  return (chunk: Buffer): string => {
+    const message = chunk.toString('latin1');
+    const [first, second] = message.slice(5).split('\0');
+    if (message.startsWith('P')) texts.set(first, second);
+    return (message.startsWith('B') && texts.get(second)) || message;
   };
 }
