@@ -1,11 +1,4 @@
-let last: Promise<unknown> = Promise.resolve();
+import { takeTurns } from '../platform/take-turns';
 
 /** Makes large files one after another, so that this process holds one of them at a time. */
-export function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = last.then(work);
-  last = result.then(
-    () => undefined,
-    () => undefined,
-  );
-  return result;
-}
+export const inTurn = takeTurns();
