@@ -65,3 +65,10 @@ it('stores only what can be read again, however a JPEG is cut or changed', async
   });
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });
+
+it('stores a JPEG with hundreds of flaws so that it can be read again', async () => {
+  const jpeg = await grainy().jpeg({ optimiseCoding: false }).toBuffer();
+  const restartAfterEachBlock = segment(0xdd, '\0\x01');
+  const withoutRestarts = inserted(jpeg, 2, restartAfterEachBlock);
+  expect(await pixelsOf(await cleanPhoto(withoutRestarts))).toHaveLength(600 * 400 * 3);
+});

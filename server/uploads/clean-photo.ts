@@ -2,7 +2,7 @@ import { MAX_PHOTO_PIXELS, photoSizeRefusal, type PhotoPurpose } from '@notary/c
 import { Problem, isProblem } from '@notary/core/problem';
 import { parse as parseProfile } from 'icc';
 import sharp, { type Metadata } from 'sharp';
-import { openPhoto } from '../platform/open-photo';
+import { openPhoto, openUntrustedPhoto } from '../platform/open-photo';
 import { decodeHeic } from './decode-heic';
 import { stripJpeg } from './strip-jpeg';
 
@@ -39,7 +39,7 @@ export async function cleanPhoto(untrusted: Buffer, purpose?: PhotoPurpose): Pro
   if (asSent) return asSent;
   try {
     const image =
-      header.compression === 'hevc' ? await decodeHeic(untrusted) : openPhoto(untrusted);
+      header.compression === 'hevc' ? await decodeHeic(untrusted) : openUntrustedPhoto(untrusted);
     return await image
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#ffffff' })
