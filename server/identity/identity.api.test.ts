@@ -9,7 +9,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { readPerson } from '../accounts/people';
 import { users } from '../accounts/tables';
 import { readSpecimen } from '../demo/specimens';
-import { files } from '../platform/tables';
+import { files, idempotencyRecords as records } from '../platform/tables';
 import { useTestServer } from '../testing/test-server';
 import { uploads } from '../uploads/tables';
 import { checkAtCounter } from './check-at-counter';
@@ -353,6 +353,16 @@ describe('a new number', () => {
     await server.background.runDue();
     expect(server.sms.inbox(owner.phone)[0].text).toContain('chuyen sang so khac');
     expect((await signIn(server, owner.phone)).user.ekycStatus).toBe('unverified');
+  });
+
+  test('that leaves no record or file under the account that it replaces', async () => {
+    const { idNumber, fullName, dateOfBirth } = await server.person();
+    const { call, user } = await signIn(server);
+    const body = { idNumber, fullName, dateOfBirth, selfieRef: await uploadSelfie(call) };
+    const outcome = await call(api.verifyIdentity, { body }, { idempotencyKey: 'move' });
+    expect(outcome).toEqual({ result: 'match' });
+    expect(await server.ctx.db.$count(records, eq(records.userId, user.id))).toBe(0);
+    expect(await filesOf(user.id)).toBe(0);
   });
 
   test('that works after a stranger took the old number, who is sent nothing', async () => {
