@@ -20,12 +20,10 @@ export async function raiseAlerts(
 type Alerts = Required<NewAlert> & { userIds: string[]; createdAt: Date };
 
 const insertAlerts = prepared((db, { userIds, ...shared }: Slots<Alerts>) =>
-  db
-    .insert(alerts)
-    .select(
-      rowsOf(alerts, shared, {
-        id: sql`gen_random_uuid()`,
-        userId: sql`unnest(${userIds}::uuid[])`,
-      }),
-    ),
+  db.insert(alerts).select(
+    rowsOf(alerts, shared, {
+      id: sql`gen_random_uuid()`,
+      userId: sql`unnest(${userIds}::uuid[])`,
+    }),
+  ),
 );

@@ -3,13 +3,18 @@ import type { ManagerOptions, OfficeCode, OfficeOptions } from '../operations/ma
 import { settingsOption, type RecordsOptions } from './settings-option';
 import { withSetUpRecords } from './with-records';
 
-export const officeCommand = new Command('office').description('add and list offices, and replace their seals');
+export const officeCommand = new Command('office').description(
+  'add and list offices, and replace their seals',
+);
 
 const withCode = (name: string): Command =>
   officeCommand
     .command(name)
     .addOption(settingsOption())
-    .requiredOption('--code <code>', 'the unit code that starts its registry numbers, such as HN01');
+    .requiredOption(
+      '--code <code>',
+      'the unit code that starts its registry numbers, such as HN01',
+    );
 
 const withManager = (name: string): Command =>
   withCode(name)

@@ -62,7 +62,10 @@ export async function replaceSeal(ctx: Context, options: OfficeCode): Promise<st
 }
 
 async function findOffice(db: Db, options: OfficeCode): Promise<Office> {
-  const [office] = await db.select().from(offices).where(eq(offices.unitCode, unitCodeOf(options)));
+  const [office] = await db
+    .select()
+    .from(offices)
+    .where(eq(offices.unitCode, unitCodeOf(options)));
   if (!office) throw new OperatorError('No office has that code. "notary office list" shows them.');
   return office;
 }

@@ -5,7 +5,12 @@ import { get } from 'node:https';
 import { promisify } from 'node:util';
 import { getMe, requestCode, verifyCode } from '@notary/core/contract/accounts';
 import { listDemoAccounts } from '@notary/core/contract/demo';
-import { EKYC_CONSENT_VERSION, giveConsent, unlockDevice, verifyIdentity } from '@notary/core/contract/identity';
+import {
+  EKYC_CONSENT_VERSION,
+  giveConsent,
+  unlockDevice,
+  verifyIdentity,
+} from '@notary/core/contract/identity';
 import { checkDeed } from '@notary/core/contract/integrity';
 import { listOffices } from '@notary/core/contract/offices';
 import { getHealth } from '@notary/core/contract/service';
@@ -80,7 +85,8 @@ describe('two servers behind a proxy', () => {
     const call = servers[0].client(await person.accessToken());
     const selfieRef = await uploadSelfie(call);
     const { idNumber, fullName, dateOfBirth } = person;
-    const verify = () => call(verifyIdentity, { body: { idNumber, fullName, dateOfBirth, selfieRef } });
+    const verify = () =>
+      call(verifyIdentity, { body: { idNumber, fullName, dateOfBirth, selfieRef } });
     const refused = { code: 'consent_required' };
     await expect(verify()).rejects.toMatchObject(refused);
     await expect(call(unlockDevice, { body: { selfieRef } })).rejects.toMatchObject(refused);

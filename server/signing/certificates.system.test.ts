@@ -93,7 +93,7 @@ describe('a certificate', () => {
     expect((await unsigned.verify()).verdict).toBe('valid');
   });
 
-  it("of an office, once replaced, seals no more, while its deeds and open rounds stand", async () => {
+  it('of an office, once replaced, seals no more, while its deeds and open rounds stand', async () => {
     const before = await roundAt(server, 'sealed');
     const { office } = before;
     const waiting = await roundAt(server, 'signed', { office });

@@ -33,13 +33,25 @@ it('numbers the assets of two different titles', () => {
 
 it('keeps both parcels of one title, whichever of them a contract names first', () => {
   const listing = (kind, ...parcels) =>
-    page(kind, Object.fromEntries(parcels.flatMap((parcel, index) => {
-      const group = index === 0 ? 'land' : 'land2';
-      return [[`${group}.serial`, 'AA1'], [`${group}.parcel`, parcel]];
-    })));
+    page(
+      kind,
+      Object.fromEntries(
+        parcels.flatMap((parcel, index) => {
+          const group = index === 0 ? 'land' : 'land2';
+          return [
+            [`${group}.serial`, 'AA1'],
+            [`${group}.parcel`, parcel],
+          ];
+        }),
+      ),
+    );
   const both = { 'land.parcel': ['12', 0.9], 'land2.parcel': ['13', 0.9] };
-  expect(merged([listing('land_certificate', '12', '13'), listing('contract', '13')])).toMatchObject(both);
-  expect(merged([listing('land_certificate', '12'), listing('contract', '13', '12')])).toMatchObject(both);
+  expect(
+    merged([listing('land_certificate', '12', '13'), listing('contract', '13')]),
+  ).toMatchObject(both);
+  expect(
+    merged([listing('land_certificate', '12'), listing('contract', '13', '12')]),
+  ).toMatchObject(both);
 });
 
 it('keeps the number of an edited parcel when its page moves, or the other goes', () => {

@@ -96,16 +96,52 @@ describe('several assets on one page', () => {
   const parcels = (...places) => places.map(place => `parcel:hoabinh/${place}`);
 
   test.each([
-    ['in paragraphs', `Thửa đất số 12, tờ bản đồ số 5, ${IN}.\nThửa đất số 13, tờ bản đồ số 6, ${IN}.`, parcels('5/12', '6/13')],
-    ['with the sheet first', `Tờ bản đồ số 5, thửa số 12; tờ bản đồ số 6, thửa số 13; ${IN}`, parcels('5/12', '6/13')],
-    ['in a list', `Thửa đất số 12, 13 và 14, tờ bản đồ số 5, ${IN}`, parcels('5/12', '5/13', '5/14')],
-    ['in a list that ends a line', `Thửa số: 12, 13\nTờ bản đồ số: 5, ${IN}`, parcels('5/12', '5/13')],
-    ['in rows', `Thửa số | Tờ bản đồ số\n12 | 5\n13 | 6\nThửa đất có ${IN}`, parcels('5/12', '6/13')],
-    ['in columns', `Thửa số | 12 | 13\nTờ bản đồ số | 5 | 6\nThửa đất có ${IN}`, parcels('5/12', '6/13')],
+    [
+      'in paragraphs',
+      `Thửa đất số 12, tờ bản đồ số 5, ${IN}.\nThửa đất số 13, tờ bản đồ số 6, ${IN}.`,
+      parcels('5/12', '6/13'),
+    ],
+    [
+      'with the sheet first',
+      `Tờ bản đồ số 5, thửa số 12; tờ bản đồ số 6, thửa số 13; ${IN}`,
+      parcels('5/12', '6/13'),
+    ],
+    [
+      'in a list',
+      `Thửa đất số 12, 13 và 14, tờ bản đồ số 5, ${IN}`,
+      parcels('5/12', '5/13', '5/14'),
+    ],
+    [
+      'in a list that ends a line',
+      `Thửa số: 12, 13\nTờ bản đồ số: 5, ${IN}`,
+      parcels('5/12', '5/13'),
+    ],
+    [
+      'in rows',
+      `Thửa số | Tờ bản đồ số\n12 | 5\n13 | 6\nThửa đất có ${IN}`,
+      parcels('5/12', '6/13'),
+    ],
+    [
+      'in columns',
+      `Thửa số | 12 | 13\nTờ bản đồ số | 5 | 6\nThửa đất có ${IN}`,
+      parcels('5/12', '6/13'),
+    ],
     ['of one number', `Thửa số 12, tờ số 5 và thửa số 12, tờ số 6, ${IN}`, parcels('5/12', '6/12')],
-    ['that are named again', `Thửa số 12, tờ số 5 và thửa số 13, tờ số 6, ${IN}.\nGiao thửa số 13 trước.`, parcels('5/12', '6/13')],
-    ['with plates', 'Xe Honda biển số 29-B1 123.45 và 29-B1 678.90', ['plate:29b112345', 'plate:29b167890']],
-    ['without plates', 'Số khung: RL4BT9F30K1234567\nSố khung: RL4BT9F30K7654321', ['chassis:rl4bt9f30k1234567', 'chassis:rl4bt9f30k7654321']],
+    [
+      'that are named again',
+      `Thửa số 12, tờ số 5 và thửa số 13, tờ số 6, ${IN}.\nGiao thửa số 13 trước.`,
+      parcels('5/12', '6/13'),
+    ],
+    [
+      'with plates',
+      'Xe Honda biển số 29-B1 123.45 và 29-B1 678.90',
+      ['plate:29b112345', 'plate:29b167890'],
+    ],
+    [
+      'without plates',
+      'Số khung: RL4BT9F30K1234567\nSố khung: RL4BT9F30K7654321',
+      ['chassis:rl4bt9f30k1234567', 'chassis:rl4bt9f30k7654321'],
+    ],
   ])('%s all reach the risk check, and are marked unsure', async (_, text, keys) => {
     const { values, trust } = await readTyped(`${SALE}\n${text}`);
     expect(searched(values)).toEqual(keys);
@@ -120,17 +156,22 @@ describe('several assets on one page', () => {
 
   test('may be land and a vehicle', async () => {
     const text = `Thửa số 12, tờ số 5, ${IN}.\nXe Toyota biển số 30A-123.45`;
-    expect(searched(await valuesOf(`${SALE}\n${text}`))).toEqual([...parcels('5/12'), 'plate:30a12345']);
+    expect(searched(await valuesOf(`${SALE}\n${text}`))).toEqual([
+      ...parcels('5/12'),
+      'plate:30a12345',
+    ]);
   });
 
-  test.each(['Thửa số 12, 80 m2', 'Thửa số 12, giáp thửa số 13', 'Thửa số 12\nĐịa chỉ thửa đất: Số 33 Kim Mã', 'Thửa số 12.\nGiao thửa số 12'])(
-    'are not seen in "%s"',
-    async text => {
-      const { values, trust } = await readTyped(`${SALE}\n${text}`);
-      expect(values['land2.parcel']).toBeUndefined();
-      expect(trust['land.parcel']).toBeGreaterThanOrEqual(0.85);
-    },
-  );
+  test.each([
+    'Thửa số 12, 80 m2',
+    'Thửa số 12, giáp thửa số 13',
+    'Thửa số 12\nĐịa chỉ thửa đất: Số 33 Kim Mã',
+    'Thửa số 12.\nGiao thửa số 12',
+  ])('are not seen in "%s"', async text => {
+    const { values, trust } = await readTyped(`${SALE}\n${text}`);
+    expect(values['land2.parcel']).toBeUndefined();
+    expect(trust['land.parcel']).toBeGreaterThanOrEqual(0.85);
+  });
 });
 
 describe('the kind of vehicle', () => {

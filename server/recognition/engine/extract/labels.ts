@@ -81,7 +81,7 @@ export function listAt(label: Label, matcher: Matcher): Token[][] {
   const first = valueAt(label, matcher);
   const way = first?.[0]?.line === label.last.line.beside ? 'beside' : 'below';
   const values: Token[][] = [];
-  for (let value = first; value; ) {
+  for (let value = first; value;) {
     values.push(value);
     value = nextListed(value, matcher) ?? nextCell(value, way, matcher);
   }

@@ -144,7 +144,8 @@ function findAddresses(page: PageText, people: Person[]): Token[][] {
     ...findLabels(page, LAND_ADDRESS),
     ...findLabels(page, ANY_ADDRESS).filter(isAboutLand),
   ]
-.map(label => valueAt(label, address)).filter(tokens => tokens !== null);
+    .map(label => valueAt(label, address))
+    .filter(tokens => tokens !== null);
   if (labelled.length > 0) return labelled;
   // Where the label is misread, a whole address after a colon or in a cell still shows by its shape.
   return page.tokens
