@@ -57,7 +57,7 @@ export function standInServer() {
     effects: [],
     document: bytesOf('%PDF deed of ĐẶNG VĂN ĐỨC'),
     generation: 1,
-    archive: (_cursor?: string) => ({ items: [], nextCursor: null }),
+    archive: () => ({ items: [], nextCursor: null }),
     line: request => void request,
     count: path => server.requests.filter(request => request.path === path).length,
     change: (id, details) => accounts.set(id, { ...accounts.get(id), ...details }),

@@ -34,7 +34,6 @@ export function QueueRow({ item, index, busy, onPress }: Props): ReactNode {
       onPress={onPress}
       status={
         <>
-          {' '}
           <CaseStatusChip status={status} />
           {overdue && (
             <StatusPill small tone="bad" icon="alarm-outline" label={t('cases.queue.overdue')} />
