@@ -1,5 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { z } from 'zod';
 import { vault } from '@/stores/vault';
@@ -12,7 +18,7 @@ const SAVE_EVERY_MS = 300;
 /** Restores the saved replies, and saves new ones until the returned function is called. */
 export async function keepReplies(): Promise<() => void> {
   let stopped = false;
-  const [unsubscribe, restored] = persistQueryClient({
+  const options: PersistQueryClientOptions = {
     queryClient,
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
@@ -33,12 +39,22 @@ export async function keepReplies(): Promise<() => void> {
         removeItem: vault.remove,
       },
     }),
-  });
-  await restored;
+  };
+  await persistQueryClientRestore(options);
+  const unsubscribe = queryClient
+    .getQueryCache()
+    .subscribe(event => changesReplies(event) && void persistQueryClientSave(options));
   return () => {
     stopped = true;
     unsubscribe();
   };
+}
+
+/** Each save encrypts all the replies, so a request that starts, or a picture, must not cause one. */
+function changesReplies(event: QueryCacheNotifyEvent): boolean {
+  const { queryKey }: { queryKey: readonly unknown[] } = event.query;
+  if (queryKey[0] !== REPLIES) return false;
+  return event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch');
 }
 
 function newestThatFit(client: PersistedClient): string {

@@ -11,9 +11,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { call } from './client';
-import { FILES, isLong, REPLIES, shortenLongLists } from './query-client';
+import { FILES, isLong, queryClient, REPLIES, shortenLongLists } from './query-client';
 
 export interface ReadOptions<Data> {
   enabled?: boolean;
@@ -100,6 +100,16 @@ export function useFile<E extends Endpoint>(
   });
 }
 
+/** Gives a screen that was never opened a reply to start from, which came within another. */
+export function suggestReply<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  reply: Reply<E>,
+): void {
+  const queryKey = keyOf(REPLIES, endpoint, input);
+  if (!queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, reply);
+}
+
 export function read<E extends Endpoint>(endpoint: E, input: unknown): Promise<Reply<E>> {
   return call(endpoint, ...([input] as unknown as CallArguments<E>));
 }
@@ -121,8 +131,9 @@ function useSharedOptions({
   gcTime: number;
   meta: { persist: boolean };
 } {
-  // A screen under another one stops polling. One that keeps nothing must hold on to its reply.
-  const subscribed = useIsFocused() || !persist;
+  // A screen under another one stops polling, and rereads once it shows again. One that keeps
+  // nothing must hold on to its reply.
+  const subscribed = useDeferredValue(useIsFocused()) || !persist;
   return { enabled, subscribed, gcTime: persist ? Infinity : 0, meta: { persist } };
 }
 
