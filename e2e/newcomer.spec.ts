@@ -13,7 +13,7 @@ test('a newcomer with one browser and no camera follows the demo to the deed', a
   const { seller, buyer } = SPECIMEN_PEOPLE;
   const office = await server.office();
   const press = async (name: string | RegExp) => {
-    await button(page, name).waitFor({ timeout: 90_000 });
+    await expect(button(page, name)).toBeEnabled({ timeout: 90_000 });
     await snap(page, `newcomer-${Date.now()}`);
     await button(page, name).click();
   };

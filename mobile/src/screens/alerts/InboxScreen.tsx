@@ -62,7 +62,6 @@ export function InboxScreen(): ReactNode {
           onPress={() => open(alert)}
           status={
             <>
-              {' '}
               {!alert.read && <StatusPill small tone="info" label={t('alerts.unread')} />}
               {alert.status && <CaseStatusChip status={alert.status} />}
             </>
