@@ -186,6 +186,7 @@ describe('a write', () => {
 test('a list that was scrolled far is kept as its first five pages', async () => {
   const pages = [1, 2, 3, 4, 5, 6, 7];
   app.queryClient.setQueryData(['reply', 'list'], { pages, pageParams: pages });
+  app.queryClient.setQueryData(['reply', 'another'], {});
   await settle();
   app = await launch();
   expect(app.queryClient.getQueryData(['reply', 'list']).pages).toEqual([1, 2, 3, 4, 5]);

@@ -9,7 +9,7 @@ import {
 import Constants from 'expo-constants';
 import { z } from 'zod';
 import { vault } from '@/stores/vault';
-import { queryClient, REPLIES, shortened } from './query-client';
+import { isLong, queryClient, REPLIES, shortened } from './query-client';
 
 /** Android cannot read back a stored value over 2 MB. This stays under it once encrypted. */
 const MAX_CHARACTERS = 700_000;
@@ -50,11 +50,12 @@ export async function keepReplies(): Promise<() => void> {
   };
 }
 
-/** Each save encrypts all the replies, so a request that starts, or a picture, must not cause one. */
+/** Each save encrypts all the replies, so none is made for a picture, a request's start or a far page. */
 function changesReplies(event: QueryCacheNotifyEvent): boolean {
   const { queryKey }: { queryKey: readonly unknown[] } = event.query;
   if (queryKey[0] !== REPLIES) return false;
-  return event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch');
+  if (event.type !== 'updated') return event.type === 'removed';
+  return event.action.type !== 'fetch' && !isLong(event.query.state.data);
 }
 
 function newestThatFit(client: PersistedClient): string {

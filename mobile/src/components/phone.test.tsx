@@ -8,10 +8,19 @@ import { renderRouter } from 'expo-router/testing-library';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { shareAsync } from 'expo-sharing';
 import { useState } from 'react';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform, ScrollView } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { queryClient, rereadReplies } from '@/api/query-client';
-import { Capture, DateField, PdfViewer, Screen, Select, Sheet } from '@/components';
+import {
+  Capture,
+  DateField,
+  ListScreen,
+  PdfViewer,
+  Screen,
+  Select,
+  Sheet,
+  Text,
+} from '@/components';
 import { ArchiveScreen } from '@/screens/cases/ArchiveScreen';
 import { ShareButton } from '@/screens/documents/ShareButton';
 import { i18n } from '@/lang';
@@ -247,6 +256,24 @@ test("the system's back button does what the screen's own does, while that scree
   expect([app.getPathname(), onBack.mock.calls.length]).toEqual(['/', 0]);
   pressBack();
   expect(onBack).toHaveBeenCalledTimes(1);
+});
+
+test('a list draws the rows that fit, of a thousand', async () => {
+  const items = Array.from({ length: 1000 }, (_, index) => `Row ${index}`);
+  const list = { data: items, items, error: null, refetch: jest.fn() };
+  show(
+    <ListScreen
+      list={list}
+      keyOf={String}
+      renderItem={row => <Text>{row}</Text>}
+      empty={null}
+      recycle
+    />,
+  );
+  const layout = { x: 0, y: 0, width: 390, height: 700 };
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', { nativeEvent: { layout } });
+  await screen.findByText('Row 0');
+  expect(screen.getAllByText(/^Row/).length).toBeLessThan(40);
 });
 
 test('a list is reread on return, unless its reader has gone past five pages', async () => {
