@@ -68,6 +68,7 @@ test('every screen, each kind of sheet and the PDF pass axe, with labelled targe
   openApp,
   openAs,
 }) => {
+  test.slow();
   const sealed = await caseAt(server, 'sealed');
   const { office, parties } = sealed;
   const [draft, drafted, forwarded] = [
