@@ -102,6 +102,16 @@ export default defineConfig(
       reactHooks.configs.flat.recommended,
     ],
     settings: { react: { version: 'detect' } },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A phone crashes on text outside Text, though a browser does not.',
+        },
+      ],
+    },
   },
   prettier,
 );

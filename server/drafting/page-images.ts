@@ -30,5 +30,6 @@ export async function pageImagesOf(ctx: Context, theCase: LoadedCase): Promise<P
     recent.set(key, image);
     return image;
   };
-  return Readable.from(pages).map(imageOf, { concurrency: PHOTOS_AT_ONCE }).toArray();
+  const images = Readable.from(pages).map(imageOf, { concurrency: PHOTOS_AT_ONCE });
+  return (await images.toArray()) as PageImage[];
 }

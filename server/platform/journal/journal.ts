@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '@notary/core/problem';
 import type { Logger } from 'pino';
-import { only, type Db, type Tx } from '../database/database';
+import type { Db, Tx } from '../database/database';
 import type { BlobStore } from '../files/blob-store';
 import { decryptBytes, encryptBytes } from '../keys/cipher';
 import type { Keyring } from '../keys/keyring';
