@@ -14,11 +14,20 @@ export interface Marks {
 interface EmbeddedFont {
   layoutRun(word: string): object;
   layoutCached(word: string): object;
+  widthOfString(text: string, size: number): number;
 }
 
 /** Room for the words of every template, and for the syllables of common names and places. */
 const KEPT_WORDS = 4000;
-const shapedWords = new Map<string, LRUCache<string, object>>();
+/** To justify a line, pdfkit shapes it as one long word. Only the width of that is worth keeping. */
+const LONGEST_KEPT_WORD = 20;
+
+interface Shaped {
+  words: LRUCache<string, object>;
+  widths: LRUCache<string, number>;
+}
+
+const shaped = new Map<string, Shaped>();
 
 const RED = '#B91C1C';
 const MARK_SIZE = 10;
@@ -45,12 +54,22 @@ export function startPdf(title: string, createdAt: Date): Pdf {
 
 /** pdfkit shapes each word once a file. That is much of a deed's cost, and nearly all words recur. */
 function shareShapedWords(name: string, font: EmbeddedFont): void {
-  const words = shapedWords.get(name) ?? new LRUCache({ max: KEPT_WORDS });
-  shapedWords.set(name, words);
+  const room = { max: KEPT_WORDS };
+  const kept: Shaped = shaped.get(name) ?? {
+    words: new LRUCache(room),
+    widths: new LRUCache(room),
+  };
+  shaped.set(name, kept);
+  const measure = font.widthOfString.bind(font);
   font.layoutCached = word => {
-    let run = words.get(word);
-    if (!run) words.set(word, (run = font.layoutRun(word)));
+    const run = kept.words.get(word) ?? font.layoutRun(word);
+    if (word.length <= LONGEST_KEPT_WORD) kept.words.set(word, run);
     return run;
+  };
+  font.widthOfString = (text, size) => {
+    const width = kept.widths.get(text) ?? measure(text, 1000);
+    kept.widths.set(text, width);
+    return width * (size / 1000);
   };
 }
 
