@@ -53,7 +53,7 @@ export function RemoteImage<E extends FileEndpoint>({
       {error ? (
         <Icon name="image-outline" size={24} tone="neutral" />
       ) : (
-        <ActivityIndicator color={colors.secondaryText} />
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.secondaryText} />
       )}
     </View>
   );

@@ -30,7 +30,7 @@ export function QueueRow({ item, index, busy, onPress }: Props): ReactNode {
           ? t('cases.queue.due', { day: due })
           : (item.registryNumber ?? formatInstant(new Date(item.createdAt)))
       }
-      trailing={busy ? <ActivityIndicator /> : undefined}
+      trailing={busy ? <ActivityIndicator aria-label={t('common.loading')} /> : undefined}
       onPress={onPress}
       status={
         <>
